@@ -1,0 +1,16 @@
+import type { SqlConnection } from '../../lib/database/connection';
+
+/** SQLite database files, addressed by file name such as `ledger.db`. */
+export interface Databases {
+  /** Opens a new connection, creating the file if it is missing. */
+  open(name: string): Promise<SqlConnection>;
+  /**
+   * Overwrites the closed database `destinationName` with a consistent copy of the open database
+   * `sourceName`. The source must not be inside a write transaction.
+   */
+  copy(sourceName: string, destinationName: string): Promise<void>;
+  /** Deletes a closed database and its journal files. A missing database is not an error. */
+  delete(name: string): Promise<void>;
+  /** Returns the argument for `ATTACH DATABASE ?`. Never store it: iOS moves it on each update. */
+  getPath(name: string): string;
+}

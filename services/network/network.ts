@@ -1,0 +1,5 @@
+export interface Network {
+  isOnline(): Promise<boolean>;
+  /** Calls `listener` when connectivity changes. Returns the function that unsubscribes. */
+  subscribe(listener: (isOnline: boolean) => void): () => void;
+}

@@ -1,0 +1,1 @@
+export type PriceListServices = Record<string, never>;

@@ -1,0 +1,6 @@
+import type { GeneralServices } from '../generalServices';
+import type { PriceListServices } from './priceListServices';
+
+export function createServerPriceListServices(_base: GeneralServices): PriceListServices {
+  return {};
+}

@@ -1,0 +1,1 @@
+export type ScannerServices = Record<string, never>;

@@ -1,0 +1,1 @@
+export type TrackingServices = Record<string, never>;
