@@ -1,0 +1,1 @@
+export { openSqliteConnection } from '../node/sqlite';

@@ -1,0 +1,65 @@
+import { recordChange } from './changeState';
+import type { SqlConnection, SqlExecutor } from './connection';
+import { LedgerError } from './ledgerError';
+import { applyMigrations } from './migrations';
+import { LEDGER_TOTAL_CONSTRAINT } from './schema/totals';
+import { runTransaction } from './transaction';
+
+/** An operation must use only the executor that it is given: calling `Database` again deadlocks. */
+export type Operation<Result> = (executor: SqlExecutor) => Promise<Result>;
+
+export interface WriteOptions {
+  /** False for data that no backup contains, such as caches. Defaults to true. */
+  countsAsChange?: boolean;
+}
+
+/** Runs operations on one connection, one at a time, in call order. */
+export interface Database {
+  read<Result>(operation: Operation<Result>): Promise<Result>;
+  /** Runs `operation` in one transaction, which is rolled back if it throws. */
+  write<Result>(operation: Operation<Result>, options?: WriteOptions): Promise<Result>;
+  /** Runs `operation` with no transaction open, as ATTACH and file copies require. */
+  runExclusive<Result>(operation: (connection: SqlConnection) => Promise<Result>): Promise<Result>;
+  close(): Promise<void>;
+}
+
+/** Configures `connection` and migrates it to the current schema. */
+export async function openDatabase(connection: SqlConnection): Promise<Database> {
+  // With synchronous = NORMAL, a power loss could drop an order that was reported as saved.
+  await connection.execAsync(
+    'PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;',
+  );
+  await applyMigrations(connection);
+
+  let queueTail: Promise<unknown> = Promise.resolve();
+
+  function enqueueOperation<Result>(
+    operation: (connection: SqlConnection) => Promise<Result>,
+  ): Promise<Result> {
+    const result = queueTail.then(() => operation(connection));
+    // The caller receives the rejection through `result`; the queue only needs it to settle.
+    queueTail = result.catch(() => undefined);
+    return result;
+  }
+
+  return {
+    read: enqueueOperation,
+    runExclusive: enqueueOperation,
+    write: (operation, { countsAsChange = true } = {}) =>
+      enqueueOperation(() =>
+        runTransaction(connection, async (executor) => {
+          const result = await operation(executor);
+          if (countsAsChange) await recordChange(executor);
+          return result;
+        }).catch(rethrowWriteError),
+      ),
+    close: () => enqueueOperation(() => connection.closeAsync()),
+  };
+}
+
+function rethrowWriteError(error: unknown): never {
+  if (String(error).includes(LEDGER_TOTAL_CONSTRAINT)) {
+    throw new LedgerError('ledgerTotalTooLarge', 'the totals of one sale currency exceed 2^53');
+  }
+  throw error;
+}
