@@ -9,6 +9,7 @@ import type { Haptics } from './haptics/haptics';
 import type { Links } from './links/links';
 import type { Network } from './network/network';
 import type { Photos } from './photos/photos';
+import type { ScreenPrivacy } from './screenPrivacy/screenPrivacy';
 import type { Sharing } from './sharing/sharing';
 import type { SplashScreen } from './splashScreen/splashScreen';
 import type { KeyValueStore } from './storage/keyValueStore';
@@ -31,6 +32,7 @@ export interface GeneralServices {
   photos: Photos;
   /** Device preferences and caches. */
   preferences: KeyValueStore;
+  screenPrivacy: ScreenPrivacy;
   /** Secrets, in the iOS Keychain or encrypted with the Android Keystore. */
   secureStore: KeyValueStore;
   /** The base URL of the Tallybox server, without a trailing slash. */

@@ -9,7 +9,7 @@ export interface Databases {
    * `sourceName`. The source must not be inside a write transaction.
    */
   copy(sourceName: string, destinationName: string): Promise<void>;
-  /** Deletes a closed database and its journal files. A missing database is not an error. */
+  /** Deletes a closed database. A missing database is not an error. */
   delete(name: string): Promise<void>;
   /** Returns the argument for `ATTACH DATABASE ?`. Never store it: iOS moves it on each update. */
   getPath(name: string): string;

@@ -6,6 +6,7 @@ export interface DatePickerProps {
   /** A BCP 47 tag such as `en` or `zh-Hans`. */
   language: string;
   colorScheme: 'light' | 'dark';
+  /** An inline calendar also reports month and year changes, so its container confirms the choice. */
   onChange: (date: string) => void;
   onCancel: () => void;
 }

@@ -1,5 +1,5 @@
 export interface Network {
   isOnline(): Promise<boolean>;
-  /** Calls `listener` when connectivity changes. Returns the function that unsubscribes. */
+  /** Calls `listener` on each change, and possibly once at first. Returns the unsubscribe function. */
   subscribe(listener: (isOnline: boolean) => void): () => void;
 }
