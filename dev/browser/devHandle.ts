@@ -1,0 +1,74 @@
+import { CommonActions } from '@react-navigation/native';
+import { backupDatabaseAsync, deserializeDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+
+import { navigationRef } from '../../app/navigationRef';
+import type { SqlValue } from '../../lib/database/connection';
+import { LEDGER_DATABASE_NAME } from '../../lib/database/databaseName';
+import { PHOTO_DIRECTORY } from '../../services/photos/photos';
+import type { LedgerRequest } from '../entry/ledgerRequest';
+import { replaceLedger } from '../entry/replaceLedger';
+import { setBrowserServerUrl } from '../entry/serverUrl';
+import type { BrowserServices } from './browserServices';
+
+const LEDGER_CACHE_DIRECTORY = 'documents/dev-ledgers';
+
+/** What Playwright flows and screenshot scenes can do inside the page. */
+export interface DevHandle {
+  /** Has the controls of the fakes, such as `appState.setState` and `databases.setReadFault`. */
+  services: BrowserServices;
+  /** Call before `start`. A request that this profile has loaded before is copied, not rebuilt. */
+  loadLedger(request: LedgerRequest): Promise<void>;
+  /** Call before `start`. Clears preferences, secrets, and every file except photos. */
+  clearStorage(): Promise<void>;
+  start(): void;
+  isNavigationReady(): boolean;
+  navigate(route: string, params?: object): void;
+  queryLedger<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
+  setServerUrl(serverUrl: string): void;
+}
+
+declare global {
+  var tallyboxDev: DevHandle;
+}
+
+export function createDevHandle(services: BrowserServices, start: () => void): DevHandle {
+  return {
+    services,
+    loadLedger: (request) => loadCachedLedger(services, request),
+    clearStorage: () => clearStorage(services),
+    start,
+    isNavigationReady: () => navigationRef.isReady(),
+    navigate: (route, params) => navigationRef.dispatch(CommonActions.navigate(route, params)),
+    async queryLedger<Row>(sql: string, parameters: SqlValue[] = []): Promise<Row[]> {
+      const connection = await openDatabaseAsync(LEDGER_DATABASE_NAME, { useNewConnection: true });
+      return connection.getAllAsync<Row>(sql, parameters).finally(() => connection.closeAsync());
+    },
+    setServerUrl: setBrowserServerUrl,
+  };
+}
+
+async function loadCachedLedger(services: BrowserServices, request: LedgerRequest): Promise<void> {
+  const { files } = services;
+  const cachePath = `${LEDGER_CACHE_DIRECTORY}/${Object.values(request).join('-')}.db` as const;
+  const isCached = await files.exists(cachePath);
+  if (!isCached) await replaceLedger(services, request);
+
+  const ledger = await openDatabaseAsync(LEDGER_DATABASE_NAME, { useNewConnection: true });
+  if (isCached) {
+    const cachedLedger = await deserializeDatabaseAsync(await files.readBytes(cachePath));
+    await backupDatabaseAsync({ sourceDatabase: cachedLedger, destDatabase: ledger });
+    await cachedLedger.closeAsync();
+  } else {
+    await files.writeBytes(cachePath, await ledger.serializeAsync());
+  }
+  await ledger.closeAsync();
+}
+
+async function clearStorage({ files, serverUrl }: BrowserServices): Promise<void> {
+  localStorage.clear();
+  setBrowserServerUrl(serverUrl);
+  for (const path of files.listAllPaths()) {
+    const isKept = path.startsWith(PHOTO_DIRECTORY) || path.startsWith(LEDGER_CACHE_DIRECTORY);
+    if (!isKept) await files.delete(path);
+  }
+}

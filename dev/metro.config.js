@@ -1,0 +1,10 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const appConfig = require('../metro.config');
+
+const config = getDefaultConfig(__dirname);
+config.transformer.getTransformOptions = appConfig.transformer.getTransformOptions;
+// expo-sqlite runs as WebAssembly in the browser preview.
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;

@@ -1,0 +1,114 @@
+import { readdirSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { join } from 'node:path';
+import { stripVTControlCharacters } from 'node:util';
+
+import { type BrowserContext, expect, type Page, test } from '@playwright/test';
+
+import { openApp } from '../../e2e/support/preview';
+import { PHONE_VIEWPORT, PROJECT_ROOT } from '../../e2e/support/sharedConfig';
+import { writeContactSheets } from './contactSheet';
+import { findUnlabelledControls, waitUntilStable } from './inspectPage';
+import type { Scene } from './scene';
+import { createSceneContext } from './sceneContext';
+import { VARIANT_GROUPS, VARIANT_NAMES, type VariantGroup } from './variants';
+
+const OUTPUT_DIRECTORY = join(PROJECT_ROOT, 'screenshots');
+const NARROW_VIEWPORT = { width: 320, height: 640 };
+const PHONE_INSETS = { top: 47, bottom: 24 };
+const NARROW_INSETS = { top: 20, bottom: 0 };
+
+const scenePattern = new RegExp(process.env.SCREENSHOT_SCENES ?? '');
+const selectedVariants = process.env.SCREENSHOT_VARIANTS?.split(',') ?? VARIANT_NAMES;
+const picturePaths: string[] = [];
+
+test('screenshots', async ({ browser }) => {
+  const scenes = loadScenes().filter(({ name }) => scenePattern.test(name));
+  expect(scenes.length, `number of scenes that match ${scenePattern}`).toBeGreaterThan(0);
+
+  const problems: string[] = [];
+  for (const group of VARIANT_GROUPS) {
+    const variants = group.variants.filter(({ name }) => selectedVariants.includes(name));
+    if (variants.length === 0) continue;
+    // Scenes share a browser profile, so each ledger is generated once per group.
+    const context = await browser.newContext({
+      locale: group.language === 'en' ? 'en-US' : 'zh-CN',
+      deviceScaleFactor: 2,
+      reducedMotion: 'reduce',
+    });
+    for (const scene of scenes) {
+      const sceneProblems = await captureScene(context, scene, { ...group, variants });
+      console.log(`${sceneProblems.length > 0 ? '✘' : '✓'} ${scene.name} (${group.name})`);
+      problems.push(...sceneProblems.map((text) => `${scene.name} (${group.name}): ${text}`));
+    }
+    await context.close();
+  }
+
+  const sheetName = process.env.SCREENSHOT_SHEET;
+  if (sheetName) await writeContactSheets(browser, picturePaths, join(OUTPUT_DIRECTORY, sheetName));
+  if (problems.length > 0) throw new Error(problems.join('\n'));
+});
+
+function loadScenes(): Scene[] {
+  const directory = join(__dirname, 'scenes');
+  const loadModule = createRequire(__filename);
+  return readdirSync(directory).flatMap(
+    (name) => (loadModule(join(directory, name)) as { scenes?: Scene[] }).scenes ?? [],
+  );
+}
+
+/** Writes one picture per variant and returns the problems that it found. */
+async function captureScene(
+  context: BrowserContext,
+  scene: Scene,
+  group: VariantGroup,
+): Promise<string[]> {
+  const problems = new Set<string>();
+  const page = await context.newPage();
+  page.on('pageerror', (error) => problems.add(`uncaught error: ${error.message}`));
+  page.on('console', (message) => {
+    // Chromium logs each 4xx response and failed request, which scenes provoke on purpose.
+    if (message.type() === 'error' && !message.text().startsWith('Failed to load resource')) {
+      problems.add(`console error: ${message.text().slice(0, 300)}`);
+    }
+  });
+
+  try {
+    await startScene(page, scene, group);
+    await scene.run(createSceneContext(page, group.language));
+    for (const { name, colorScheme } of group.variants) {
+      await page.emulateMedia({ colorScheme });
+      await waitUntilStable(page);
+      await savePicture(page, `${scene.name}.${name}`);
+    }
+    (await findUnlabelledControls(page)).forEach((problem) => problems.add(problem));
+  } catch (error) {
+    problems.add(stripVTControlCharacters(String(error)).slice(0, 600));
+    await savePicture(page, `${scene.name}.${group.name}.failed`);
+  }
+  await page.close();
+  return [...problems];
+}
+
+async function startScene(page: Page, scene: Scene, group: VariantGroup): Promise<void> {
+  const viewport = group.isNarrow ? NARROW_VIEWPORT : PHONE_VIEWPORT;
+  await page.setViewportSize({ ...viewport, height: scene.height ?? viewport.height });
+  await page.emulateMedia({ colorScheme: group.variants[0]?.colorScheme });
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', {
+    insets: group.isNarrow ? NARROW_INSETS : PHONE_INSETS,
+  });
+
+  const kind = group.isNarrow && scene.ledger === 'demo' ? 'stress' : scene.ledger;
+  await openApp(page, {
+    ledger: { kind, language: group.language },
+    beforeStart: () => page.evaluate(() => tallyboxDev.clearStorage()),
+  });
+  await waitUntilStable(page);
+}
+
+async function savePicture(page: Page, name: string): Promise<void> {
+  const path = join(OUTPUT_DIRECTORY, `${name}.png`);
+  await page.screenshot({ path, caret: 'hide' });
+  picturePaths.push(path);
+}

@@ -1,0 +1,34 @@
+// Usage: npm run screenshots -- [scene pattern] [--variants light-en,dark-zh,narrow] [--sheet NAME]
+import { spawnSync } from 'node:child_process';
+import { parseArgs } from 'node:util';
+
+import { VARIANT_NAMES } from './variants';
+
+const { values, positionals } = parseArgs({
+  allowPositionals: true,
+  options: {
+    variants: { type: 'string', default: VARIANT_NAMES.join(',') },
+    sheet: { type: 'string', default: '' },
+  },
+});
+
+const unknownVariant = values.variants.split(',').find((name) => !VARIANT_NAMES.includes(name));
+if (unknownVariant !== undefined) {
+  console.error(`Unknown variant "${unknownVariant}"; expected ${VARIANT_NAMES.join(', ')}`);
+  process.exit(2);
+}
+
+const { status } = spawnSync(
+  process.execPath,
+  [require.resolve('@playwright/test/cli'), 'test', '--config', __dirname],
+  {
+    stdio: 'inherit',
+    env: {
+      ...process.env,
+      SCREENSHOT_SCENES: positionals[0] ?? '',
+      SCREENSHOT_VARIANTS: values.variants,
+      SCREENSHOT_SHEET: values.sheet,
+    },
+  },
+);
+process.exit(status ?? 1);

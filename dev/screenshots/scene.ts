@@ -1,0 +1,36 @@
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+
+import type { SqlValue } from '../../lib/database/connection';
+import type { Language } from '../../locales';
+import type { LedgerKind } from '../entry/ledgerRequest';
+
+export interface SceneContext {
+  page: Page;
+  language: Language;
+  /** Translates a key into the language of the current variant. */
+  t: TFunction;
+  navigate: (route: string, params?: object) => Promise<void>;
+  /** Presses the visible, topmost button, tab, switch or option whose name contains `name`. */
+  press: (name: string | RegExp) => Promise<void>;
+  /** Types into the visible field that is labelled `label`. */
+  fill: (label: string, text: string) => Promise<void>;
+  queryLedger: <Row>(sql: string, parameters?: SqlValue[]) => Promise<Row[]>;
+  /** `pending` keeps later reads loading and `error` fails them. */
+  setReadFault: (fault: 'none' | 'pending' | 'error') => Promise<void>;
+  setOnline: (isOnline: boolean) => Promise<void>;
+  /** Restarts the app with its stored data. */
+  restart: () => Promise<void>;
+}
+
+/** Each file in scenes/ exports `scenes: Scene[]`. */
+export interface Scene {
+  /** The file name of the picture, such as `orders-list`. */
+  name: string;
+  /** The narrow variant replaces `demo` with `stress`. */
+  ledger: LedgerKind;
+  /** A viewport height that shows a whole form. */
+  height?: number;
+  /** Brings a newly started app to the state to capture. */
+  run: (context: SceneContext) => Promise<void>;
+}

@@ -1,0 +1,39 @@
+import type { Locator, Page } from '@playwright/test';
+
+import { navigate, openApp, queryLedger } from '../../e2e/support/preview';
+import { createI18n, type Language } from '../../locales';
+import { waitUntilStable } from './inspectPage';
+import type { SceneContext } from './scene';
+
+const PRESSABLE_ROLES = ['tab', 'link', 'switch', 'checkbox', 'radio', 'menuitem'] as const;
+
+export function createSceneContext(page: Page, language: Language): SceneContext {
+  return {
+    page,
+    language,
+    t: createI18n(language).t,
+    async navigate(route, params) {
+      await navigate(page, route, params);
+      await waitUntilStable(page);
+    },
+    async press(name) {
+      await findPressable(page, name).click();
+      await waitUntilStable(page);
+    },
+    fill: (label, text) => page.getByRole('textbox', { name: label }).last().fill(text),
+    queryLedger: (sql, parameters) => queryLedger(page, sql, parameters),
+    setReadFault: (fault) =>
+      page.evaluate((value) => tallyboxDev.services.databases.setReadFault(value), fault),
+    setOnline: (isOnline) =>
+      page.evaluate((value) => tallyboxDev.services.network.setOnline(value), isOnline),
+    restart: () => openApp(page),
+  };
+}
+
+/** Sheets and dialogs come last in the document, so the last match is the topmost. */
+function findPressable(page: Page, name: string | RegExp): Locator {
+  return PRESSABLE_ROLES.reduce(
+    (locator, role) => locator.or(page.getByRole(role, { name })),
+    page.getByRole('button', { name }),
+  ).last();
+}
