@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { EmptyState } from '../components/states/EmptyState';
+import { useTheme } from '../hooks/useTheme';
+
+interface FailureScreenProps {
+  messageKey: 'common.crashMessage' | 'common.openFailedMessage';
+  onRetry: () => unknown;
+}
+
+/** Replaces the whole app when it cannot start or a screen has thrown. */
+export function FailureScreen({ messageKey, onRetry }: FailureScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={{ flex: 1, backgroundColor: colors.background }}>
+      <View style={{ height: insets.top, backgroundColor: colors.header }} />
+      <EmptyState
+        icon="alert-circle-outline"
+        tone="danger"
+        title={t('common.crashTitle')}
+        message={t(messageKey)}
+        action={{ label: t('common.retry'), icon: 'refresh', onPress: onRetry }}
+      />
+    </View>
+  );
+}

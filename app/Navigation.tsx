@@ -1,0 +1,63 @@
+import { PortalHost, PortalProvider } from '@gorhom/portal';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type LinkingOptions,
+} from '@react-navigation/native';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { DateHost } from '../components/overlays/DateHost';
+import { DialogHost } from '../components/overlays/DialogHost';
+import { MenuHost } from '../components/overlays/MenuHost';
+import { useIsOverlayOpen } from '../components/overlays/Overlay';
+import { ToastHost } from '../components/overlays/ToastHost';
+import { LockGate } from '../features/lock/LockGate';
+import { useTheme } from '../hooks/useTheme';
+import { navigationRef } from './navigationRef';
+import { RootStack } from './RootStack';
+
+const RootNavigator = RootStack.getComponent();
+
+/** A shared price list is the only screen that a link can open. */
+const linking: LinkingOptions<ReactNavigation.RootParamList> = {
+  prefixes: ['tallybox://'],
+  filter: (url) => url.includes('/list/'),
+  config: { initialRouteName: 'Tabs', screens: { PriceListViewer: 'list/:code' } },
+};
+
+function Screens({ children }: { children: ReactElement }): ReactElement {
+  return (
+    <View style={styles.screens} aria-hidden={useIsOverlayOpen()}>
+      {children}
+    </View>
+  );
+}
+
+/** The screens, with sheets, dialogs and toasts above them and the lock above everything. */
+export function Navigation(): ReactElement {
+  const { scheme, colors } = useTheme();
+  const navigationTheme = useMemo(() => {
+    const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+  }, [scheme, colors]);
+  return (
+    <NavigationContainer ref={navigationRef} theme={navigationTheme} linking={linking}>
+      <LockGate>
+        <PortalProvider shouldAddRootHost={false}>
+          <Screens>
+            <RootNavigator />
+          </Screens>
+          <MenuHost />
+          <DateHost />
+          <DialogHost />
+          <PortalHost name="root" />
+          <ToastHost />
+        </PortalProvider>
+      </LockGate>
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({ screens: { flex: 1 } });

@@ -1,0 +1,105 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable } from 'react-native-gesture-handler';
+
+import { radii, shadows, spacing } from '../constants/theme';
+import { createThemedStyles } from '../hooks/useTheme';
+import { Row } from './layout/Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface CardProps {
+  children?: ReactNode;
+  /** An accent-bar heading. */
+  title?: string;
+  /** Shown at the right of the heading: a caption string or a control. */
+  trailing?: ReactNode;
+  gap?: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Card({ children, title, trailing, gap = 12, style }: CardProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.card, { gap }, style]}>
+      {title !== undefined && (
+        <Row gap={8}>
+          <View style={styles.accentBar} />
+          <Text role="heading" variant="heading" style={styles.title}>
+            {title}
+          </Text>
+          {typeof trailing === 'string' ? (
+            <Text variant="caption" color="muted" align="right" style={styles.caption}>
+              {trailing}
+            </Text>
+          ) : (
+            trailing
+          )}
+        </Row>
+      )}
+      {children}
+    </View>
+  );
+}
+
+interface PressableCardProps {
+  children: ReactNode;
+  onPress: () => void;
+  onLongPress?: () => void;
+  /** Defaults to the text inside the card. */
+  label?: string;
+  /** Set only while the list is in selection mode. */
+  isSelected?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A list row drawn as a card. */
+export function PressableCard({
+  children,
+  onPress,
+  onLongPress,
+  label,
+  isSelected,
+  style,
+}: PressableCardProps): ReactElement {
+  const styles = useStyles();
+  const cardStyle = [styles.card, styles.selectable, isSelected && styles.selected, style];
+  const sharedProps = {
+    role: isSelected === undefined ? 'button' : 'checkbox',
+    'aria-label': label,
+    'aria-checked': isSelected,
+    onPress,
+    children,
+  } as const;
+  if (!onLongPress) return <Touchable {...sharedProps} style={cardStyle} />;
+  return (
+    <Pressable
+      {...sharedProps}
+      onLongPress={onLongPress}
+      accessibilityActions={[{ name: 'longpress' }]}
+      onAccessibilityAction={onLongPress}
+      style={({ pressed }) => [cardStyle, pressed && styles.pressed]}
+    />
+  );
+}
+
+const SELECTION_BORDER_WIDTH = 1.5;
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: {
+    padding: spacing.cardPadding,
+    borderRadius: radii.card,
+    backgroundColor: colors.card,
+    boxShadow: shadows.card,
+  },
+  selectable: {
+    padding: spacing.cardPadding - SELECTION_BORDER_WIDTH,
+    borderWidth: SELECTION_BORDER_WIDTH,
+    borderColor: colors.card,
+  },
+  selected: { borderColor: colors.primary },
+  pressed: { opacity: 0.65 },
+  accentBar: { width: 3, height: 16, borderRadius: 2, backgroundColor: colors.accent },
+  title: { flexGrow: 1, flexShrink: 1 },
+  caption: { flexShrink: 1 },
+}));

@@ -1,0 +1,83 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '../constants/theme';
+import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
+import { QueryFallback, type QueryStatus } from './states/QueryFallback';
+
+export interface PagedRows<Row> extends QueryStatus {
+  /** Undefined until the first page has loaded. */
+  rows: readonly Row[] | undefined;
+  loadMore?: () => void;
+}
+
+export interface PagedListProps<Row> extends Pick<
+  FlashListProps<Row>,
+  'renderItem' | 'keyExtractor' | 'extraData' | 'getItemType'
+> {
+  query: PagedRows<Row>;
+  /** The empty or no-match state. */
+  empty: ReactElement;
+  header?: ReactElement | null;
+  hasFloatingButton?: boolean;
+  /** The list scrolls to the top when this changes, such as on a new search text. */
+  resetKey?: unknown;
+}
+
+function Separator(): ReactElement {
+  return <View style={styles.separator} />;
+}
+
+/** A virtualised list with its loading, error and empty states. */
+export function PagedList<Row>({
+  query,
+  empty,
+  header,
+  hasFloatingButton,
+  resetKey,
+  ...listProps
+}: PagedListProps<Row>): ReactElement {
+  const insets = useSafeAreaInsets();
+  const listRef = useRef<FlashListRef<Row>>(null);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [resetKey]);
+  const contentStyle = {
+    paddingTop: 6,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : spacing.gutter + insets.bottom,
+  };
+
+  if (query.isError || !query.rows?.length) {
+    return (
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[contentStyle, styles.stateContent]}
+      >
+        {header}
+        {query.rows && !query.isError ? empty : <QueryFallback query={query} />}
+      </ScrollView>
+    );
+  }
+  return (
+    <FlashList
+      {...listProps}
+      ref={listRef}
+      data={query.rows}
+      ListHeaderComponent={header}
+      ItemSeparatorComponent={Separator}
+      contentContainerStyle={contentStyle}
+      onEndReached={query.loadMore}
+      onEndReachedThreshold={1.5}
+      // Anchoring to the first visible row would hide a row that is saved above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  separator: { height: spacing.cardGap },
+  stateContent: { flexGrow: 1 },
+});

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+
+import { useServices } from '../hooks/useServices';
+import { Thumbnail } from './Tile';
+
+interface ProductPhotoProps {
+  name: string;
+  photoKey: string | null | undefined;
+  size?: number;
+}
+
+/** The thumbnail of a photo that is stored on this phone. */
+export function ProductPhoto({ name, photoKey, size }: ProductPhotoProps): ReactElement {
+  const { photos } = useServices();
+  return <Thumbnail name={name} uri={photoKey ? photos.getUri(photoKey) : null} size={size} />;
+}

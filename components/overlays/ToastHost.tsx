@@ -1,0 +1,74 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radii, shadows, spacing } from '../../constants/theme';
+import { createThemedStyles } from '../../hooks/useTheme';
+import { Icon } from '../Icon';
+import { LinkButton } from '../LinkButton';
+import { Text } from '../Text';
+import { hideToast, useToastStore } from './toastStore';
+
+const SHORT_DURATION_MS = 2500;
+const LONG_DURATION_MS = 7000;
+/** Clears both the tab bar and a screen's footer. */
+const BOTTOM_OFFSET = 82;
+
+export function ToastHost(): ReactElement | null {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const toast = useToastStore((state) => state.toast);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const needsAttention = toast.action !== undefined || toast.tone === 'danger';
+    const timer = setTimeout(hideToast, needsAttention ? LONG_DURATION_MS : SHORT_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) return null;
+  const { message, tone, action } = toast;
+  return (
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[styles.anchor, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+    >
+      <Animated.View entering={FadeInDown.duration(180)} style={styles.toast}>
+        <Icon
+          name={tone === 'danger' ? 'alert-circle' : 'checkmark-circle'}
+          color={tone === 'danger' ? 'toastAction' : 'onHeader'}
+        />
+        <Text variant="detail" weight="medium" color="onHeader" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <LinkButton
+            label={action.label}
+            color="toastAction"
+            onPress={() => {
+              hideToast();
+              return action.onPress();
+            }}
+          />
+        )}
+      </Animated.View>
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  anchor: { position: 'absolute', left: spacing.gutter, right: spacing.gutter },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    padding: 14,
+    borderRadius: radii.button,
+    backgroundColor: colors.toast,
+    boxShadow: shadows.raised,
+  },
+  message: { flex: 1 },
+}));

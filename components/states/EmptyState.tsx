@@ -1,0 +1,52 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Tone } from '../../constants/colors';
+import type { PressHandler } from '../../hooks/useAsyncPress';
+import { Button } from '../Button';
+import type { IconName } from '../Icon';
+import { Column } from '../layout/Stack';
+import { Text } from '../Text';
+import { Illustration } from './Illustration';
+
+interface EmptyStateProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  message?: string;
+  action?: { label: string; onPress: PressHandler; icon?: IconName };
+  /** Secondary actions, under the main one. */
+  children?: ReactNode;
+}
+
+export function EmptyState({
+  icon,
+  tone = 'highlight',
+  title,
+  message,
+  action,
+  children,
+}: EmptyStateProps): ReactElement {
+  return (
+    <Column align="center" justify="center" gap={6} style={styles.state}>
+      <Illustration icon={icon} tone={tone} />
+      <Text role="heading" variant="title" align="center" style={styles.title}>
+        {title}
+      </Text>
+      {message ? (
+        <Text color="muted" align="center" style={styles.message}>
+          {message}
+        </Text>
+      ) : null}
+      {action && <Button {...action} style={styles.action} />}
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: { flexGrow: 1, paddingHorizontal: 16, paddingVertical: 24 },
+  title: { marginTop: 10 },
+  message: { maxWidth: 300 },
+  action: { marginTop: 12, paddingHorizontal: 24 },
+});

@@ -1,0 +1,1 @@
+export const LEDGER_DATABASE_NAME = 'ledger.db';

@@ -1,0 +1,32 @@
+import { createInstance, type i18n } from 'i18next';
+// Hermes has no Intl.PluralRules, which i18next requires.
+import 'intl-pluralrules';
+
+import { en } from './en';
+import { zhHans } from './zh-Hans';
+
+export type Language = 'en' | 'zh-Hans';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+/** Maps a BCP 47 tag to the nearest supported language. */
+export function resolveLanguage(languageTag: string): Language {
+  return languageTag.toLowerCase().startsWith('zh') ? 'zh-Hans' : 'en';
+}
+
+export function createI18n(language: Language): i18n {
+  const instance = createInstance({
+    lng: language,
+    fallbackLng: 'en',
+    resources: { en: { translation: en }, 'zh-Hans': { translation: zhHans } },
+    // React Native renders strings as text, so there is no markup to escape.
+    interpolation: { escapeValue: false },
+    initAsync: false,
+  });
+  void instance.init();
+  return instance;
+}
