@@ -51,7 +51,7 @@ export function createDeviceServices({ serverUrl }: { serverUrl: string }): Serv
     ...base,
     backup: createServerBackupServices(base),
     priceLists: createServerPriceListServices(base),
-    scanner: createCameraScannerServices(base),
+    scanner: createCameraScannerServices(),
     tracking: createServerTrackingServices(base),
   };
 }

@@ -73,7 +73,7 @@ export async function createBrowserServices(
     ...base,
     backup: createServerBackupServices(base),
     priceLists: createServerPriceListServices(base),
-    scanner: createFakeScannerServices(base),
+    scanner: createFakeScannerServices(),
     tracking: createServerTrackingServices(base),
   };
 }

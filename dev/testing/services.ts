@@ -57,7 +57,7 @@ export function createTestServices(overrides: Partial<Services> = {}) {
     ...defaults,
     backup: createFakeBackupServices(base),
     priceLists: createFakePriceListServices(base),
-    scanner: createFakeScannerServices(base),
+    scanner: createFakeScannerServices(),
     tracking: createFakeTrackingServices(base),
   } satisfies Services;
   Object.assign(services, overrides);

@@ -1,0 +1,3 @@
+import { ScannerScreen } from './ScannerScreen';
+
+export const scannerScreens = { Scanner: ScannerScreen };

@@ -1,0 +1,22 @@
+export default {
+  title: 'Scan tracking number',
+  trackingNumber: 'Tracking number',
+  placeholder: 'Type or scan',
+  scan: 'Scan barcode',
+  hint: 'Point the camera at the long barcode on the parcel label.',
+  ignored: {
+    productCode: 'That is a product barcode. Find the one on the parcel label.',
+    link: 'That code is a web link. Find the long barcode on the label.',
+    otherContent: 'That code holds no tracking number. Try another on the label.',
+  },
+  torchOn: 'Torch on',
+  torchOff: 'Torch off',
+  typeInstead: 'Type it in',
+  useCamera: 'Use the camera',
+  useNumber: 'Use this number',
+  deniedTitle: 'Camera access is off',
+  deniedMessage: 'Allow the camera in your phone’s settings, or type the number above.',
+  openSettings: 'Open phone settings',
+  failedTitle: 'The camera did not start',
+  failedMessage: 'Another app may be using it. You can type the number above.',
+};

@@ -1,0 +1,22 @@
+export default {
+  title: '扫描快递单号',
+  trackingNumber: '快递单号',
+  placeholder: '输入或扫码',
+  scan: '扫描条码',
+  hint: '把快递面单上的条形码放入框内。',
+  ignored: {
+    productCode: '这是商品条码，请扫快递面单上的条形码。',
+    link: '这是网址二维码，请扫面单上的条形码。',
+    otherContent: '这个码里没有快递单号，请换一个试试。',
+  },
+  torchOn: '打开手电筒',
+  torchOff: '关闭手电筒',
+  typeInstead: '手动输入',
+  useCamera: '用相机扫码',
+  useNumber: '使用这个单号',
+  deniedTitle: '没有相机权限',
+  deniedMessage: '请在系统设置中允许使用相机，或在上方输入单号。',
+  openSettings: '打开系统设置',
+  failedTitle: '相机没能启动',
+  failedMessage: '相机可能被其他应用占用，可以在上方输入单号。',
+};
