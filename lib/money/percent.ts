@@ -5,6 +5,10 @@ import type { ParseResult } from './parseResult';
 /** 100% in basis points. */
 export const BASIS_POINTS_PER_WHOLE = 10_000;
 
+export function isValidPercent(basisPoints: number): boolean {
+  return Number.isInteger(basisPoints) && basisPoints >= 0 && basisPoints <= BASIS_POINTS_PER_WHOLE;
+}
+
 /** Parses a percentage from 0 to 100, with at most 2 decimals, into basis points. */
 export function parsePercent(text: string): ParseResult<number> {
   const result = parseScaledDecimal(normalizeNumberText(text).replace(/ ?%$/, ''), 2);

@@ -13,21 +13,22 @@ export function foldSearchText(text: string): string {
     .trim();
 }
 
-/**
- * Matches a prefix of `initials` or a substring of `search_name` against a folded `query`.
- * `instr` has no wildcards, so `%` and `_` are ordinary characters.
- */
-export function buildNameCondition(query: string): SqlFragment {
-  return {
-    sql: '(instr(initials, ?) = 1 OR instr(search_name, ?) > 0)',
-    parameters: [query, query],
-  };
+export interface NameSearch {
+  /** Matches a prefix of `initials` or a substring of `search_name`. */
+  condition: SqlFragment;
+  /** A leading ORDER BY term, with its comma, that puts prefix matches first. */
+  rank: SqlFragment;
 }
 
-/** An ORDER BY term that puts prefix matches before substring matches. */
-export function buildNameRank(query: string): SqlFragment {
+/** `instr` has no wildcards, so `%` and `_` are ordinary characters. A blank text matches all. */
+export function buildNameSearch(searchText: string): NameSearch {
+  const query = foldSearchText(searchText);
+  if (query === '') {
+    return { condition: { sql: 'TRUE', parameters: [] }, rank: { sql: '', parameters: [] } };
+  }
+  const parameters = [query, query];
   return {
-    sql: '(instr(initials, ?) = 1 OR instr(search_name, ?) = 1) DESC',
-    parameters: [query, query],
+    condition: { sql: '(instr(initials, ?) = 1 OR instr(search_name, ?) > 0)', parameters },
+    rank: { sql: '(instr(initials, ?) = 1 OR instr(search_name, ?) = 1) DESC,', parameters },
   };
 }

@@ -1,0 +1,122 @@
+import type { SqlExecutor } from '../database/connection';
+import { TRACKING_KEY, TRACKING_SUFFIX, TRACKING_SUFFIX_LENGTH } from '../database/schema/orders';
+import { getRequiredRow, joinFragments, type SqlFragment } from '../database/statements';
+import { buildNameSearch, foldSearchText } from '../search/searchText';
+import {
+  buildLimitClause,
+  selectFilteredOrders,
+  selectFromLines,
+  selectFromOrders,
+  type OrderCursor,
+  type OrderFilter,
+  type OrderSelection,
+} from './orderFilter';
+
+/** How many of the newest orders are tested one by one before the search turns to the indexes. */
+export const SCAN_ORDER_COUNT = 300;
+
+export function hasSearchText({ searchText = '' }: OrderFilter): boolean {
+  return foldSearchText(searchText) !== '';
+}
+
+/** Matches the order number, or the start or end of the order's or its box's tracking number. */
+function buildReferenceCondition(searchText: string): SqlFragment {
+  const query = searchText.normalize('NFKC').replace(/\s/g, '').toUpperCase();
+  const orderNumber = /^#?(\d{1,12})$/.exec(query)?.[1];
+  const conditions: SqlFragment[] = [
+    { sql: 'number = ?', parameters: [orderNumber ? Number(orderNumber) : null] },
+  ];
+  if (query.length >= TRACKING_SUFFIX_LENGTH) {
+    const sql = `(tracking_number IS NOT NULL AND ${TRACKING_KEY} >= ? AND ${TRACKING_KEY} < ?)
+      OR (tracking_number IS NOT NULL AND ${TRACKING_SUFFIX} = ?
+        AND substr(${TRACKING_KEY}, -length(?)) = ?)`;
+    const suffix = query.slice(-TRACKING_SUFFIX_LENGTH);
+    const parameters = [query, `${query}\uffff`, suffix, query, query];
+    conditions.push(
+      { sql, parameters },
+      { sql: `box_id IN (SELECT id FROM boxes WHERE ${sql})`, parameters },
+    );
+  }
+  return joinFragments(conditions, ' OR ');
+}
+
+/** Finds the matching contacts, products and references first, then their orders by index. */
+function selectByIndexes(selection: OrderSelection): SqlFragment {
+  const searchText = selection.filter.searchText ?? '';
+  const { sql: nameSql, parameters } = buildNameSearch(searchText).condition;
+  const reference = buildReferenceCondition(searchText);
+  const branches = [
+    selectFromOrders(selection, 'INDEXED BY orders_by_contact', [
+      { sql: `contact_id IN (SELECT id FROM contacts WHERE ${nameSql})`, parameters },
+    ]),
+    selectFromLines(selection, {
+      sql: `product_id IN (SELECT id FROM products WHERE ${nameSql})`,
+      parameters,
+    }),
+    selectFromOrders(selection, 'NOT INDEXED', [
+      { ...reference, sql: `number IN (SELECT number FROM orders WHERE ${reference.sql})` },
+    ]),
+  ];
+  const union = joinFragments(
+    branches.map((branch) => ({ ...branch, sql: `SELECT * FROM (${branch.sql})` })),
+    ' UNION ',
+  );
+  return { ...union, sql: `${union.sql} ${buildLimitClause(selection.limit)}` };
+}
+
+/** Tests the search on each of `candidates`, which are newest first. */
+function selectByScan(selection: OrderSelection, candidates: SqlFragment): SqlFragment {
+  const searchText = selection.filter.searchText ?? '';
+  const name = buildNameSearch(searchText).condition;
+  const reference = buildReferenceCondition(searchText);
+  return {
+    sql: `SELECT orderDate, number FROM (${candidates.sql}) AS candidate
+      WHERE (SELECT 1 FROM orders NOT INDEXED WHERE orders.number = candidate.number AND (
+        ${reference.sql}
+        OR (SELECT 1 FROM contacts WHERE id = contact_id AND ${name.sql})
+        OR (SELECT 1 FROM order_lines CROSS JOIN products ON products.id = product_id
+            WHERE order_id = orders.id AND ${name.sql})))
+      ${buildLimitClause(selection.limit)}`,
+    parameters: [
+      ...candidates.parameters,
+      ...reference.parameters,
+      ...name.parameters,
+      ...name.parameters,
+    ],
+  };
+}
+
+/** Selects the `orderDate` and `number` of every order that matches `filter`, unsorted. */
+export function selectAllMatchingOrders(filter: OrderFilter): SqlFragment {
+  const selection = { filter, cursor: null, limit: null };
+  if (!hasSearchText(filter)) return selectFilteredOrders(selection);
+  const hasFewCandidates = filter.contactId || filter.boxId;
+  return hasFewCandidates
+    ? selectByScan(selection, selectFilteredOrders(selection))
+    : selectByIndexes(selection);
+}
+
+/**
+ * Returns the sort keys of one page. A common search text fills the page from the newest orders,
+ * and a rare one matches few contacts and products, so neither reads the whole ledger.
+ */
+export async function readOrderKeys(
+  executor: SqlExecutor,
+  selection: OrderSelection & { limit: number },
+): Promise<OrderCursor[]> {
+  function readKeys({ sql, parameters }: SqlFragment): Promise<OrderCursor[]> {
+    return executor.getAllAsync<OrderCursor>(sql, parameters);
+  }
+
+  if (!hasSearchText(selection.filter)) return readKeys(selectFilteredOrders(selection));
+
+  const candidates = selectFilteredOrders({ ...selection, limit: SCAN_ORDER_COUNT });
+  const keys = await readKeys(selectByScan(selection, candidates));
+  if (keys.length === selection.limit) return keys;
+  const { candidateCount } = await getRequiredRow<{ candidateCount: number }>(
+    executor,
+    `SELECT count(*) AS candidateCount FROM (${candidates.sql})`,
+    candidates.parameters,
+  );
+  return candidateCount < SCAN_ORDER_COUNT ? keys : readKeys(selectByIndexes(selection));
+}

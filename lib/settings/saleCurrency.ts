@@ -1,0 +1,100 @@
+import type { SqlExecutor } from '../database/connection';
+import type { Database } from '../database/database';
+import { LedgerError } from '../database/ledgerError';
+import { updateRows } from '../database/statements';
+import { assertAmount, assertCurrency, assertRate } from '../database/validation';
+import { tryConvertAmount } from '../money/conversion';
+import type { Product } from '../products/product';
+import { buildPriceColumns, readAllProducts } from '../products/productRows';
+import { writeDefaultRate } from '../rates/rates';
+import { readSettings } from './settings';
+
+export interface SaleCurrencyChange {
+  saleCurrency: string;
+  /** New currency per unit of the current one. May be null when no product has a price above 0. */
+  exchangeRate: string | null;
+}
+
+export interface SaleCurrencyPreview {
+  previousCurrency: string;
+  /** The number of products whose prices would be converted. */
+  productCount: number;
+  /** `newPrice` is null while `exchangeRate` is null. */
+  examples: { productId: string; name: string; oldPrice: number; newPrice: number | null }[];
+}
+
+const EXAMPLE_COUNT = 5;
+
+function findFirstPrice(product: Product): number {
+  return [product.retailPrice, ...product.agentPrices].find((price) => price) ?? 0;
+}
+
+async function readPricedProducts(executor: SqlExecutor): Promise<Product[]> {
+  return (await readAllProducts(executor)).filter((product) => findFirstPrice(product) > 0);
+}
+
+export function previewSaleCurrencyChange(
+  database: Database,
+  { saleCurrency, exchangeRate }: SaleCurrencyChange,
+): Promise<SaleCurrencyPreview> {
+  return database.read(async (executor) => {
+    const { saleCurrency: previousCurrency } = await readSettings(executor);
+    const products = await readPricedProducts(executor);
+    const conversion = { fromCurrency: previousCurrency, toCurrency: saleCurrency, exchangeRate };
+    return {
+      previousCurrency,
+      productCount: products.length,
+      examples: products.slice(0, EXAMPLE_COUNT).map((product) => ({
+        productId: product.id,
+        name: product.name,
+        oldPrice: findFirstPrice(product),
+        newPrice: tryConvertAmount(findFirstPrice(product), conversion),
+      })),
+    };
+  });
+}
+
+/** Converts every product's sale prices. Saved orders and boxes keep their currency. */
+export function changeSaleCurrency(database: Database, change: SaleCurrencyChange): Promise<void> {
+  return database.write((executor) => writeSaleCurrency(executor, change));
+}
+
+export async function writeSaleCurrency(
+  executor: SqlExecutor,
+  { saleCurrency, exchangeRate }: SaleCurrencyChange,
+): Promise<void> {
+  assertCurrency(saleCurrency);
+  assertRate(exchangeRate);
+  const { saleCurrency: fromCurrency } = await readSettings(executor);
+  if (fromCurrency === saleCurrency) return;
+
+  function convertPrice(price: number | null): number | null {
+    if (price === null) return null;
+    const newPrice = tryConvertAmount(price, {
+      fromCurrency,
+      toCurrency: saleCurrency,
+      exchangeRate,
+    });
+    if (newPrice === null) {
+      throw new LedgerError('rateRequired', `no rate from ${fromCurrency} to ${saleCurrency}`);
+    }
+    assertAmount(newPrice, 'converted price');
+    return newPrice;
+  }
+
+  const rows = (await readPricedProducts(executor)).map((product) => ({
+    id: product.id,
+    ...buildPriceColumns(convertPrice(product.retailPrice), product.agentPrices.map(convertPrice)),
+    updated_at: Date.now(),
+  }));
+  await updateRows(executor, 'products', rows);
+  await executor.runAsync('UPDATE ledger_settings SET sale_currency = ?', [saleCurrency]);
+  if (exchangeRate !== null) {
+    // Goods bought in the former sale currency now need this rate.
+    await writeDefaultRate(executor, {
+      purchaseCurrency: fromCurrency,
+      saleCurrency,
+      exchangeRate,
+    });
+  }
+}
