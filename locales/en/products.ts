@@ -19,6 +19,7 @@ export default {
   empty: {
     title: 'No products yet',
     message: 'Add what you sell once, and its cost and prices fill in on every order.',
+    pickerMessage: 'Add one on the Products tab first.',
     import: 'Import from a spreadsheet',
     archivedTitle: 'Nothing archived',
     archivedMessage: 'Products you no longer sell are kept here, with their order history.',

@@ -19,6 +19,7 @@ export default {
   empty: {
     title: '还没有商品',
     message: '商品只需录一次，开单时自动带出进价和售价。',
+    pickerMessage: '请先到“商品”页添加。',
     import: '从表格导入',
     archivedTitle: '没有已归档的商品',
     archivedMessage: '不再卖的商品会连同订单记录保留在这里。',
