@@ -1,0 +1,3 @@
+import { SignInScreen } from './SignInScreen';
+
+export const accountScreens = { SignIn: SignInScreen };
