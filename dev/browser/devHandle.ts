@@ -1,4 +1,4 @@
-import { CommonActions } from '@react-navigation/native';
+import { CommonActions, StackActions } from '@react-navigation/native';
 import { backupDatabaseAsync, deserializeDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import { navigationRef } from '../../app/navigationRef';
@@ -38,7 +38,7 @@ export function createDevHandle(services: BrowserServices, start: () => void): D
     clearStorage: () => clearStorage(services),
     start,
     isNavigationReady: () => navigationRef.isReady(),
-    navigate: (route, params) => navigationRef.dispatch(CommonActions.navigate(route, params)),
+    navigate,
     async queryLedger<Row>(sql: string, parameters: SqlValue[] = []): Promise<Row[]> {
       const connection = await openDatabaseAsync(LEDGER_DATABASE_NAME, { useNewConnection: true });
       return connection.getAllAsync<Row>(sql, parameters).finally(() => connection.closeAsync());
@@ -71,4 +71,16 @@ async function clearStorage({ files, serverUrl }: BrowserServices): Promise<void
     const isKept = path.startsWith(PHOTO_DIRECTORY) || path.startsWith(LEDGER_CACHE_DIRECTORY);
     if (!isKept) await files.delete(path);
   }
+}
+
+/** Also accepts the name of a tab. A release bundle ignores an unknown route, so this throws. */
+function navigate(route: string, params?: object): void {
+  const isStackRoute = navigationRef.getRootState()?.routeNames.includes(route);
+  navigationRef.dispatch(
+    isStackRoute
+      ? CommonActions.navigate(route, params)
+      : StackActions.popTo('Tabs', { screen: route, params }),
+  );
+  const tabNames = navigationRef.getRootState()?.routes[0]?.state?.routeNames;
+  if (!isStackRoute && !tabNames?.includes(route)) throw new Error(`Unknown route "${route}"`);
 }
