@@ -18,6 +18,8 @@ export interface OrderFilter {
   boxId?: string | null;
   /** True keeps only orders that are in no box. */
   unboxed?: boolean;
+  /** True keeps only orders with a line whose cost is missing. */
+  missingCost?: boolean;
   saleCurrency?: string | null;
 }
 
@@ -65,6 +67,7 @@ function buildOrderConditions(filter: OrderFilter): SqlFragment[] {
     ...buildCondition('contact_id = ?', filter.contactId),
     ...buildCondition('box_id = ?', filter.boxId),
     ...(filter.unboxed ? [{ sql: 'box_id IS NULL', parameters: [] }] : []),
+    ...(filter.missingCost ? [{ sql: 'missing_cost_count > 0', parameters: [] }] : []),
     ...buildCondition(
       '(SELECT 1 FROM order_lines AS line WHERE order_id = orders.id AND +line.product_id = ?)',
       filter.productId,
@@ -144,6 +147,7 @@ export function selectFromLines(
 function chooseIndex(filter: OrderFilter): string {
   if (filter.boxId) return 'orders_by_box';
   if (filter.contactId) return 'orders_by_contact';
+  if (filter.missingCost) return 'orders_with_missing_cost';
   if (filter.statusId) return 'orders_by_status';
   const flags = [filter.paid, filter.supplierPaid, filter.shipped];
   if (flags.some((flag) => typeof flag === 'boolean')) return 'orders_by_flags';

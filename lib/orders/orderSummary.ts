@@ -34,8 +34,9 @@ const CURRENT_CURRENCY_FIRST =
 
 /** Returns rows with `sale_currency`, `order_count` and `amount_due`, from a rollup if one fits. */
 function selectSummarySource(filter: OrderFilter): SqlFragment {
-  const { startDate, endDate, contactId, productId, boxId } = filter;
-  if (hasSearchText(filter) || startDate || endDate || contactId || productId || boxId) {
+  const { startDate, endDate, contactId, productId, boxId, missingCost } = filter;
+  const fieldsOutsideRollup = [startDate, endDate, contactId, productId, boxId, missingCost];
+  if (hasSearchText(filter) || fieldsOutsideRollup.some(Boolean)) {
     const matches = selectAllMatchingOrders(filter);
     return {
       sql: `SELECT sale_currency, 1 AS order_count, amount_due

@@ -1,3 +1,4 @@
+import { BACKUP_SCHEMA } from './backup';
 import { CATALOG_SCHEMA } from './catalog';
 import { IMPORTS_SCHEMA } from './imports';
 import { ORDERS_SCHEMA } from './orders';
@@ -15,6 +16,7 @@ const MODULES: readonly SchemaModule[] = [
   PRICE_LISTS_SCHEMA,
   TRACKING_SCHEMA,
   IMPORTS_SCHEMA,
+  BACKUP_SCHEMA,
 ];
 
 export const SCHEMA_SQL = MODULES.map((module) => module.sql).join('\n');

@@ -69,6 +69,7 @@ export const ORDERS_SCHEMA: SchemaModule = {
       WHERE status_id IS NOT NULL;
     CREATE INDEX orders_by_contact ON orders (contact_id, order_date);
     CREATE INDEX orders_by_box ON orders (box_id, order_date);
+    CREATE INDEX orders_with_missing_cost ON orders (order_date) WHERE missing_cost_count > 0;
     CREATE INDEX orders_by_deletion ON orders (deleted_at) WHERE deleted_at IS NOT NULL;
     CREATE INDEX orders_by_tracking_key ON orders (${TRACKING_KEY})
       WHERE tracking_number IS NOT NULL;
