@@ -7,18 +7,30 @@ import { useQuery } from '@tanstack/react-query';
 import { loadAsync as loadFonts } from 'expo-font';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 
+import { loadSession } from '../features/account/useSession';
+import { loadDrafts } from '../features/orders/editor/draftStore';
 import { DatabaseContext } from '../hooks/useDatabase';
+import { useLedgerQuery } from '../hooks/useLedgerQuery';
 import { loadPreferences } from '../hooks/usePreferences';
 import { useServices } from '../hooks/useServices';
+import { SettingsContext } from '../hooks/useSettings';
 import { openDatabase, type Database } from '../lib/database/database';
 import { LEDGER_DATABASE_NAME } from '../lib/database/databaseName';
+import { getSettings, type LedgerSettings } from '../lib/settings/settings';
 import type { Services } from '../services/services';
 import { FailureScreen } from './FailureScreen';
 
-async function startApp({ databases, preferences }: Services): Promise<Database> {
+interface OpenLedger {
+  database: Database;
+  initialSettings: LedgerSettings;
+}
+
+async function startApp({ databases, preferences, secureStore }: Services): Promise<OpenLedger> {
   const [database] = await Promise.all([
     databases.open(LEDGER_DATABASE_NAME).then(openDatabase),
     loadPreferences(preferences),
+    loadDrafts(preferences),
+    loadSession(secureStore),
     loadFonts({
       Poppins_400Regular,
       Poppins_500Medium,
@@ -27,14 +39,25 @@ async function startApp({ databases, preferences }: Services): Promise<Database>
       ...Ionicons.font,
     }),
   ]);
-  return database;
+  return { database, initialSettings: await getSettings(database) };
+}
+
+function SettingsProvider({
+  initialSettings,
+  children,
+}: {
+  initialSettings: LedgerSettings;
+  children: ReactNode;
+}): ReactElement {
+  const { data: settings = initialSettings } = useLedgerQuery(['settings'], getSettings);
+  return <SettingsContext value={settings}>{children}</SettingsContext>;
 }
 
 /** Keeps the splash screen up until the ledger, preferences and fonts have loaded. */
 export function Startup({ children }: { children: ReactNode }): ReactElement | null {
   const services = useServices();
   const {
-    data: database,
+    data: ledger,
     isPending,
     isError,
     refetch,
@@ -50,7 +73,13 @@ export function Startup({ children }: { children: ReactNode }): ReactElement | n
     if (!isPending) services.splashScreen.hide();
   }, [isPending, services]);
 
-  if (database) return <DatabaseContext value={database}>{children}</DatabaseContext>;
+  if (ledger) {
+    return (
+      <DatabaseContext value={ledger.database}>
+        <SettingsProvider initialSettings={ledger.initialSettings}>{children}</SettingsProvider>
+      </DatabaseContext>
+    );
+  }
   return isError ? (
     <FailureScreen messageKey="common.openFailedMessage" onRetry={() => refetch()} />
   ) : null;

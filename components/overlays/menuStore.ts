@@ -14,7 +14,7 @@ export interface MenuItem {
   onPress: () => unknown;
 }
 
-interface MenuRequest {
+export interface MenuRequest {
   title: string;
   subtitle?: string;
   items: MenuItem[];

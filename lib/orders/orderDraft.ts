@@ -1,0 +1,145 @@
+import type { Contact } from '../contacts/contact';
+import { createId } from '../database/id';
+import { getToday, type LocalDate } from '../dates/localDate';
+import { formatAmountInput } from '../money/format';
+import type { PriceLevel } from '../products/product';
+import type { PrefilledLine } from './linePrefill';
+import { ORDER_DEFAULTS, type OrderInput } from './order';
+import type { PaidSwitch } from './saveOrder';
+
+export type DraftContact = Pick<Contact, 'id' | 'name' | 'agentLevel'>;
+
+export interface DraftLine {
+  productId: string;
+  name: string;
+  photoKey: string | null;
+  /** The product was created from this draft, and takes its prices from this line. */
+  isNewProduct: boolean;
+  variant: string;
+  quantity: string;
+  priceLevel: PriceLevel;
+  retailFallback: boolean;
+  unitSale: string;
+  unitCost: string;
+  purchaseCurrency: string;
+  /**
+   * The line's stored rate, where it differs from the draft's rate for its currency, as it can in
+   * an imported order. It applies until the seller edits that rate.
+   */
+  ownRate: { exchangeRate: string; draftRate: string } | null;
+}
+
+/** An order as the seller types it. Numbers are text, so that invalid input is kept too. */
+export interface OrderDraft {
+  id: string;
+  /** The `updatedAt` of the order being edited; null for a new order. */
+  baseUpdatedAt: number | null;
+  contact: DraftContact | null;
+  orderDate: LocalDate;
+  saleCurrency: string;
+  lines: DraftLine[];
+  /** By purchase currency. */
+  rates: Record<string, string>;
+  shippingFee: string;
+  otherFees: string;
+  discount: string;
+  paidSwitch: PaidSwitch;
+  supplierPaid: boolean;
+  shipped: boolean;
+  statusId: string | null;
+  trackingNumber: string;
+  carrierCode: string | null;
+  hasOwnRecipient: boolean;
+  recipientName: string;
+  recipientPhone: string;
+  recipientAddress: string;
+  note: string;
+}
+
+export function formatOptionalAmount(amount: number | null, currency: string): string {
+  return amount === null ? '' : formatAmountInput(amount, currency);
+}
+
+export function buildDraftContact({ id, name, agentLevel }: Contact): DraftContact {
+  return { id, name, agentLevel };
+}
+
+export function buildDraftLine(
+  line: PrefilledLine,
+  saleCurrency: string,
+  photoKey: string | null,
+): DraftLine {
+  return {
+    productId: line.productId,
+    name: line.name,
+    photoKey,
+    isNewProduct: false,
+    variant: line.variant,
+    quantity: String(line.quantity),
+    priceLevel: line.priceLevel,
+    retailFallback: line.retailFallback,
+    unitSale: formatOptionalAmount(line.unitSale, saleCurrency),
+    unitCost: formatOptionalAmount(line.unitCost, line.purchaseCurrency),
+    purchaseCurrency: line.purchaseCurrency,
+    ownRate: null,
+  };
+}
+
+interface DraftSource {
+  contact: Contact | null;
+  /** One for each line. */
+  photoKeys: (string | null)[];
+  baseUpdatedAt: number | null;
+}
+
+export function buildOrderDraft(
+  input: Omit<OrderInput, 'contactId'>,
+  { contact, photoKeys, baseUpdatedAt }: DraftSource,
+): OrderDraft {
+  const rates: Record<string, string> = {};
+  const lines = input.lines.map((line, index) => {
+    const draftLine = buildDraftLine(line, input.saleCurrency, photoKeys[index] ?? null);
+    const { exchangeRate, purchaseCurrency } = line;
+    if (exchangeRate === null) return draftLine;
+    const draftRate = (rates[purchaseCurrency] ??= exchangeRate);
+    return draftRate === exchangeRate
+      ? draftLine
+      : { ...draftLine, ownRate: { exchangeRate, draftRate } };
+  });
+  const formatFee = (amount: number): string =>
+    formatOptionalAmount(amount || null, input.saleCurrency);
+  return {
+    id: input.id,
+    baseUpdatedAt,
+    contact: contact && buildDraftContact(contact),
+    orderDate: input.orderDate,
+    saleCurrency: input.saleCurrency,
+    lines,
+    rates,
+    shippingFee: formatFee(input.shippingFee),
+    otherFees: formatFee(input.otherFees),
+    discount: formatFee(input.discount),
+    paidSwitch: 'unchanged',
+    supplierPaid: input.supplierPaid,
+    shipped: input.shipped,
+    statusId: input.statusId,
+    trackingNumber: input.trackingNumber ?? '',
+    carrierCode: input.carrierCode,
+    hasOwnRecipient: Boolean(input.recipientName || input.recipientPhone || input.recipientAddress),
+    recipientName: input.recipientName ?? '',
+    recipientPhone: input.recipientPhone ?? '',
+    recipientAddress: input.recipientAddress ?? '',
+    note: input.note ?? '',
+  };
+}
+
+export function buildEmptyDraft(saleCurrency: string, contact: Contact | null): OrderDraft {
+  const input = {
+    ...ORDER_DEFAULTS,
+    id: createId(),
+    orderDate: getToday(),
+    saleCurrency,
+    lines: [],
+  };
+  return buildOrderDraft(input, { contact, photoKeys: [], baseUpdatedAt: null });
+}
