@@ -1,8 +1,7 @@
 import type { Language } from '../../locales';
+import type { LedgerSize } from '../demo/generateLedger';
 
 export type LedgerKind = 'empty' | 'demo' | 'stress';
 
-export interface LedgerRequest {
-  kind: LedgerKind;
-  language: Language;
-}
+export type LedgerRequest =
+  { kind: LedgerKind; language: Language } | ({ kind: 'generated' } & LedgerSize);

@@ -1,12 +1,26 @@
 import { openDatabase } from '../../lib/database/database';
 import { LEDGER_DATABASE_NAME } from '../../lib/database/databaseName';
 import type { Services } from '../../services/services';
+import { loadDemoLedger } from '../demo/demoLedger';
+import { generateLedger } from '../demo/generateLedger';
+import { loadStressLedger } from '../demo/stressLedger';
 import type { LedgerRequest } from './ledgerRequest';
 
 /** Deletes the ledger and builds the requested one. The app must not have the database open. */
-export async function replaceLedger(services: Services, request: LedgerRequest): Promise<void> {
-  await services.databases.delete(LEDGER_DATABASE_NAME);
-  const database = await openDatabase(await services.databases.open(LEDGER_DATABASE_NAME));
-  await database.close();
-  if (request.kind !== 'empty') throw new Error('dev/demo has not landed yet');
+export async function replaceLedger(
+  { databases, photos }: Services,
+  request: LedgerRequest,
+): Promise<void> {
+  await databases.delete(LEDGER_DATABASE_NAME);
+  const database = await openDatabase(await databases.open(LEDGER_DATABASE_NAME));
+  try {
+    if (request.kind === 'generated') {
+      await generateLedger(database, request);
+    } else if (request.kind !== 'empty') {
+      const loadLedger = request.kind === 'demo' ? loadDemoLedger : loadStressLedger;
+      await loadLedger(database, { language: request.language, savePhoto: photos.save });
+    }
+  } finally {
+    await database.close();
+  }
 }
