@@ -734,7 +734,7 @@ components:
           maximum: 1000000000000
         photoKey:
           type: string
-          description: A `MediaKey`. Responses leave it out when the item has no photo.
+          description: A `MediaKey`, or null if the item has no photo.
           nullable: true
           pattern: '^[A-Za-z0-9_-]{1,64}(\.(jpg|jpeg|png|webp))?$'
     PriceListInput:
