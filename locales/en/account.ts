@@ -46,7 +46,6 @@ export default {
       '{{count, number}} price list is still live. Agents can open it until you sign in and revoke it.',
     liveLists_other:
       '{{count, number}} price lists are still live. Agents can open them until you sign in and revoke them.',
-    unknownLists: 'Any price lists you published stay live until you sign in and revoke them.',
     done: 'Signed out',
   },
   deletion: {

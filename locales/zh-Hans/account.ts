@@ -42,7 +42,6 @@ export default {
     unbacked: '最近的改动还没有备份。',
     liveLists_one: '还有 {{count, number}} 份价目表在分享中。重新登录并撤销之前，代理仍能查看。',
     liveLists_other: '还有 {{count, number}} 份价目表在分享中。重新登录并撤销之前，代理仍能查看。',
-    unknownLists: '已发布的价目表仍然有效，重新登录后才能撤销。',
     done: '已退出登录',
   },
   deletion: {

@@ -1,0 +1,64 @@
+import { AUTOMATIC_INTERVAL_MS, isAutomaticBackupDue } from '../../lib/backup/backupPolicy';
+import { readBackupState } from '../../lib/backup/backupState';
+import { deleteUnusedPhotos, listMissingPhotos } from '../../services/backup/photoFiles';
+import { useSession } from '../account/useSession';
+import { isAutomaticBackupEnabled } from './automaticBackupSetting';
+import { runTask, useBackupStore } from './backupStore';
+import { runBackup, runPhotoDownload, type BackupEnvironment } from './backupTasks';
+
+export const RETRY_DELAY_MS = 10 * 60 * 1000;
+
+/** When each job may next run, in epoch milliseconds. */
+export type Schedule = Record<'backup' | 'photoDownload' | 'photoCleanup', number>;
+
+export function createSchedule(): Schedule {
+  return { backup: 0, photoDownload: 0, photoCleanup: 0 };
+}
+
+/** Checked just before each start, because starting a task would cancel the seller's own. */
+function isIdle(): boolean {
+  return useBackupStore.getState().task === null;
+}
+
+/** Runs the jobs that are due and updates `schedule`. A failed job waits for its next turn. */
+export async function runBackgroundWork(
+  environment: BackupEnvironment,
+  schedule: Schedule,
+): Promise<void> {
+  if (environment.services.appState.getState() !== 'active') return;
+  for (const runJob of [backUpChanges, retryPhotos, cleanUpPhotos]) {
+    if (isIdle()) await runJob(environment, schedule).catch(() => undefined);
+  }
+}
+
+async function backUpChanges(environment: BackupEnvironment, schedule: Schedule): Promise<void> {
+  const { network, preferences } = environment.services;
+  const { status, email } = useSession.getState();
+  if (status !== 'signedIn' || Date.now() < schedule.backup) return;
+  if (!(await isAutomaticBackupEnabled(preferences)) || !(await network.isOnline())) return;
+  if (
+    !isAutomaticBackupDue(await readBackupState(environment.database), email, Date.now()) ||
+    !isIdle()
+  )
+    return;
+  schedule.backup = Date.now() + RETRY_DELAY_MS;
+  await runBackup(environment, { isAutomatic: true });
+  schedule.backup = Date.now() + AUTOMATIC_INTERVAL_MS;
+}
+
+async function retryPhotos(environment: BackupEnvironment, schedule: Schedule): Promise<void> {
+  if (useSession.getState().status !== 'signedIn' || Date.now() < schedule.photoDownload) return;
+  if (!(await environment.services.network.isOnline())) return;
+  schedule.photoDownload = Date.now() + RETRY_DELAY_MS;
+  if ((await listMissingPhotos(environment)).length > 0 && isIdle())
+    await runPhotoDownload(environment, 'maintenance');
+}
+
+async function cleanUpPhotos(environment: BackupEnvironment, schedule: Schedule): Promise<void> {
+  if (Date.now() < schedule.photoCleanup) return;
+  // Once a launch: no form can then have been holding a photo for a week.
+  schedule.photoCleanup = Infinity;
+  await runTask('maintenance', () =>
+    deleteUnusedPhotos(environment, environment.services.preferences, Date.now()),
+  );
+}
