@@ -8,6 +8,7 @@ import {
   scaleRate,
   type RateEntryMode,
 } from '../money/rate';
+import { findDefaultRate, type CurrencyPair, type DefaultRate } from './rates';
 
 /** A rate as the seller types it. */
 export interface RateEntry {
@@ -47,4 +48,16 @@ export function buildRateExample(conversion: Conversion): {
     unitCount *= 10n;
   const amount = Number(unitCount) * 10 ** getCurrency(conversion.fromCurrency).exponent;
   return { amount, convertedAmount: convertAmount(amount, conversion) };
+}
+
+/** Starts from the stored rate of `pair`, or else from the stored rate of the opposite direction. */
+export function suggestRateEntry(
+  rates: readonly DefaultRate[],
+  { purchaseCurrency, saleCurrency }: CurrencyPair,
+): RateEntry {
+  const exchangeRate = findDefaultRate(rates, purchaseCurrency, saleCurrency);
+  const oppositeRate = findDefaultRate(rates, saleCurrency, purchaseCurrency);
+  return exchangeRate === null && oppositeRate !== null
+    ? { text: oppositeRate, mode: 'inverted' }
+    : buildRateEntry(exchangeRate);
 }

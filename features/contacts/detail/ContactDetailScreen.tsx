@@ -1,0 +1,112 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../components/Button';
+import { DetailListHeader } from '../../../components/layout/DetailListHeader';
+import { Screen } from '../../../components/layout/Screen';
+import { ScrollScreen } from '../../../components/layout/ScrollScreen';
+import { Notice } from '../../../components/Notice';
+import { showMenu } from '../../../components/overlays/menuStore';
+import { EmptyNote } from '../../../components/states/EmptyNote';
+import { QueryFallback } from '../../../components/states/QueryFallback';
+import { useLedgerQuery } from '../../../hooks/useLedgerQuery';
+import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { getContact } from '../../../lib/contacts/contactQueries';
+import { OrderList } from '../../orders/list/OrderList';
+import { ContactNotFound } from '../ContactNotFound';
+import { describeContactKind } from '../describeContactKind';
+import { useContactActions } from '../useContactActions';
+import { ContactDetailsCard } from './ContactDetailsCard';
+import { ContactTotalsCard } from './ContactTotalsCard';
+
+export function ContactDetailScreen({
+  route,
+}: StaticScreenProps<{ contactId: string }>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { setArchived, buildMenuItems } = useContactActions();
+  const { contactId } = route.params;
+  const query = useLedgerQuery(['contact', contactId], (database) =>
+    getContact(database, contactId),
+  );
+  const contact = query.data;
+
+  if (!contact || query.isError) {
+    return (
+      <ScrollScreen title={t('contacts.detail.title')}>
+        {contact === null ? <ContactNotFound /> : <QueryFallback query={query} rowCount={3} />}
+      </ScrollScreen>
+    );
+  }
+
+  const dueCurrency = contact.totals.find(({ amountDue }) => amountDue > 0)?.saleCurrency;
+  return (
+    <Screen
+      title={contact.name}
+      subtitle={describeContactKind(contact, t)}
+      actions={[
+        {
+          icon: 'create-outline',
+          label: t('common.edit'),
+          onPress: () => navigation.navigate('ContactEditor', { contactId }),
+        },
+        {
+          icon: 'ellipsis-horizontal',
+          label: t('common.more'),
+          onPress: () =>
+            showMenu({ title: contact.name, items: buildMenuItems(contact, navigation.goBack) }),
+        },
+      ]}
+      footer={
+        <>
+          {dueCurrency !== undefined && (
+            <Button
+              grow
+              variant="secondary"
+              label={t('contacts.detail.receivePayment')}
+              onPress={() =>
+                navigation.navigate('ReceivePayment', { contactId, currency: dueCurrency })
+              }
+            />
+          )}
+          {contact.archived ? (
+            <Button
+              grow
+              icon="arrow-undo-outline"
+              label={t('common.restore')}
+              onPress={() => setArchived(contact, false)}
+            />
+          ) : (
+            <Button
+              grow
+              icon="add"
+              label={t('contacts.actions.newOrder')}
+              onPress={() => navigation.navigate('OrderEditor', { contactId })}
+            />
+          )}
+        </>
+      }
+    >
+      <OrderList
+        filter={{ contactId }}
+        header={
+          <DetailListHeader listTitle={t('contacts.detail.history')}>
+            {contact.totals.map((totals) => (
+              <ContactTotalsCard key={totals.saleCurrency} contactId={contactId} totals={totals} />
+            ))}
+            <ContactDetailsCard contact={contact} />
+            {contact.archived && (
+              <Notice
+                tone="warning"
+                icon="archive-outline"
+                message={t('contacts.detail.archivedNotice')}
+              />
+            )}
+          </DetailListHeader>
+        }
+        empty={<EmptyNote icon="receipt-outline" message={t('contacts.detail.noOrders')} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Badge } from '../../../components/Badge';
+import { PressableCard } from '../../../components/Card';
+import { Column, Row } from '../../../components/layout/Stack';
+import { Text } from '../../../components/Text';
+import { Avatar } from '../../../components/Tile';
+import { useDateFormat } from '../../../hooks/useDateFormat';
+import type { ContactTotals, ContactWithTotals } from '../../../lib/contacts/contact';
+import { describeBalance } from '../describeBalance';
+
+interface ContactCardProps {
+  contact: ContactWithTotals;
+  onPress: () => void;
+  onLongPress: () => void;
+}
+
+function Balances({ totals }: { totals: ContactTotals[] }): ReactElement {
+  const { t } = useTranslation();
+  const openTotals = totals.filter(({ balance }) => balance !== 0);
+  return (
+    <Column align="flex-end" style={styles.balances}>
+      {openTotals.length === 0 && (
+        <Badge tone="success" icon="checkmark-circle" label={t('contacts.balance.settled')} />
+      )}
+      {openTotals.map((currencyTotals) => {
+        const { label, value, color } = describeBalance(currencyTotals, t);
+        return (
+          <Column key={currencyTotals.saleCurrency} align="flex-end">
+            <Text variant="amount" color={color}>
+              {value}
+            </Text>
+            <Text variant="caption" color="muted">
+              {label}
+            </Text>
+          </Column>
+        );
+      })}
+    </Column>
+  );
+}
+
+export function ContactCard({ contact, ...pressProps }: ContactCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatDay } = useDateFormat();
+  const { name, agentLevel, lastOrderDate, totals } = contact;
+  const orderCount = totals.reduce((sum, currencyTotals) => sum + currencyTotals.orderCount, 0);
+  return (
+    <PressableCard {...pressProps}>
+      <Row gap={12}>
+        <Avatar name={name} />
+        <Row grow wrap gap={6}>
+          <Column gap={2} style={styles.identity}>
+            <Text variant="label" numberOfLines={2}>
+              {name}
+              {agentLevel !== null && (
+                <Text variant="caption" weight="semibold" color="highlight">
+                  {` · ${t('common.level', { level: agentLevel })}`}
+                </Text>
+              )}
+            </Text>
+            <Text variant="caption" color="muted">
+              {lastOrderDate === null
+                ? t('contacts.noOrders')
+                : `${t('common.orderCount', { count: orderCount })} · ${formatDay(lastOrderDate)}`}
+            </Text>
+          </Column>
+          {orderCount > 0 && <Balances totals={totals} />}
+        </Row>
+      </Row>
+    </PressableCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { flexGrow: 1, flexBasis: 110, minWidth: 0 },
+  balances: { flexShrink: 1, marginLeft: 'auto' },
+});

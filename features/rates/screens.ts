@@ -1,0 +1,4 @@
+import { RatesScreen } from './RatesScreen';
+import { SaleCurrencyChangeScreen } from './SaleCurrencyChangeScreen';
+
+export const rateScreens = { Rates: RatesScreen, SaleCurrencyChange: SaleCurrencyChangeScreen };

@@ -1,0 +1,42 @@
+import type { Database } from '../database/database';
+import { getRequiredRow } from '../database/statements';
+
+/** Sums of a product's order lines in one sale currency. Fees and discounts belong to orders. */
+export interface ProductTotals {
+  saleCurrency: string;
+  itemCount: number;
+  sale: number;
+  profit: number;
+}
+
+export interface ProductSales {
+  /** The current sale currency first. */
+  totals: ProductTotals[];
+  /** Lines without a cost, which count as 0 in `profit`. */
+  missingCostCount: number;
+}
+
+// The IN lists supply the leading key columns, so both statements seek instead of scanning.
+export function getProductSales(database: Database, productId: string): Promise<ProductSales> {
+  return database.read(async (executor) => {
+    const totals = await executor.getAllAsync<ProductTotals>(
+      `SELECT sale_currency AS saleCurrency, sum(item_count) AS itemCount, sum(sale_total) AS sale,
+         sum(sale_total - cost_total) AS profit
+       FROM product_year_totals
+       WHERE sale_currency IN (SELECT sale_currency FROM currency_totals)
+         AND period IN (SELECT substr(order_date, 1, 4) FROM order_day_totals) AND product_id = ?
+       GROUP BY sale_currency
+       ORDER BY sale_currency <> (SELECT sale_currency FROM ledger_settings), sale_currency`,
+      [productId],
+    );
+    const { missingCostCount } = await getRequiredRow<{ missingCostCount: number }>(
+      executor,
+      `SELECT count(*) AS missingCostCount
+       FROM order_lines CROSS JOIN orders ON orders.number = order_lines.order_number
+       WHERE product_id = ? AND line_cost IS NULL AND deleted_at IS NULL
+         AND order_lines.order_date IN (SELECT order_date FROM missing_cost_day_totals)`,
+      [productId],
+    );
+    return { totals, missingCostCount };
+  });
+}
