@@ -94,3 +94,8 @@ export function getBox(database: Database, id: string): Promise<BoxDetail | null
     };
   });
 }
+
+/** Like `getBox`, without the members and the purchase list. */
+export function getBoxSummary(database: Database, id: string): Promise<Box | null> {
+  return database.read((executor) => readBox(executor, id));
+}

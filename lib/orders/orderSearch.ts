@@ -86,14 +86,29 @@ function selectByScan(selection: OrderSelection, candidates: SqlFragment): SqlFr
   };
 }
 
+/** Collects the numbers from covering indexes, so that each matching order is read only once. */
+function buildMatchedNumberCondition(searchText: string): SqlFragment {
+  const name = buildNameSearch(searchText).condition;
+  const reference = buildReferenceCondition(searchText);
+  return {
+    sql: `number IN (
+      SELECT number FROM orders WHERE contact_id IN (SELECT id FROM contacts WHERE ${name.sql})
+      UNION ALL SELECT order_number FROM order_lines
+        WHERE product_id IN (SELECT id FROM products WHERE ${name.sql})
+      UNION ALL SELECT number FROM orders WHERE ${reference.sql})`,
+    parameters: [...name.parameters, ...name.parameters, ...reference.parameters],
+  };
+}
+
 /** Selects the `orderDate` and `number` of every order that matches `filter`, unsorted. */
 export function selectAllMatchingOrders(filter: OrderFilter): SqlFragment {
   const selection = { filter, cursor: null, limit: null };
   if (!hasSearchText(filter)) return selectFilteredOrders(selection);
   const hasFewCandidates = filter.contactId || filter.boxId;
-  return hasFewCandidates
-    ? selectByScan(selection, selectFilteredOrders(selection))
-    : selectByIndexes(selection);
+  if (hasFewCandidates) return selectByScan(selection, selectFilteredOrders(selection));
+  return selectFromOrders(selection, 'NOT INDEXED', [
+    buildMatchedNumberCondition(filter.searchText ?? ''),
+  ]);
 }
 
 /**

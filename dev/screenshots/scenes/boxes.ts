@@ -1,0 +1,97 @@
+import { getItem } from '../../demo/random';
+import type { Scene, SceneContext } from '../scene';
+
+interface BoxRow {
+  id: string;
+  name: string;
+}
+
+async function findBox(context: SceneContext, clauses = ''): Promise<BoxRow> {
+  const sql = `SELECT id, name FROM boxes ${clauses} ORDER BY created_at DESC, id DESC LIMIT 1`;
+  return getItem(await context.queryLedger<BoxRow>(sql), 0);
+}
+
+function openTab({ navigate }: SceneContext): Promise<void> {
+  return navigate('Tabs', { screen: 'Boxes' });
+}
+
+async function openNewestBox(context: SceneContext, route = 'BoxDetail'): Promise<void> {
+  await context.navigate(route, { boxId: (await findBox(context)).id });
+}
+
+async function openMemberMenu(context: SceneContext): Promise<void> {
+  await openNewestBox(context);
+  const [order] = await context.queryLedger<{ number: number }>(
+    'SELECT min(number) AS number FROM orders WHERE box_id = ?',
+    [(await findBox(context)).id],
+  );
+  await context.press(context.t('boxes.detail.orderActions', { number: order?.number }));
+}
+
+async function openWithFault(context: SceneContext, fault: 'pending' | 'error'): Promise<void> {
+  await context.setReadFault(fault);
+  await openTab(context);
+}
+
+export const scenes: Scene[] = [
+  { name: 'boxes-list', ledger: 'demo', run: openTab },
+  { name: 'boxes-empty', ledger: 'empty', run: openTab },
+  { name: 'boxes-loading', ledger: 'demo', run: (context) => openWithFault(context, 'pending') },
+  { name: 'boxes-error', ledger: 'demo', run: (context) => openWithFault(context, 'error') },
+  { name: 'boxes-detail', ledger: 'demo', run: openNewestBox },
+  { name: 'boxes-detail-whole', ledger: 'demo', height: 1400, run: openNewestBox },
+  {
+    name: 'boxes-detail-shipped',
+    ledger: 'demo',
+    height: 1500,
+    run: async (context) => {
+      const box = await findBox(context, "WHERE carrier_code = 'sf'");
+      await context.navigate('BoxDetail', { boxId: box.id });
+    },
+  },
+  {
+    name: 'boxes-detail-empty',
+    ledger: 'demo',
+    run: async ({ navigate, fill, press, t }) => {
+      await navigate('BoxEditor');
+      await fill(t('boxes.editor.fee'), '4200');
+      await press(t('boxes.editor.save'));
+    },
+  },
+  {
+    name: 'boxes-delete',
+    ledger: 'demo',
+    run: async (context) => {
+      await openNewestBox(context);
+      await context.press(context.t('common.more'));
+      await context.press(context.t('boxes.deleteBox'));
+    },
+  },
+  { name: 'boxes-editor', ledger: 'demo', run: (context) => openNewestBox(context, 'BoxEditor') },
+  {
+    name: 'boxes-editor-errors',
+    ledger: 'empty',
+    run: async ({ navigate, fill, press, t }) => {
+      await navigate('BoxEditor');
+      await fill(t('boxes.name'), '');
+      await fill(t('boxes.editor.fee'), '12.5');
+      await press(t('boxes.editor.save'));
+    },
+  },
+  {
+    name: 'boxes-order-picker',
+    ledger: 'demo',
+    run: async (context) => {
+      await openNewestBox(context, 'BoxOrderPicker');
+      await context.page.getByRole('checkbox').first().click();
+    },
+  },
+  {
+    name: 'boxes-picker',
+    ledger: 'demo',
+    run: async (context) => {
+      await openMemberMenu(context);
+      await context.press(context.t('orders.moveToBox'));
+    },
+  },
+];

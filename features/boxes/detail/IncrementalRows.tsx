@@ -1,0 +1,31 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../components/Button';
+
+const ROWS_PER_STEP = 40;
+
+interface IncrementalRowsProps<Row> {
+  rows: readonly Row[];
+  /** The returned element needs a key. */
+  renderRow: (row: Row) => ReactElement;
+}
+
+/** Rows inside a card are not virtualised, so a large box mounts them in steps. */
+export function IncrementalRows<Row>({ rows, renderRow }: IncrementalRowsProps<Row>): ReactElement {
+  const { t } = useTranslation();
+  const [visibleCount, setVisibleCount] = useState(ROWS_PER_STEP);
+  const hiddenCount = rows.length - visibleCount;
+  return (
+    <>
+      {rows.slice(0, visibleCount).map(renderRow)}
+      {hiddenCount > 0 && (
+        <Button
+          variant="plain"
+          label={t('boxes.detail.showMore', { hiddenCount })}
+          onPress={() => setVisibleCount(visibleCount + ROWS_PER_STEP)}
+        />
+      )}
+    </>
+  );
+}

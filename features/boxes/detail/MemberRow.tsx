@@ -1,0 +1,74 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { IconButton } from '../../../components/IconButton';
+import { Column, Row } from '../../../components/layout/Stack';
+import { Text } from '../../../components/Text';
+import { Avatar } from '../../../components/Tile';
+import { Touchable } from '../../../components/Touchable';
+import { TOUCH_TARGET } from '../../../constants/theme';
+import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { formatMoney } from '../../../lib/money/format';
+import type { OrderListItem } from '../../../lib/orders/order';
+
+interface MemberRowProps {
+  order: OrderListItem;
+  onShowMenu: (order: OrderListItem) => void;
+}
+
+export const MemberRow = memo(function MemberRow({
+  order,
+  onShowMenu,
+}: MemberRowProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { saleCurrency } = order;
+  return (
+    <Row gap={0} style={styles.row}>
+      <Touchable
+        onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
+        onLongPress={() => onShowMenu(order)}
+        style={styles.target}
+      >
+        <Avatar name={order.contactName} size={38} />
+        <Column grow>
+          <Row gap={0} wrap justify="space-between" style={styles.line}>
+            <Text variant="label" numberOfLines={1} style={styles.name}>
+              {order.contactName}
+            </Text>
+            <Text variant="amount" color="primary">
+              {formatMoney(order.sale, saleCurrency)}
+            </Text>
+          </Row>
+          <Row gap={0} wrap justify="space-between" style={styles.line}>
+            <Text variant="caption" color="muted">
+              {t('boxes.detail.shippingShare', {
+                amount: formatMoney(order.boxShare, saleCurrency),
+              })}
+            </Text>
+            <Text variant="caption" weight="medium" color={order.paid ? 'success' : 'warning'}>
+              {order.paid
+                ? t('orders.flags.paid.on')
+                : t('boxes.detail.due', { amount: formatMoney(order.amountDue, saleCurrency) })}
+            </Text>
+          </Row>
+        </Column>
+      </Touchable>
+      <IconButton
+        icon="ellipsis-vertical"
+        color="muted"
+        label={t('boxes.detail.orderActions', { number: order.number })}
+        onPress={() => onShowMenu(order)}
+      />
+    </Row>
+  );
+});
+
+const styles = StyleSheet.create({
+  // The menu button's touch target extends into the card's padding.
+  row: { marginRight: -14 },
+  target: { flex: 1, minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  line: { columnGap: 8 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 90 },
+});
