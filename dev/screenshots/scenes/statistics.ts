@@ -1,0 +1,127 @@
+import { getToday } from '../../../lib/dates/localDate';
+import { getPeriod, type PeriodUnit } from '../../../lib/statistics/period';
+import type { Scene, SceneContext } from '../scene';
+
+const FULL_HEIGHT = 1240;
+
+function buildScope(unit: PeriodUnit): object {
+  return { period: getPeriod(unit, getToday()), currency: 'CNY' };
+}
+
+async function openUnit({ page, navigate, t }: SceneContext, unit: PeriodUnit): Promise<void> {
+  await navigate('Statistics');
+  await page.getByRole('tab', { name: t(`statistics.units.${unit}`), exact: true }).click();
+}
+
+function buildFaultScene(
+  name: string,
+  fault: 'pending' | 'error',
+  route: string,
+  params?: object,
+): Scene {
+  return {
+    name,
+    ledger: 'demo',
+    run: async ({ navigate, setReadFault }) => {
+      await setReadFault(fault);
+      await navigate(route, params);
+    },
+  };
+}
+
+const RANKING_PARAMS = {
+  scope: buildScope('year'),
+  choice: { subject: 'product', metric: 'sale' },
+};
+
+export const scenes: Scene[] = [
+  { name: 'statistics-month', ledger: 'demo', run: ({ navigate }) => navigate('Statistics') },
+  {
+    name: 'statistics-previous-month',
+    ledger: 'demo',
+    height: FULL_HEIGHT,
+    run: async ({ navigate, press, t }) => {
+      await navigate('Statistics');
+      await press(t('statistics.previous.month'));
+    },
+  },
+  {
+    name: 'statistics-day',
+    ledger: 'demo',
+    height: FULL_HEIGHT,
+    run: (context) => openUnit(context, 'day'),
+  },
+  {
+    name: 'statistics-year',
+    ledger: 'demo',
+    height: FULL_HEIGHT,
+    run: async (context) => {
+      await openUnit(context, 'year');
+      await context.press(context.t('statistics.previous.year'));
+      await context.press(context.t('statistics.ranking.titles.contact'));
+    },
+  },
+  {
+    name: 'statistics-loss-and-currencies',
+    ledger: 'stress',
+    height: FULL_HEIGHT,
+    run: (context) => openUnit(context, 'day'),
+  },
+  { name: 'statistics-empty', ledger: 'empty', run: ({ navigate }) => navigate('Statistics') },
+  {
+    name: 'statistics-empty-period',
+    ledger: 'demo',
+    run: async (context) => {
+      await openUnit(context, 'year');
+      await context.press(context.t('statistics.previous.year'));
+      await context.press(context.t('statistics.previous.year'));
+    },
+  },
+  buildFaultScene('statistics-loading', 'pending', 'Statistics'),
+  buildFaultScene('statistics-error', 'error', 'Statistics'),
+  {
+    name: 'statistics-ranking',
+    ledger: 'demo',
+    run: ({ navigate }) => navigate('Ranking', RANKING_PARAMS),
+  },
+  {
+    name: 'statistics-ranking-metric',
+    ledger: 'demo',
+    run: async ({ navigate, press, t }) => {
+      await navigate('Ranking', {
+        ...RANKING_PARAMS,
+        choice: { subject: 'contact', metric: 'profit' },
+      });
+      await press(t('statistics.ranking.rankedBy', { metric: t('statistics.metrics.profit') }));
+    },
+  },
+  {
+    name: 'statistics-ranking-empty',
+    ledger: 'empty',
+    run: ({ navigate }) => navigate('Ranking', RANKING_PARAMS),
+  },
+  buildFaultScene('statistics-ranking-error', 'error', 'Ranking', RANKING_PARAMS),
+  {
+    name: 'statistics-ranking-entry',
+    ledger: 'demo',
+    run: async ({ navigate, press }) => {
+      await navigate('Ranking', RANKING_PARAMS);
+      await press(/^1\s/);
+    },
+  },
+  {
+    name: 'statistics-day-orders',
+    ledger: 'demo',
+    run: ({ navigate }) => navigate('PeriodOrders', { scope: buildScope('day') }),
+  },
+  {
+    name: 'statistics-missing-costs',
+    ledger: 'stress',
+    run: ({ navigate }) => navigate('MissingCostOrders', { scope: buildScope('month') }),
+  },
+  {
+    name: 'statistics-missing-costs-empty',
+    ledger: 'empty',
+    run: ({ navigate }) => navigate('MissingCostOrders', { scope: buildScope('month') }),
+  },
+];

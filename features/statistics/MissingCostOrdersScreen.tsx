@@ -1,0 +1,41 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '../../components/layout/Screen';
+import { EmptyState } from '../../components/states/EmptyState';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
+import type { StatisticsScope } from '../../lib/statistics/overview';
+import { OrderList } from '../orders/list/OrderList';
+import { buildScopeFilter } from './scopeFilter';
+import { usePeriodFormat } from './usePeriodFormat';
+
+/** Each order opens in the editor, and leaves the list once all of its costs are filled in. */
+export function MissingCostOrdersScreen({
+  route,
+}: StaticScreenProps<{ scope: StatisticsScope }>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const formatPeriod = usePeriodFormat();
+  const { scope } = route.params;
+  return (
+    <Screen
+      title={t('statistics.missingCost.title')}
+      subtitle={`${formatPeriod(scope.period)} · ${t('statistics.missingCost.hint')}`}
+    >
+      <OrderList
+        filter={{ ...buildScopeFilter(scope), missingCost: true }}
+        onPressOrder={(order) => navigation.navigate('OrderEditor', { orderId: order.id })}
+        empty={
+          <EmptyState
+            icon="checkmark-done-outline"
+            tone="success"
+            title={t('statistics.missingCost.emptyTitle')}
+            message={t('statistics.missingCost.emptyMessage')}
+            action={{ label: t('common.done'), onPress: () => navigation.goBack() }}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '../../components/Card';
+import { MetricRow } from '../../components/MetricRow';
+import { Notice } from '../../components/Notice';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { formatMoney } from '../../lib/money/format';
+import type { Overview } from '../../lib/statistics/overview';
+import type { Period } from '../../lib/statistics/period';
+import { calculateAverageSale } from '../../lib/statistics/totals';
+import { ChartCard } from './chart/ChartCard';
+import { ComparisonCaption } from './ComparisonCaption';
+import { formatMargin } from './formatMargin';
+import { SummaryCards } from './SummaryCards';
+
+interface OverviewSectionsProps {
+  overview: Overview;
+  onShowPeriod: (period: Period) => void;
+}
+
+/** The cards and the chart of a period that has orders. */
+export function OverviewSections({ overview, onShowPeriod }: OverviewSectionsProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { scope, totals, missingCostOrderCount } = overview;
+  const { unit, startDate } = scope.period;
+
+  function openPeriod(period: Period): void {
+    const isShown = period.unit === unit && period.startDate === startDate;
+    if (isShown) navigation.navigate('PeriodOrders', { scope });
+    else onShowPeriod(period);
+  }
+
+  return (
+    <>
+      <SummaryCards overview={overview} />
+      <ComparisonCaption overview={overview} />
+      {missingCostOrderCount > 0 && (
+        <Notice
+          tone="warning"
+          message={t('statistics.missingCost.notice', { count: missingCostOrderCount })}
+          action={{
+            label: t('statistics.missingCost.review'),
+            onPress: () => navigation.navigate('MissingCostOrders', { scope }),
+          }}
+        />
+      )}
+      <ChartCard key={`${unit} ${startDate}`} overview={overview} onOpenPeriod={openPeriod} />
+      <Card>
+        <MetricRow
+          metrics={[
+            {
+              label: t('statistics.metrics.margin'),
+              value: formatMargin(totals),
+              color: totals.profit < 0 ? 'danger' : 'primary',
+            },
+            {
+              label: t('statistics.metrics.amountDue'),
+              value: formatMoney(totals.amountDue, scope.currency),
+              color: totals.amountDue > 0 ? 'warning' : 'primary',
+            },
+            {
+              label: t('statistics.metrics.averageSale'),
+              value: formatMoney(calculateAverageSale(totals), scope.currency),
+            },
+          ]}
+        />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Column, Row } from '../../../components/layout/Stack';
+import { ProductPhoto } from '../../../components/ProductPhoto';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { Text } from '../../../components/Text';
+import { Avatar } from '../../../components/Tile';
+import { formatMoney } from '../../../lib/money/format';
+import type { RankingEntry, RankingRequest } from '../../../lib/statistics/ranking';
+
+const TILE_SIZE = 38;
+
+interface RankingRowProps {
+  entry: RankingEntry;
+  /** The first entry of the ranking, whose bar is full. */
+  topEntry: RankingEntry;
+  request: RankingRequest;
+  /** Starts at 1. With a rank, the row also shows the figures that it is not ranked by. */
+  rank?: number;
+}
+
+export function RankingRow({
+  entry,
+  topEntry,
+  request: { subject, metric, currency },
+  rank,
+}: RankingRowProps): ReactElement {
+  const { t } = useTranslation();
+  const isLoss = entry[metric] < 0;
+  const values = {
+    sale: formatMoney(entry.sale, currency),
+    profit: formatMoney(entry.profit, currency),
+    quantity: t('common.itemCount', { count: entry.quantity }),
+  };
+  const otherFigures = [
+    metric !== 'quantity' && values.quantity,
+    metric !== 'sale' && `${t('statistics.metrics.sale')} ${values.sale}`,
+    metric !== 'profit' && `${t('statistics.metrics.profit')} ${values.profit}`,
+  ].filter(Boolean);
+  return (
+    <Row>
+      {rank !== undefined && (
+        <Text
+          variant="detail"
+          weight="semibold"
+          color={rank <= 3 ? 'warning' : 'muted'}
+          align="center"
+          style={styles.rank}
+        >
+          {rank}
+        </Text>
+      )}
+      {subject === 'product' ? (
+        <ProductPhoto name={entry.name} photoKey={entry.photoKey} size={TILE_SIZE} />
+      ) : (
+        <Avatar name={entry.name} size={TILE_SIZE} />
+      )}
+      <Column grow gap={4}>
+        <Row gap={8} align="baseline">
+          <Text
+            variant="detail"
+            weight="semibold"
+            numberOfLines={rank === undefined ? 1 : 2}
+            style={styles.name}
+          >
+            {entry.name}
+          </Text>
+          <Text
+            variant="detail"
+            weight="semibold"
+            color={isLoss ? 'danger' : 'primary'}
+            align="right"
+            style={styles.value}
+          >
+            {values[metric]}
+          </Text>
+        </Row>
+        <ProgressBar
+          fraction={Math.abs(entry[metric]) / Math.max(Math.abs(topEntry[metric]), 1)}
+          color={isLoss ? 'danger' : 'primary'}
+        />
+        {rank !== undefined && (
+          <Text variant="caption" color="muted">
+            {otherFigures.join(' · ')}
+          </Text>
+        )}
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  rank: { minWidth: 18, marginRight: -2 },
+  name: { flex: 1 },
+  value: { maxWidth: '75%' },
+});
