@@ -5,26 +5,32 @@ import { useTranslation } from 'react-i18next';
 import { requestConfirmation } from '../components/overlays/dialogStore';
 
 /**
- * Asks before a screen with unsaved input is left by any means. Call the returned `allowLeaving`
- * after a successful save, before navigating away.
+ * Asks before a screen with unsaved input is left by any means; `confirmLeaving` replaces the
+ * default question. Call `allowLeaving` after a successful save, before navigating away.
  */
-export function useDiscardGuard(isDirty: boolean): { allowLeaving: () => void } {
+export function useDiscardGuard(
+  isDirty: boolean,
+  confirmLeaving?: () => Promise<boolean>,
+): { allowLeaving: () => void } {
   const navigation = useNavigation();
   const { t } = useTranslation();
   const isLeavingAllowed = useRef(false);
 
+  function confirmDiscarding(): Promise<boolean> {
+    return requestConfirmation({
+      icon: 'create-outline',
+      tone: 'danger',
+      title: t('common.discardTitle'),
+      message: t('common.discardMessage'),
+      confirmLabel: t('common.discard'),
+      cancelLabel: t('common.keepEditing'),
+    });
+  }
+
   usePreventRemove(isDirty, async ({ data }) => {
-    const shouldLeave =
-      isLeavingAllowed.current ||
-      (await requestConfirmation({
-        icon: 'create-outline',
-        tone: 'danger',
-        title: t('common.discardTitle'),
-        message: t('common.discardMessage'),
-        confirmLabel: t('common.discard'),
-        cancelLabel: t('common.keepEditing'),
-      }));
-    if (shouldLeave) navigation.dispatch(data.action);
+    if (isLeavingAllowed.current || (await (confirmLeaving ?? confirmDiscarding)())) {
+      navigation.dispatch(data.action);
+    }
   });
 
   return {

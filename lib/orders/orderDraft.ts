@@ -4,17 +4,16 @@ import { getToday, type LocalDate } from '../dates/localDate';
 import { formatAmountInput } from '../money/format';
 import type { PriceLevel } from '../products/product';
 import type { PrefilledLine } from './linePrefill';
-import { ORDER_DEFAULTS, type OrderInput } from './order';
+import { ORDER_DEFAULTS, type OrderInput, type OrderLineInput } from './order';
 import type { PaidSwitch } from './saveOrder';
 
 export type DraftContact = Pick<Contact, 'id' | 'name' | 'agentLevel'>;
 
 export interface DraftLine {
+  /** A product that does not exist yet is created when the order is saved. */
   productId: string;
   name: string;
   photoKey: string | null;
-  /** The product was created from this draft, and takes its prices from this line. */
-  isNewProduct: boolean;
   variant: string;
   quantity: string;
   priceLevel: PriceLevel;
@@ -73,7 +72,6 @@ export function buildDraftLine(
     productId: line.productId,
     name: line.name,
     photoKey,
-    isNewProduct: false,
     variant: line.variant,
     quantity: String(line.quantity),
     priceLevel: line.priceLevel,
@@ -100,8 +98,8 @@ export function buildOrderDraft(
   const lines = input.lines.map((line, index) => {
     const draftLine = buildDraftLine(line, input.saleCurrency, photoKeys[index] ?? null);
     const { exchangeRate, purchaseCurrency } = line;
+    const draftRate = (rates[purchaseCurrency] ||= exchangeRate ?? '');
     if (exchangeRate === null) return draftLine;
-    const draftRate = (rates[purchaseCurrency] ??= exchangeRate);
     return draftRate === exchangeRate
       ? draftLine
       : { ...draftLine, ownRate: { exchangeRate, draftRate } };
@@ -142,4 +140,27 @@ export function buildEmptyDraft(saleCurrency: string, contact: Contact | null): 
     lines: [],
   };
   return buildOrderDraft(input, { contact, photoKeys: [], baseUpdatedAt: null });
+}
+
+/** Takes prices, costs and rates from `currentLines`, and keeps typed quantities and variants. */
+export function applyCurrentPrices(
+  draft: OrderDraft,
+  currentLines: readonly OrderLineInput[],
+): OrderDraft {
+  const rates = { ...draft.rates };
+  const lines = draft.lines.map((line) => {
+    const candidates = currentLines.filter(
+      (other) => other.productId === line.productId && other.priceLevel === line.priceLevel,
+    );
+    const currentLine = candidates.find((other) => other.variant === line.variant) ?? candidates[0];
+    if (!currentLine) return line;
+    rates[currentLine.purchaseCurrency] =
+      currentLine.exchangeRate ?? rates[currentLine.purchaseCurrency] ?? '';
+    return {
+      ...buildDraftLine(currentLine, draft.saleCurrency, line.photoKey),
+      quantity: line.quantity,
+      variant: line.variant,
+    };
+  });
+  return { ...draft, lines, rates };
 }

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Column } from '../../../components/layout/Stack';
+import { getProfitColor } from '../../../components/ProfitText';
+import { Text } from '../../../components/Text';
+import { formatMoney } from '../../../lib/money/format';
+import { calculateMargin, formatPercent } from '../../../lib/money/percent';
+import type { OrderForm } from './orderForm';
+import { useLiveTotals } from './useLiveTotals';
+
+/** The total and profit in the editor's footer. A profit that would be wrong is not shown. */
+export function LiveTotals({
+  form,
+  boxShare,
+}: {
+  form: OrderForm;
+  boxShare?: number;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { sale, cost, profit, violation, missingCostCount } = useLiveTotals(form, boxShare);
+  const currency = form.getValues('saleCurrency');
+  const isSaleValid = violation === null || violation === 'rateRequired';
+
+  function getCaution(): string | null {
+    if (violation === 'rateRequired') return t('orders.editor.rateMissing');
+    if (violation) return t(`errors.ledger.${violation}`);
+    return missingCostCount > 0 ? t('orders.costMissing') : null;
+  }
+
+  function formatProfit(): string {
+    const margin = calculateMargin(sale, cost);
+    const profitText = t('orders.editor.profitLine', { profit: formatMoney(profit, currency) });
+    return margin === null ? profitText : `${profitText} · ${formatPercent(margin)}`;
+  }
+
+  const caution = getCaution();
+  return (
+    <Column accessible style={styles.totals}>
+      {isSaleValid && (
+        <Text variant="title" weight="bold" color="primary" maxFontSizeMultiplier={1.3}>
+          {formatMoney(sale, currency)}
+        </Text>
+      )}
+      <Text
+        variant="caption"
+        weight="semibold"
+        color={caution ? 'warning' : getProfitColor(profit)}
+        maxFontSizeMultiplier={1.3}
+      >
+        {caution ?? formatProfit()}
+      </Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ totals: { flexGrow: 1, flexBasis: 150 } });

@@ -1,0 +1,112 @@
+import type { TFunction } from 'i18next';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { PressableCard } from '../../../components/Card';
+import { CheckMark } from '../../../components/CheckMark';
+import { Icon } from '../../../components/Icon';
+import { Column, Row } from '../../../components/layout/Stack';
+import { ProductPhoto } from '../../../components/ProductPhoto';
+import { ProfitText } from '../../../components/ProfitText';
+import { Text } from '../../../components/Text';
+import { formatMoney } from '../../../lib/money/format';
+import type { OrderListItem } from '../../../lib/orders/order';
+import { ORDER_FLAGS } from '../flagAppearance';
+import { formatLineName } from '../orderText';
+import { OrderBadges } from './OrderBadges';
+
+interface OrderCardProps {
+  order: OrderListItem;
+  onPress: (order: OrderListItem) => void;
+  onLongPress?: (order: OrderListItem) => void;
+  /** Set only while the list is in selection mode. */
+  isSelected?: boolean;
+}
+
+function formatItemSummary(t: TFunction, { lines, lineCount }: OrderListItem): string {
+  const summary = lines
+    .map((line) => `${formatLineName(line)} ×${line.quantity}`)
+    .join(t('common.listSeparator'));
+  return lineCount > lines.length ? `${summary}…` : summary;
+}
+
+/** Spells out the states that the card shows as icons. */
+function buildAccessibleName(t: TFunction, order: OrderListItem): string {
+  return [
+    t('orders.orderNumber', { number: order.number }),
+    order.contactName,
+    formatItemSummary(t, order),
+    formatMoney(order.sale, order.saleCurrency),
+    order.missingCostCount > 0
+      ? t('orders.costMissing')
+      : `${t('common.profit')} ${formatMoney(order.profit, order.saleCurrency)}`,
+    order.paymentStatus === 'partPaid' && t('orders.deposit'),
+    ...ORDER_FLAGS.map((flag) => t(`orders.flags.${flag}.${order[flag] ? 'on' : 'off'}`)),
+    order.statusLabel,
+    order.boxName,
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+export const OrderCard = memo(function OrderCard({
+  order,
+  onPress,
+  onLongPress,
+  isSelected,
+}: OrderCardProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <PressableCard
+      label={buildAccessibleName(t, order)}
+      isSelected={isSelected}
+      onPress={() => onPress(order)}
+      onLongPress={onLongPress && (() => onLongPress(order))}
+      style={styles.card}
+    >
+      <Row>
+        {isSelected !== undefined && <CheckMark isChecked={isSelected} />}
+        <ProductPhoto name={order.lines[0]?.name ?? ''} photoKey={order.photoKey} />
+        <Column grow>
+          <Row gap={4}>
+            <Text variant="label" numberOfLines={1} style={styles.name}>
+              {order.contactName}
+              {order.agentLevel !== null && (
+                <Text variant="caption" weight="semibold" color="highlight">
+                  {` · ${t('common.level', { level: order.agentLevel })}`}
+                </Text>
+              )}
+            </Text>
+            {order.boxId !== null && <Icon name="cube-outline" size={14} color="muted" />}
+          </Row>
+          <Text variant="caption" color="muted" numberOfLines={1}>
+            {formatItemSummary(t, order)}
+          </Text>
+        </Column>
+        <Column align="flex-end">
+          <Text variant="amount" color="primary" maxFontSizeMultiplier={1.3}>
+            {formatMoney(order.sale, order.saleCurrency)}
+          </Text>
+          {order.missingCostCount > 0 ? (
+            <Text variant="caption" weight="medium" color="warning" maxFontSizeMultiplier={1.3}>
+              {t('orders.costMissing')}
+            </Text>
+          ) : (
+            <ProfitText
+              profit={order.profit}
+              currency={order.saleCurrency}
+              maxFontSizeMultiplier={1.3}
+            />
+          )}
+        </Column>
+      </Row>
+      <OrderBadges order={order} />
+    </PressableCard>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { gap: 8, paddingVertical: 11 },
+  name: { flexShrink: 1 },
+});
