@@ -1,0 +1,117 @@
+import { TEXT_LIMITS } from '../database/validation';
+import { AGENT_LEVELS } from '../products/product';
+import { processInBatches, type ProgressListener } from '../spreadsheet/progress';
+import { AGENT_PRICE_FIELDS } from './fields';
+import { isEmptyMarker, isTotalLabel, parseContactKind, parseLevel } from './keywords';
+import { readCurrency } from './rowCurrency';
+import { RowReader } from './rowReader';
+import type { Table } from './table';
+import { cleanCell } from './text';
+import {
+  buildEmptyQuestions,
+  type ContactRecord,
+  type ImportOptions,
+  type ImportQuestions,
+  type ParsedRows,
+  type ProductRecord,
+} from './types';
+
+async function parseRows<Item>(
+  table: Table,
+  readRecord: (reader: RowReader, questions: ImportQuestions) => Item,
+  onProgress?: ProgressListener,
+): Promise<ParsedRows<Item>> {
+  const parsed: ParsedRows<Item> = {
+    records: [],
+    rejectedRows: [],
+    questions: buildEmptyQuestions(),
+  };
+  // Only the last row can be a total; elsewhere "Total" is a name.
+  const lastRow = table.rows.at(-1);
+  const hasTotalRow = isTotalLabel(lastRow?.cells.map(cleanCell).find(Boolean) ?? '');
+  await processInBatches(
+    table.rows,
+    (rows) => {
+      for (const row of rows) {
+        if (hasTotalRow && row === lastRow) {
+          parsed.rejectedRows.push({ rowNumber: row.rowNumber, reason: 'captionRow' });
+          continue;
+        }
+        const reader = new RowReader(table, row);
+        const record = readRecord(reader, parsed.questions);
+        if (reader.rejection) parsed.rejectedRows.push(reader.rejection);
+        else parsed.records.push(record);
+      }
+    },
+    onProgress,
+  );
+  return parsed;
+}
+
+function readProduct(
+  reader: RowReader,
+  options: ImportOptions,
+  questions: ImportQuestions,
+): ProductRecord {
+  const name = reader.readName('productName') ?? reader.reject('productName', 'empty') ?? '';
+  const { currency: purchaseCurrency, isAssumed } = readCurrency(
+    reader,
+    'purchaseCurrency',
+    'purchasePrice',
+    [options.purchaseCurrency, options.saleCurrency],
+  );
+  questions.usesPurchaseCurrency ||= isAssumed;
+  return {
+    rowNumber: reader.row.rowNumber,
+    name,
+    purchasePrice: reader.readAmount('purchasePrice', purchaseCurrency),
+    purchaseCurrency,
+    retailPrice: reader.readAmount('retailPrice', options.saleCurrency),
+    agentPrices: AGENT_PRICE_FIELDS.map((field) => reader.readAmount(field, options.saleCurrency)),
+    customInitials: reader.readText('initials', TEXT_LIMITS.initials),
+    stockNote: reader.readText('stockNote', TEXT_LIMITS.note),
+    photoKey: null,
+    archived: reader.readFlag('archived') ?? false,
+  };
+}
+
+function readContact(reader: RowReader): ContactRecord {
+  const name = reader.readName('contactName') ?? reader.reject('contactName', 'empty') ?? '';
+  const level = isEmptyMarker(reader.getText('agentLevel'))
+    ? null
+    : reader.readKeyword('agentLevel', parseLevel, 'invalidLevel');
+  const agentLevel = AGENT_LEVELS.find((candidate) => candidate === level) ?? null;
+  const kind =
+    reader.readKeyword('contactKind', parseContactKind, 'invalidContactKind') ??
+    (agentLevel === null ? 'customer' : 'agent');
+  if (kind === 'agent' && agentLevel === null) reader.reject('agentLevel', 'invalidLevel');
+  return {
+    rowNumber: reader.row.rowNumber,
+    kind,
+    name,
+    phone: reader.readIdentifier('phone', TEXT_LIMITS.phone),
+    address: reader.readText('address', TEXT_LIMITS.address),
+    agentLevel: kind === 'agent' ? agentLevel : null,
+    note: reader.readText('note', TEXT_LIMITS.note),
+    archived: reader.readFlag('archived') ?? false,
+  };
+}
+
+export function parseProducts(
+  table: Table,
+  options: ImportOptions,
+  onProgress?: ProgressListener,
+): Promise<ParsedRows<ProductRecord>> {
+  return parseRows(
+    table,
+    (reader, questions) => readProduct(reader, options, questions),
+    onProgress,
+  );
+}
+
+export function parseContacts(
+  table: Table,
+  onProgress?: ProgressListener,
+): Promise<ParsedRows<ContactRecord>> {
+  return parseRows(table, readContact, onProgress);
+}

@@ -1,0 +1,107 @@
+import type { Database } from '../database/database';
+import { calculateOrderTotals } from '../orders/totals';
+import { processInBatches, scaleProgress, type ProgressListener } from '../spreadsheet/progress';
+import type { Sheet } from '../spreadsheet/types';
+import type { ImportKind } from './fields';
+import type { TableLayout } from './headers';
+import { planImport, type ImportPlan, type PlannedOrder } from './importPlan';
+import { parseContacts, parseProducts } from './parseCatalog';
+import { parseOrders } from './parseOrders';
+import type { RejectedRow } from './rejection';
+import { buildTable } from './table';
+import {
+  buildRateKey,
+  type FlagAnswers,
+  type ImportOptions,
+  type ImportQuestions,
+  type ImportRecords,
+} from './types';
+
+export interface ImportSource extends TableLayout {
+  kind: ImportKind;
+  sheet: Sheet;
+}
+
+export interface CurrencyTotals {
+  currency: string;
+  sale: number;
+  cost: number;
+  profit: number;
+}
+
+interface OrderSummary {
+  lineCount: number;
+  missingCostCount: number;
+  totals: CurrencyTotals[];
+}
+
+type ParsedFile = ImportRecords & { rejectedRows: RejectedRow[]; questions: ImportQuestions };
+
+export type ImportPreview = ParsedFile &
+  OrderSummary & {
+    options: ImportOptions;
+    plan: ImportPlan;
+  };
+
+async function parseFile(
+  { kind, sheet, ...layout }: ImportSource,
+  options: ImportOptions,
+  onProgress?: ProgressListener,
+): Promise<ParsedFile> {
+  const table = buildTable(sheet, layout);
+  if (kind === 'orders') return { kind, ...(await parseOrders(table, options, onProgress)) };
+  if (kind === 'products') return { kind, ...(await parseProducts(table, options, onProgress)) };
+  return { kind, ...(await parseContacts(table, onProgress)) };
+}
+
+async function summarizeOrders(
+  orders: PlannedOrder[],
+  onProgress?: ProgressListener,
+): Promise<OrderSummary> {
+  const summary: OrderSummary = { lineCount: 0, missingCostCount: 0, totals: [] };
+
+  function addOrder({ record }: PlannedOrder): void {
+    const { sale, cost, profit, missingCostCount } = calculateOrderTotals(record);
+    summary.lineCount += record.lines.length;
+    summary.missingCostCount += missingCostCount;
+    const totals = summary.totals.find(({ currency }) => currency === record.saleCurrency);
+    if (!totals) {
+      summary.totals.push({ currency: record.saleCurrency, sale, cost, profit });
+      return;
+    }
+    totals.sale += sale;
+    totals.cost += cost;
+    totals.profit += profit;
+  }
+
+  await processInBatches(orders, (batch) => batch.forEach(addOrder), onProgress);
+  return summary;
+}
+
+/** Works out what importing `source` would add, reject and skip. It writes nothing. */
+export async function previewImport(
+  database: Database,
+  source: ImportSource,
+  options: ImportOptions,
+  onProgress?: ProgressListener,
+): Promise<ImportPreview> {
+  const parsed = await parseFile(source, options, scaleProgress(onProgress, 0, 0.7));
+  const plan = await database.read((executor) =>
+    planImport(executor, parsed, scaleProgress(onProgress, 0.7, 0.9)),
+  );
+  const summary = await summarizeOrders(plan.orders, scaleProgress(onProgress, 0.9, 1));
+  return { ...parsed, ...summary, options, plan };
+}
+
+/** Returns the number of answers that are still needed before the import can run. */
+export function countOpenQuestions(
+  { questions, options }: ImportPreview,
+  flagAnswers: FlagAnswers,
+): number {
+  return [
+    questions.dateAmbiguity !== null && options.dateOrder === null,
+    questions.repeatedCharge !== null && options.repeatedCharges === null,
+    ...questions.missingRates.map((pair) => options.rates[buildRateKey(pair)] === undefined),
+    ...questions.missingFlags.map((flag) => flagAnswers[flag] === undefined),
+  ].filter(Boolean).length;
+}

@@ -1,0 +1,76 @@
+import { findCommonWidth } from '../spreadsheet/csvDelimiter';
+import type { Sheet, SheetRow } from '../spreadsheet/types';
+import { findMarkedCurrencies } from './currencyMarks';
+import { AGENT_PRICE_FIELDS, type ColumnMapping, type Field } from './fields';
+import { getHeaderSuffix, type TableLayout } from './headers';
+import { detectDecimalMark, type DecimalMark } from './numberText';
+import { buildNameKey, cleanCell, memoizeByText } from './text';
+
+const NUMERIC_FIELDS: Field[] = [
+  'purchasePrice',
+  'retailPrice',
+  ...AGENT_PRICE_FIELDS,
+  'unitPrice',
+  'lineTotal',
+  'unitCost',
+  'exchangeRate',
+  'shippingFee',
+  'discount',
+  'otherFees',
+  'amountPaid',
+];
+
+/** The data rows of a sheet, with what must be known about the whole file to read one of them. */
+export interface Table {
+  rows: SheetRow[];
+  mapping: ColumnMapping;
+  decimalMark: DecimalMark;
+  /** True if an unquoted delimiter has moved the row's cells into the wrong columns. */
+  isShifted(row: SheetRow): boolean;
+  findCurrencies(mark: string): string[];
+  /** The currencies that a header such as "Cost (JPY)" can mean. */
+  getHeaderCurrencies(field: Field): string[];
+  getNameKey(name: string): string;
+}
+
+export function getHeaders(sheet: Sheet, headerIndex: number): string[] {
+  return (sheet.rows[headerIndex]?.cells ?? []).map(cleanCell);
+}
+
+/** Returns the distinct text cells of some columns. Numeric cells need no interpretation. */
+export function collectTexts(rows: SheetRow[], columnIndexes: (number | undefined)[]): Set<string> {
+  const texts = new Set<string>();
+  for (const columnIndex of columnIndexes) {
+    if (columnIndex === undefined) continue;
+    for (const { cells } of rows) {
+      const cell = cells[columnIndex];
+      if (typeof cell === 'string') texts.add(cell);
+    }
+  }
+  return texts;
+}
+
+function isRepeatedHeader({ cells }: SheetRow, headers: string[]): boolean {
+  return headers.length > 1 && headers.every((header, index) => cleanCell(cells[index]) === header);
+}
+
+export function buildTable(sheet: Sheet, { headerIndex, mapping }: TableLayout): Table {
+  const headers = getHeaders(sheet, headerIndex);
+  const rows = sheet.rows.slice(headerIndex + 1).filter((row) => !isRepeatedHeader(row, headers));
+  const commonWidth = findCommonWidth(rows.map(({ cells }) => cells.length)).width;
+  const findCurrencies = memoizeByText(findMarkedCurrencies);
+  const headerCurrencies = headers.map((header) => findCurrencies(getHeaderSuffix(header)));
+  const numericColumns = NUMERIC_FIELDS.map((field) => mapping[field]);
+  return {
+    rows,
+    mapping,
+    decimalMark: detectDecimalMark(collectTexts(rows, numericColumns)),
+    isShifted: ({ cells }) =>
+      sheet.format === 'csv' &&
+      cells.length > headers.length &&
+      (cells.length > commonWidth || cells.slice(headers.length).some(cleanCell)),
+    findCurrencies,
+    getHeaderCurrencies: (field) => headerCurrencies[mapping[field] ?? -1] ?? [],
+    getNameKey: memoizeByText(buildNameKey),
+  };
+}

@@ -1,0 +1,88 @@
+import { utf8fromString, utf8toString } from '@exodus/bytes/utf8.js';
+import { unzipSync, zipSync } from 'fflate';
+import { SpreadsheetError } from './errors';
+import {
+  MAX_EXPANDED_BYTES,
+  MAX_EXPANDED_MEGABYTES,
+  MAX_XLSX_GRID_CELLS,
+  MAX_XLSX_ROWS,
+} from './limits';
+import { reportProgress, type ProgressListener } from './progress';
+
+const XML_PART = /^xl\/.*\.(xml|rels)$/;
+const WORKSHEET_PART = /^xl\/worksheets\/[^/]+\.xml$/;
+const EXCEL_LAST_ROW = 1_048_576;
+
+function assertExpandedSize(bytes: Uint8Array): void {
+  let expandedBytes = 0;
+  // The filter sees the zip directory, and rejecting every entry means that none is inflated.
+  unzipSync(bytes, {
+    filter: ({ name, originalSize }) => {
+      if (XML_PART.test(name)) expandedBytes += originalSize;
+      return false;
+    },
+  });
+  if (expandedBytes > MAX_EXPANDED_BYTES) {
+    throw new SpreadsheetError({ code: 'expandedTooLarge', limit: MAX_EXPANDED_MEGABYTES });
+  }
+}
+
+function parseColumnNumber(letters: string): number {
+  let columnNumber = 0;
+  for (let index = 0; index < letters.length; index += 1) {
+    columnNumber = columnNumber * 26 + letters.charCodeAt(index) - 64;
+  }
+  return columnNumber;
+}
+
+/** Returns the size of the grid that the worksheet's values span; throws past the row limit. */
+function measureWorksheet(xml: string): number {
+  // A cell that is not self-closing has content; cells that only carry a style do not count.
+  const filledCell = /<(?:\w+:)?c\s[^>]*?\br="([A-Z]+)(\d+)"[^>/]*>(?!<\/)/g;
+  let rowCount = 0;
+  let lastRow = '';
+  let lastColumn = 0;
+  for (const [, letters = '', row = ''] of xml.matchAll(filledCell)) {
+    lastColumn = Math.max(lastColumn, parseColumnNumber(letters));
+    if (row === lastRow) continue;
+    lastRow = row;
+    rowCount += 1;
+    if (rowCount - 1 > MAX_XLSX_ROWS) {
+      throw new SpreadsheetError({ code: 'tooManyRows', limit: MAX_XLSX_ROWS });
+    }
+  }
+  for (const [, row] of xml.matchAll(/<(?:\w+:)?row\s[^>]*?\br="(\d{7,})"/g)) {
+    if (Number(row) > EXCEL_LAST_ROW) throw new SpreadsheetError({ code: 'damagedWorkbook' });
+  }
+  return Number(lastRow) * lastColumn;
+}
+
+/** read-excel-file reads `#REF!` as an empty cell, which would turn a broken discount into none. */
+function convertErrorCellsToText(xml: string): string {
+  return xml.replace(/(<(?:\w+:)?c\s[^>]*?\bt=)"e"/g, '$1"str"');
+}
+
+/**
+ * Enforces the size limits before any parsing, and returns the workbook's XML parts as an
+ * uncompressed archive: read-excel-file inflates large parts in a Worker, which Hermes lacks.
+ */
+export async function prepareXlsxArchive(
+  bytes: Uint8Array,
+  onProgress?: ProgressListener,
+): Promise<Uint8Array> {
+  assertExpandedSize(bytes);
+  const parts = unzipSync(bytes, { filter: ({ name }) => XML_PART.test(name) });
+  const worksheets = Object.entries(parts).filter(([name]) => WORKSHEET_PART.test(name));
+  let gridCellCount = 0;
+  for (const [index, [name, content]] of worksheets.entries()) {
+    await reportProgress(onProgress, (index + 1) / (worksheets.length + 1));
+    const xml = utf8toString(content);
+    gridCellCount += measureWorksheet(xml);
+    if (gridCellCount > MAX_XLSX_GRID_CELLS) {
+      throw new SpreadsheetError({ code: 'gridTooLarge', limit: MAX_XLSX_GRID_CELLS });
+    }
+    if (xml.includes('t="e"')) parts[name] = utf8fromString(convertErrorCellsToText(xml));
+  }
+  await reportProgress(onProgress, 1);
+  return zipSync(parts, { level: 0 });
+}
