@@ -9,13 +9,13 @@ import {
 import { openDatabase } from '../../lib/database/database';
 import { listMissingFields } from '../../lib/import/fields';
 import {
+  listUnansweredRates,
   previewImport,
   type ImportPreview,
   type ImportSource,
 } from '../../lib/import/previewImport';
 import { readImportFile } from '../../lib/import/readImportFile';
 import { runImport } from '../../lib/import/runImport';
-import { buildRateKey } from '../../lib/import/types';
 import { changeSaleCurrency } from '../../lib/settings/saleCurrency';
 import { ENCODINGS } from '../../lib/spreadsheet/encoding';
 import { SpreadsheetError } from '../../lib/spreadsheet/errors';
@@ -42,8 +42,9 @@ async function readSource({ kind, path, encoding }: CheckArguments): Promise<Imp
 }
 
 /** The app asks these questions in its preview; here an option has to answer them. */
-function assertAnswered({ questions, options }: ImportPreview): void {
-  const { dateAmbiguity, repeatedCharge, missingRates } = questions;
+function assertAnswered(preview: ImportPreview): void {
+  const { questions, options } = preview;
+  const { dateAmbiguity, repeatedCharge } = questions;
   if (dateAmbiguity && options.dateOrder === null) {
     const orders = dateAmbiguity.readings.map(({ order }) => order).join('|');
     throw new Error(`The date "${dateAmbiguity.text}" is ambiguous. Pass --date-order ${orders}.`);
@@ -54,7 +55,7 @@ function assertAnswered({ questions, options }: ImportPreview): void {
       `Row ${rowNumber} repeats ${field} within an order. Pass --repeated-charges once|sum.`,
     );
   }
-  const rateKey = missingRates.map(buildRateKey).find((key) => options.rates[key] === undefined);
+  const [rateKey] = listUnansweredRates(preview);
   if (rateKey) throw new Error(`Some rows have no exchange rate. Pass --rate ${rateKey}=RATE.`);
 }
 

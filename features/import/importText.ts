@@ -41,3 +41,8 @@ export function describeFileProblem(problem: FileProblem, t: TFunction): string 
     ? t(`import.refusal.${problem.code}`, { limit: problem.limit })
     : t(`import.refusal.${problem.code}`);
 }
+
+export function describeRemovedRecords(removedCounts: RecordCounts, t: TFunction): string {
+  const records = formatRecordCounts(removedCounts, t);
+  return records === '' ? t('import.undo.nothingRemoved') : t('import.undo.removed', { records });
+}

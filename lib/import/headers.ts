@@ -8,7 +8,7 @@ const HEADER_SEARCH_ROW_COUNT = 30;
 const HEADER_SUFFIX = /[(（[【]([^)）\]】]*)[)）\]】]\s*\*?$/;
 
 export interface TableLayout {
-  /** Index of the header in `sheet.rows`. */
+  /** Index of the header in `sheet.rows`, or -1 for a sheet without one. */
   headerIndex: number;
   mapping: ColumnMapping;
 }

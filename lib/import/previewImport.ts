@@ -93,15 +93,18 @@ export async function previewImport(
   return { ...parsed, ...summary, options, plan };
 }
 
+/** Returns the key of each rate that the file needs and the options lack. */
+export function listUnansweredRates({ questions, options }: ImportPreview): string[] {
+  return questions.missingRates.map(buildRateKey).filter((key) => options.rates[key] === undefined);
+}
+
 /** Returns the number of answers that are still needed before the import can run. */
-export function countOpenQuestions(
-  { questions, options }: ImportPreview,
-  flagAnswers: FlagAnswers,
-): number {
+export function countOpenQuestions(preview: ImportPreview, flagAnswers: FlagAnswers): number {
+  const { questions, options } = preview;
   return [
     questions.dateAmbiguity !== null && options.dateOrder === null,
     questions.repeatedCharge !== null && options.repeatedCharges === null,
-    ...questions.missingRates.map((pair) => options.rates[buildRateKey(pair)] === undefined),
+    ...listUnansweredRates(preview),
     ...questions.missingFlags.map((flag) => flagAnswers[flag] === undefined),
   ].filter(Boolean).length;
 }

@@ -41,8 +41,9 @@ export class RowReader {
   }
 
   reject(field: Field, reason: RejectionReason): null {
+    if (this.rejection) return null;
     const text = this.getText(field);
-    this.rejection ??= {
+    this.rejection = {
       rowNumber: this.row.rowNumber,
       reason: FORMULA_ERROR.test(text) ? 'formulaError' : reason,
       field,

@@ -20,6 +20,16 @@ const NUMERIC_FIELDS: Field[] = [
   'amountPaid',
 ];
 
+const SAMPLE_ROW_COUNT = 30;
+const SAMPLE_VALUE_COUNT = 3;
+const MAX_LISTED_COLUMN_COUNT = 200;
+
+export interface ColumnSample {
+  columnIndex: number;
+  header: string;
+  samples: string[];
+}
+
 /** The data rows of a sheet, with what must be known about the whole file to read one of them. */
 export interface Table {
   rows: SheetRow[];
@@ -33,7 +43,7 @@ export interface Table {
   getNameKey(name: string): string;
 }
 
-export function getHeaders(sheet: Sheet, headerIndex: number): string[] {
+function getHeaders(sheet: Sheet, headerIndex: number): string[] {
   return (sheet.rows[headerIndex]?.cells ?? []).map(cleanCell);
 }
 
@@ -54,6 +64,18 @@ function isRepeatedHeader({ cells }: SheetRow, headers: string[]): boolean {
   return headers.length > 1 && headers.every((header, index) => cleanCell(cells[index]) === header);
 }
 
+/** Describes each column that has a header or a value near the top, for the seller to map. */
+export function listColumns(sheet: Sheet, headerIndex: number): ColumnSample[] {
+  const headers = getHeaders(sheet, headerIndex);
+  const rows = sheet.rows.slice(headerIndex + 1, headerIndex + 1 + SAMPLE_ROW_COUNT);
+  const width = Math.max(headers.length, ...rows.map(({ cells }) => cells.length));
+  return Array.from({ length: Math.min(width, MAX_LISTED_COLUMN_COUNT) }, (_, columnIndex) => {
+    const values = new Set(rows.map(({ cells }) => cleanCell(cells[columnIndex])).filter(Boolean));
+    const samples = [...values].slice(0, SAMPLE_VALUE_COUNT);
+    return { columnIndex, header: headers[columnIndex] ?? '', samples };
+  }).filter(({ header, samples }) => header !== '' || samples.length > 0);
+}
+
 export function buildTable(sheet: Sheet, { headerIndex, mapping }: TableLayout): Table {
   const headers = getHeaders(sheet, headerIndex);
   const rows = sheet.rows.slice(headerIndex + 1).filter((row) => !isRepeatedHeader(row, headers));
@@ -67,6 +89,7 @@ export function buildTable(sheet: Sheet, { headerIndex, mapping }: TableLayout):
     decimalMark: detectDecimalMark(collectTexts(rows, numericColumns)),
     isShifted: ({ cells }) =>
       sheet.format === 'csv' &&
+      headers.length > 0 &&
       cells.length > headers.length &&
       (cells.length > commonWidth || cells.slice(headers.length).some(cleanCell)),
     findCurrencies,

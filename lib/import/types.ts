@@ -61,6 +61,14 @@ export interface ParsedRows<Item> {
   questions: ImportQuestions;
 }
 
+/** Returns the options of a file that has no answers yet. */
+export function buildImportOptions({
+  saleCurrency,
+  purchaseCurrency,
+}: CurrencyPair): ImportOptions {
+  return { saleCurrency, purchaseCurrency, dateOrder: null, repeatedCharges: null, rates: {} };
+}
+
 export function buildRateKey({ purchaseCurrency, saleCurrency }: CurrencyPair): string {
   return `${purchaseCurrency}/${saleCurrency}`;
 }

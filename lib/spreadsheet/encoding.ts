@@ -15,6 +15,11 @@ export const ENCODINGS = [
 
 export type Encoding = (typeof ENCODINGS)[number];
 
+export interface EncodingSample {
+  encoding: Encoding;
+  text: string;
+}
+
 const SAMPLE_BYTE_COUNT = 64 * 1024;
 const SAMPLE_LENGTH = 80;
 
@@ -38,14 +43,17 @@ export function decodeText(bytes: Uint8Array, encoding: Encoding): string {
 }
 
 /**
- * Returns the first non-ASCII line as `encoding` reads it, or null if the start of the file is
- * invalid in it. Legacy encodings accept each other's bytes, so only a reader can tell them apart.
+ * Returns the first non-ASCII line in each encoding that the start of the file is valid in. Legacy
+ * encodings accept each other's bytes, so only a person can tell which is right.
  */
-export function decodeSample(bytes: Uint8Array, encoding: Encoding): string | null {
+export function listEncodingSamples(bytes: Uint8Array): EncodingSample[] {
   const isPartial = bytes.length > SAMPLE_BYTE_COUNT;
-  const text = decodeStrictly(bytes.subarray(0, SAMPLE_BYTE_COUNT), encoding, isPartial);
-  if (text === null) return null;
-  const lines = text.split(/[\r\n]+/);
-  const line = lines.find((candidate) => /[^\t -~]/.test(candidate)) ?? lines[0] ?? '';
-  return line.slice(0, SAMPLE_LENGTH);
+  return ENCODINGS.flatMap((encoding) => {
+    const text = decodeStrictly(bytes.subarray(0, SAMPLE_BYTE_COUNT), encoding, isPartial);
+    const lines = text?.split(/[\r\n]+/) ?? [];
+    // A table has a header and a row. Almost any bytes are valid UTF-16, but as a single line.
+    if (lines.length < 2) return [];
+    const line = lines.find((candidate) => /[^\t -~]/.test(candidate)) ?? lines[0] ?? '';
+    return [{ encoding, text: line.slice(0, SAMPLE_LENGTH) }];
+  });
 }

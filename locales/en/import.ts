@@ -12,6 +12,7 @@ export default {
   },
   rowCount_one: '{{count, number}} row',
   rowCount_other: '{{count, number}} rows',
+  number: '{{value, number}}',
   row: 'Row {{rowNumber}}',
   yes: 'Yes',
   no: 'No',
@@ -41,6 +42,7 @@ export default {
     checking: 'Checking the rows',
     importing: 'Importing',
     importingMessage: 'Keep Tallybox open. If you stop now, nothing is added.',
+    nothingSaved: 'Nothing is saved yet.',
     stop: 'Stop',
     stopped: 'Import stopped. Nothing was added.',
   },
@@ -70,6 +72,7 @@ export default {
     label: 'Text encoding',
     cause:
       'The text in this file is not valid {{encoding}}. Excel often saves CSV in another encoding.',
+    noneReadable: 'If none is readable, save the file again as .xlsx or “CSV UTF-8”.',
     noneFits: 'No supported encoding fits this file. Save it as .xlsx or “CSV UTF-8”.',
     names: {
       'utf-8': 'UTF-8',
@@ -84,6 +87,7 @@ export default {
 
   columns: {
     title: 'Match columns',
+    subtitle: 'Tap a column to change it',
     heading: 'Columns',
     matched: '{{matchedCount}} of {{columnCount}} used',
     sheet: 'Sheet',
@@ -98,10 +102,10 @@ export default {
 
   preview: {
     title: 'Preview',
-    toAdd: 'To add',
-    duplicates: 'Already in',
+    toAdd: { orders: 'New orders', products: 'New products', contacts: 'New contacts' },
+    failed: 'The rows could not be checked. Nothing was changed. Try again.',
+    duplicates: 'Duplicates',
     rejected: 'Rows left out',
-    items: 'Items',
     sales: 'Sales',
     alsoCreates: 'Also creates {{records}}.',
     missingCost_one: '{{count, number}} item has no cost and will be marked “cost missing”.',
@@ -111,8 +115,6 @@ export default {
       '{{count, number}} records are already in the ledger or repeated, and are skipped (rows {{rows}}).',
     sample: 'First to be added',
     noPrice: 'No price',
-    rejectedTitle: 'Rows left out',
-    rejectedHint: 'Fix them in the file and import it again. Nothing is added twice.',
     confirm: 'Import {{records}}',
     nothingToAdd: 'Nothing new to import',
     openQuestions_one: 'Answer 1 question first',
@@ -137,6 +139,12 @@ export default {
     enterRate: 'Enter the rate',
     rateHint: 'Used for rows that have no rate. Your saved rates do not change.',
     useRate: 'Use this rate',
+  },
+
+  rejected: {
+    title_one: '{{count, number}} row left out',
+    title_other: '{{count, number}} rows left out',
+    hint: 'Fix them in the file and import it again. Nothing is added twice.',
   },
 
   reasons: {
@@ -172,9 +180,7 @@ export default {
   result: {
     title: '{{records}} imported',
     alsoCreated: 'Also created {{records}}.',
-    rejected_one: '{{count, number}} row was left out',
-    rejected_other: '{{count, number}} rows were left out',
-    undo: 'Undo import',
+    importAnother: 'Import another file',
     view: {
       orders: 'See orders',
       products: 'See products',
@@ -186,6 +192,7 @@ export default {
     title: 'Undo this import?',
     message:
       'This removes what {{fileName}} added. Records that you have changed or used since are kept.',
+    confirm: 'Undo import',
     removed: 'Removed {{records}}',
     nothingRemoved: 'Nothing was removed',
     keptTitle_one: '{{count, number}} record was kept',

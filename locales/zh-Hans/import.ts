@@ -12,6 +12,7 @@ export default {
   },
   rowCount_one: '{{count, number}} 行',
   rowCount_other: '{{count, number}} 行',
+  number: '{{value, number}}',
   row: '第 {{rowNumber}} 行',
   yes: '是',
   no: '否',
@@ -41,6 +42,7 @@ export default {
     checking: '正在检查每一行',
     importing: '正在导入',
     importingMessage: '请保持 Tallybox 打开。现在停止不会添加任何记录。',
+    nothingSaved: '现在还不会保存任何内容。',
     stop: '停止',
     stopped: '已停止导入，没有添加任何记录。',
   },
@@ -64,6 +66,7 @@ export default {
     title: '哪一个显示正常？',
     label: '文字编码',
     cause: '文件内容不是有效的 {{encoding}} 编码。Excel 保存 CSV 时常使用其他编码。',
+    noneReadable: '如果都是乱码，请把文件另存为 .xlsx 或“CSV UTF-8”。',
     noneFits: '支持的编码都不适用。请另存为 .xlsx 或“CSV UTF-8”。',
     names: {
       'utf-8': 'UTF-8',
@@ -78,6 +81,7 @@ export default {
 
   columns: {
     title: '对应各列',
+    subtitle: '点按任意一列即可更改',
     heading: '表格的列',
     matched: '{{columnCount}} 列中已对应 {{matchedCount}} 列',
     sheet: '工作表',
@@ -92,10 +96,10 @@ export default {
 
   preview: {
     title: '预览',
-    toAdd: '将添加',
+    toAdd: { orders: '新订单', products: '新商品', contacts: '新客户' },
+    failed: '检查失败，数据没有改动，请重试。',
     duplicates: '已存在',
     rejected: '未导入的行',
-    items: '商品行数',
     sales: '销售额',
     alsoCreates: '同时新建 {{records}}。',
     missingCost_one: '{{count, number}} 行商品没有进价，将标记为“缺进价”。',
@@ -104,8 +108,6 @@ export default {
     duplicateNotice_other: '{{count, number}} 条记录已在账本中或重复，将跳过（第 {{rows}} 行）。',
     sample: '最先添加的记录',
     noPrice: '未定价',
-    rejectedTitle: '未导入的行',
-    rejectedHint: '在文件里改好后再导入一次即可，不会重复添加。',
     confirm: '导入 {{records}}',
     nothingToAdd: '没有可导入的新记录',
     openQuestions_one: '请先回答 {{count}} 个问题',
@@ -130,6 +132,12 @@ export default {
     enterRate: '填写汇率',
     rateHint: '用于没有填写汇率的行，不会改动已保存的汇率。',
     useRate: '使用此汇率',
+  },
+
+  rejected: {
+    title_one: '{{count, number}} 行未导入',
+    title_other: '{{count, number}} 行未导入',
+    hint: '在文件里改好后再导入一次即可，不会重复添加。',
   },
 
   reasons: {
@@ -164,9 +172,7 @@ export default {
   result: {
     title: '已导入 {{records}}',
     alsoCreated: '同时新建了 {{records}}。',
-    rejected_one: '{{count, number}} 行未导入',
-    rejected_other: '{{count, number}} 行未导入',
-    undo: '撤销导入',
+    importAnother: '再导入一个文件',
     view: {
       orders: '查看订单',
       products: '查看商品',
@@ -177,6 +183,7 @@ export default {
   undo: {
     title: '撤销这次导入？',
     message: '将移除 {{fileName}} 添加的记录。导入后改过或用过的记录会保留。',
+    confirm: '撤销导入',
     removed: '已移除 {{records}}',
     nothingRemoved: '没有移除任何记录',
     keptTitle_one: '保留了 {{count, number}} 条记录',
