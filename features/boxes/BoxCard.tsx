@@ -48,7 +48,7 @@ export function BoxCard({ box, onPress, onLongPress }: BoxCardProps): ReactEleme
               {box.name}
             </Text>
             <Text variant="caption" color="muted">
-              {`${formatDay(box.createdAt)} · ${contents}`}
+              {contents}
             </Text>
           </Column>
           <Column align="flex-end" style={styles.trailing}>
@@ -66,6 +66,9 @@ export function BoxCard({ box, onPress, onLongPress }: BoxCardProps): ReactEleme
         {isEmpty && box.convertedFee > 0 && (
           <Badge label={t('boxes.unallocated', { amount: totalCost })} />
         )}
+        <Text variant="caption" color="muted" style={styles.date}>
+          {formatDay(box.createdAt)}
+        </Text>
         {box.missingCostCount > 0 && (
           <Text variant="caption" weight="medium" color="warning" style={styles.trailing}>
             {t('orders.costMissing')}
@@ -83,5 +86,6 @@ const styles = StyleSheet.create({
   card: { gap: 8, paddingVertical: 11 },
   // The amount moves under the name when less than this width would be left.
   title: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  date: { paddingLeft: 3 },
   trailing: { marginLeft: 'auto' },
 });

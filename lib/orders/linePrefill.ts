@@ -1,5 +1,5 @@
 import { getPriceForLevel } from '../products/pricing';
-import type { PriceLevel, Product } from '../products/product';
+import type { PriceLevel, ProductInput } from '../products/product';
 import { findDefaultRate, type DefaultRate } from '../rates/rates';
 import type { OrderLineInput } from './order';
 
@@ -16,7 +16,7 @@ export type PrefilledLine = Omit<OrderLineInput, 'unitSale'> & { unitSale: numbe
 
 /** Returns a line of quantity 1. An order in a former sale currency gets no price. */
 export function prefillLine(
-  product: Product,
+  product: ProductInput,
   priceLevel: PriceLevel,
   { saleCurrency, currentSaleCurrency, rates }: PrefillContext,
 ): PrefilledLine {

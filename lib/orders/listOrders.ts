@@ -28,7 +28,7 @@ export function listOrders(
 
 /** Returns the id of every matching order, newest first. */
 export async function readOrderIds(executor: SqlExecutor, filter: OrderFilter): Promise<string[]> {
-  const matches = selectAllMatchingOrders(filter);
+  const matches = await selectAllMatchingOrders(executor, filter);
   const rows = await executor.getAllAsync<{ id: string }>(
     `SELECT id FROM (${matches.sql}) AS matched CROSS JOIN orders USING (number)
      ORDER BY order_date DESC, number DESC`,

@@ -1,6 +1,6 @@
 import type { SqlExecutor } from '../database/connection';
 import { TRACKING_KEY, TRACKING_SUFFIX, TRACKING_SUFFIX_LENGTH } from '../database/schema/orders';
-import { getRequiredRow, joinFragments, type SqlFragment } from '../database/statements';
+import { getFirstRow, joinFragments, type SqlFragment } from '../database/statements';
 import { buildNameSearch, foldSearchText } from '../search/searchText';
 import {
   buildLimitClause,
@@ -14,6 +14,8 @@ import {
 
 /** How many of the newest orders are tested one by one before the search turns to the indexes. */
 export const SCAN_ORDER_COUNT = 300;
+/** Below this many candidates, testing each is cheaper than collecting every match of the search. */
+export const FULL_SCAN_ORDER_COUNT = 2000;
 
 export function hasSearchText({ searchText = '' }: OrderFilter): boolean {
   return foldSearchText(searchText) !== '';
@@ -64,7 +66,7 @@ function selectByIndexes(selection: OrderSelection): SqlFragment {
   return { ...union, sql: `${union.sql} ${buildLimitClause(selection.limit)}` };
 }
 
-/** Tests the search on each of `candidates`, which are newest first. */
+/** Tests the search on each of `candidates`. */
 function selectByScan(selection: OrderSelection, candidates: SqlFragment): SqlFragment {
   const searchText = selection.filter.searchText ?? '';
   const name = buildNameSearch(searchText).condition;
@@ -100,12 +102,27 @@ function buildMatchedNumberCondition(searchText: string): SqlFragment {
   };
 }
 
-/** Selects the `orderDate` and `number` of every order that matches `filter`, unsorted. */
-export function selectAllMatchingOrders(filter: OrderFilter): SqlFragment {
+/** Whether fewer than `limit` orders meet the conditions other than the search. */
+async function hasFewerCandidates(
+  executor: SqlExecutor,
+  selection: OrderSelection,
+  limit: number,
+): Promise<boolean> {
+  const { sql, parameters } = selectFilteredOrders({ ...selection, limit: null });
+  const source = `SELECT 1 FROM (${sql}) LIMIT 1 OFFSET ${limit - 1}`;
+  return (await getFirstRow(executor, source, parameters)) === null;
+}
+
+/** Builds a query for the `orderDate` and `number` of every order that matches `filter`, unsorted. */
+export async function selectAllMatchingOrders(
+  executor: SqlExecutor,
+  filter: OrderFilter,
+): Promise<SqlFragment> {
   const selection = { filter, cursor: null, limit: null };
   if (!hasSearchText(filter)) return selectFilteredOrders(selection);
-  const hasFewCandidates = filter.contactId || filter.boxId;
-  if (hasFewCandidates) return selectByScan(selection, selectFilteredOrders(selection));
+  if (await hasFewerCandidates(executor, selection, FULL_SCAN_ORDER_COUNT)) {
+    return selectByScan(selection, selectFilteredOrders(selection));
+  }
   return selectFromOrders(selection, 'NOT INDEXED', [
     buildMatchedNumberCondition(filter.searchText ?? ''),
   ]);
@@ -127,11 +144,8 @@ export async function readOrderKeys(
 
   const candidates = selectFilteredOrders({ ...selection, limit: SCAN_ORDER_COUNT });
   const keys = await readKeys(selectByScan(selection, candidates));
-  if (keys.length === selection.limit) return keys;
-  const { candidateCount } = await getRequiredRow<{ candidateCount: number }>(
-    executor,
-    `SELECT count(*) AS candidateCount FROM (${candidates.sql})`,
-    candidates.parameters,
-  );
-  return candidateCount < SCAN_ORDER_COUNT ? keys : readKeys(selectByIndexes(selection));
+  const isComplete =
+    keys.length === selection.limit ||
+    (await hasFewerCandidates(executor, selection, SCAN_ORDER_COUNT));
+  return isComplete ? keys : readKeys(selectByIndexes(selection));
 }

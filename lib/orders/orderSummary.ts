@@ -1,3 +1,4 @@
+import type { SqlExecutor } from '../database/connection';
 import type { Database } from '../database/database';
 import { joinFragments, JSON_LIST, type SqlFragment } from '../database/statements';
 import type { LocalDate } from '../dates/localDate';
@@ -33,11 +34,14 @@ const CURRENT_CURRENCY_FIRST =
   'ORDER BY saleCurrency <> (SELECT sale_currency FROM ledger_settings), saleCurrency';
 
 /** Returns rows with `sale_currency`, `order_count` and `amount_due`, from a rollup if one fits. */
-function selectSummarySource(filter: OrderFilter): SqlFragment {
+async function selectSummarySource(
+  executor: SqlExecutor,
+  filter: OrderFilter,
+): Promise<SqlFragment> {
   const { startDate, endDate, contactId, productId, boxId, missingCost } = filter;
   const fieldsOutsideRollup = [startDate, endDate, contactId, productId, boxId, missingCost];
   if (hasSearchText(filter) || fieldsOutsideRollup.some(Boolean)) {
-    const matches = selectAllMatchingOrders(filter);
+    const matches = await selectAllMatchingOrders(executor, filter);
     return {
       sql: `SELECT sale_currency, 1 AS order_count, amount_due
         FROM (${matches.sql}) AS matched CROSS JOIN orders USING (number)`,
@@ -54,8 +58,8 @@ export function summarizeOrders(
   database: Database,
   filter: OrderFilter = {},
 ): Promise<OrderSummary> {
-  const source = selectSummarySource(filter);
   return database.read(async (executor) => {
+    const source = await selectSummarySource(executor, filter);
     const currencies = await executor.getAllAsync<CurrencySummary>(
       `SELECT sale_currency AS saleCurrency, sum(order_count) AS orderCount,
          sum(amount_due) AS amountDue

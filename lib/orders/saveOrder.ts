@@ -22,21 +22,26 @@ export function saveOrder(
   input: OrderInput,
   paidSwitch: PaidSwitch = 'unchanged',
 ): Promise<Order> {
-  return database.write(async (executor) => {
-    await readRequiredContact(executor, input.contactId);
-    await assertProductsExist(executor, input);
-    const order = { ...input, statusId: await findStatusId(executor, input.statusId) };
-    const savedOrder = await readOrder(executor, input.id);
-    if (savedOrder) {
-      await updateOrder(executor, order, savedOrder);
-    } else {
-      // `input` may be a spread Order, whose paid flag and creation time must not carry over.
-      await insertOrders(executor, [{ ...order, paid: false, boxId: null, createdAt: Date.now() }]);
-    }
-    if (paidSwitch !== 'unchanged')
-      await switchOrdersPaid(executor, [input.id], paidSwitch === 'on');
-    return readRequiredOrder(executor, input.id);
-  });
+  return database.write((executor) => writeOrder(executor, input, paidSwitch));
+}
+
+export async function writeOrder(
+  executor: SqlExecutor,
+  input: OrderInput,
+  paidSwitch: PaidSwitch,
+): Promise<Order> {
+  await readRequiredContact(executor, input.contactId);
+  await assertProductsExist(executor, input);
+  const order = { ...input, statusId: await findStatusId(executor, input.statusId) };
+  const savedOrder = await readOrder(executor, input.id);
+  if (savedOrder) {
+    await updateOrder(executor, order, savedOrder);
+  } else {
+    // `input` may be a spread Order, whose paid flag and creation time must not carry over.
+    await insertOrders(executor, [{ ...order, paid: false, boxId: null, createdAt: Date.now() }]);
+  }
+  if (paidSwitch !== 'unchanged') await switchOrdersPaid(executor, [input.id], paidSwitch === 'on');
+  return readRequiredOrder(executor, input.id);
 }
 
 async function assertProductsExist(executor: SqlExecutor, { lines }: OrderInput): Promise<void> {

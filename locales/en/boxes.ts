@@ -6,7 +6,7 @@ export default {
   boxCount_other: '{{count, number}} boxes',
   openCount: '{{openCount, number}} open',
   emptyTitle: 'No boxes yet',
-  emptyMessage: 'Group orders that you buy and ship together, and split the shipping between them.',
+  emptyMessage: 'Group orders that you buy and ship together, and split the shipping.',
   createFirst: 'Start a box',
   noMatchTitle: {
     open: 'No open boxes',
@@ -36,7 +36,6 @@ export default {
     goods: 'Goods',
     shipping: 'Shipping',
     sales: 'Sales',
-    toCollect: 'To collect',
     settled: 'Nothing to collect',
     missingCosts_one: '{{count, number}} item has no cost, so the profit is overstated.',
     missingCosts_other: '{{count, number}} items have no cost, so the profit is overstated.',

@@ -35,7 +35,6 @@ export default {
     goods: '货款',
     shipping: '运费',
     sales: '销售额',
-    toCollect: '待收款',
     settled: '已全部收款',
     missingCosts_one: '有 {{count, number}} 项商品缺进价，利润偏高。',
     missingCosts_other: '有 {{count, number}} 项商品缺进价，利润偏高。',

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
 import { Row } from '../../../components/layout/Stack';
 import { MetricRow } from '../../../components/MetricRow';
 import { Notice } from '../../../components/Notice';
 import { getProfitColor } from '../../../components/ProfitText';
+import { Text } from '../../../components/Text';
 import type { Box } from '../../../lib/boxes/box';
 import { formatMoney } from '../../../lib/money/format';
 import { BoxBadges } from '../BoxBadges';
@@ -35,9 +36,16 @@ export function BoxSummaryCard({ box }: { box: Box }): ReactElement {
           <Divider />
           <Row gap={5} wrap>
             <BoxBadges box={box} />
-            {box.amountDue === 0 && (
-              <Badge tone="success" icon="checkmark-circle" label={t('boxes.detail.settled')} />
-            )}
+            <Text
+              variant="caption"
+              weight="medium"
+              color={box.amountDue > 0 ? 'warning' : 'success'}
+              style={styles.due}
+            >
+              {box.amountDue > 0
+                ? t('orders.toCollect', { amount: formatMoney(box.amountDue, saleCurrency) })
+                : t('boxes.detail.settled')}
+            </Text>
           </Row>
         </>
       )}
@@ -53,3 +61,5 @@ export function BoxSummaryCard({ box }: { box: Box }): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ due: { marginLeft: 'auto' } });

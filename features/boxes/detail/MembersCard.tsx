@@ -40,11 +40,10 @@ export function MembersCard({ box, onAddOrders }: MembersCardProps): ReactElemen
         <ValueRow label={t('orders.otherFees')} value={formatMoney(box.otherFees, saleCurrency)} />
       )}
       <ValueRow label={t('boxes.totalCost')} value={formatMoney(box.totalCost, saleCurrency)} />
-      <ValueRow label={t('boxes.detail.sales')} value={formatMoney(box.sale, saleCurrency)} />
       <ValueRow
         isTotal
-        label={t('boxes.detail.toCollect')}
-        value={formatMoney(box.amountDue, saleCurrency)}
+        label={t('boxes.detail.sales')}
+        value={formatMoney(box.sale, saleCurrency)}
       />
       {menuOrder && (
         <MenuSheet
