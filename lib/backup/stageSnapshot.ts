@@ -74,10 +74,12 @@ async function insertPage(
   if (columns.length === 0 || !columns.every((column) => knownColumns.includes(column))) {
     throw new SnapshotError('damaged', `table "${table}" or one of its columns is unknown`);
   }
-  const values = columns.map((_, index) => `value ->> ${index}`);
+  const values = columns.map((_, index) => `fields ->> ${index}`);
   try {
+    // Without the materialized binary form, SQLite would parse each row once per column.
     await staging.runAsync(
-      `INSERT INTO ${table} (${columns.join(', ')}) SELECT ${values.join(', ')} FROM json_each(?)`,
+      `WITH page (fields) AS MATERIALIZED (SELECT jsonb(value) FROM json_each(?))
+       INSERT INTO ${table} (${columns.join(', ')}) SELECT ${values.join(', ')} FROM page`,
       [rowsJson],
     );
   } catch (cause) {

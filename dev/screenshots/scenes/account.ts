@@ -1,0 +1,82 @@
+import { routeServer, SAMPLE_EMAIL, startWithSession } from '../backupServer';
+import type { Scene, SceneContext } from '../scene';
+
+async function requestCode({ navigate, fill, press, t }: SceneContext): Promise<void> {
+  await navigate('SignIn');
+  await fill(t('account.email.label'), SAMPLE_EMAIL);
+  await press(t('account.email.send'));
+}
+
+async function enterCode(context: SceneContext, code: string): Promise<void> {
+  await requestCode(context);
+  await context.fill(context.t('account.code.label'), code);
+}
+
+export const scenes: Scene[] = [
+  { name: 'account-sign-in', ledger: 'empty', run: ({ navigate }) => navigate('SignIn') },
+  {
+    name: 'account-sign-in-rate-limited',
+    ledger: 'empty',
+    async run(context) {
+      await routeServer(context.page, {
+        refusals: { '/auth/request': { status: 429, code: 'rate_limited' } },
+      });
+      await requestCode(context);
+    },
+  },
+  {
+    name: 'account-sign-in-offline',
+    ledger: 'empty',
+    async run(context) {
+      await context.setOnline(false);
+      await requestCode(context);
+    },
+  },
+  {
+    name: 'account-sign-in-expired',
+    ledger: 'empty',
+    async run(context) {
+      await startWithSession(context, 'expired');
+      await context.navigate('SignIn');
+    },
+  },
+  {
+    name: 'account-code',
+    ledger: 'empty',
+    async run(context) {
+      await routeServer(context.page);
+      await enterCode(context, '4820');
+    },
+  },
+  {
+    name: 'account-code-invalid',
+    ledger: 'empty',
+    async run(context) {
+      await routeServer(context.page, {
+        refusals: { '/auth/verify': { status: 401, code: 'invalid_code' } },
+      });
+      await enterCode(context, '482017');
+      await context.page.getByText(context.t('account.errors.invalidCode')).waitFor();
+    },
+  },
+  {
+    name: 'account-restore-offer',
+    ledger: 'empty',
+    async run(context) {
+      await routeServer(context.page, { backupCount: 1 });
+      await enterCode(context, '482017');
+      await context.page.getByRole('dialog').waitFor();
+    },
+  },
+  ...(['signOut', 'deletion'] as const).map((action): Scene => ({
+    name: action === 'signOut' ? 'account-sign-out' : 'account-delete',
+    ledger: 'demo',
+    async run(context) {
+      await routeServer(context.page);
+      await startWithSession(context);
+      await context.navigate('Backup');
+      await context.press(context.t(`account.${action}.action`));
+      await context.page.getByRole('dialog').waitFor();
+    },
+  })),
+];

@@ -1,0 +1,117 @@
+import { routeServer, startWithSession, type ServerScript } from '../backupServer';
+import type { Scene, SceneContext } from '../scene';
+
+type Step = (context: SceneContext) => Promise<unknown>;
+
+const EIGHT_DAYS_MS = 8 * 24 * 60 * 60 * 1000;
+
+/** A signed-in scene that starts on the Backup screen. */
+function buildScene(name: string, script: ServerScript, ...steps: Step[]): Scene {
+  return {
+    name: `backup-${name}`,
+    ledger: 'demo',
+    async run(context) {
+      await routeServer(context.page, script);
+      await startWithSession(context);
+      await context.navigate('Backup');
+      for (const step of steps) await step(context);
+    },
+  };
+}
+
+const pressBackUp: Step = ({ press, t }) => press(t('backup.backUpNow'));
+const goOffline: Step = ({ setOnline }) => setOnline(false);
+const openHistory: Step = ({ navigate }) => navigate('BackupHistory');
+const pressLatest: Step = ({ press, t }) => press(t('backup.history.latest'));
+const waitForAlert: Step = ({ page }) => page.getByRole('alert').first().waitFor();
+
+const backUp: Step = async (context) => {
+  await pressBackUp(context);
+  await context.page.getByText(context.t('backup.status.upToDate.title')).waitFor();
+};
+
+const startRestore: Step = async (context) => {
+  await openHistory(context);
+  await pressLatest(context);
+  await context.page.getByRole('dialog').getByRole('button').first().click();
+};
+
+const restore: Step = async (context) => {
+  await startRestore(context);
+  await context.page.getByText(context.t('backup.restore.done')).waitFor();
+};
+
+const losePhoto: Step = ({ queryLedger }) =>
+  queryLedger("UPDATE products SET photo_key = 'lost.jpg' WHERE rowid = 1");
+
+export const scenes: Scene[] = [
+  { name: 'backup-signed-out', ledger: 'demo', run: ({ navigate }) => navigate('Backup') },
+  ...(['pending', 'error'] as const).map((fault): Scene => ({
+    name: fault === 'pending' ? 'backup-history-loading' : 'backup-history-error',
+    ledger: 'empty',
+    async run(context) {
+      await routeServer(
+        context.page,
+        fault === 'pending'
+          ? { pendingPath: '/backups' }
+          : { refusals: { '/backups': { status: 503, code: 'service_unavailable' } } },
+      );
+      await startWithSession(context);
+      await openHistory(context);
+    },
+  })),
+  { ...buildScene('empty', {}), ledger: 'empty' },
+  { ...buildScene('restorable', { backupCount: 2 }), ledger: 'empty' },
+  buildScene('up-to-date', {}, backUp, ({ press, t }) => press(t('backup.automatic.title'))),
+  buildScene('progress', { pendingPath: '/backup' }, pressBackUp, ({ page, t }) =>
+    page.getByText(t('backup.steps.uploading')).waitFor(),
+  ),
+  buildScene('offline', {}, goOffline, pressBackUp),
+  buildScene(
+    'error',
+    { refusals: { '/backup': { status: 413, code: 'quota_exceeded' } } },
+    pressBackUp,
+    waitForAlert,
+  ),
+  buildScene('expired', { refusals: { '/backups': { status: 401, code: 'session_expired' } } }),
+  buildScene('paused', { backupCount: 1 }),
+  buildScene('conflict', { backupCount: 1 }, pressBackUp),
+  buildScene('conflict-confirmation', { backupCount: 1 }, pressBackUp, ({ press, t }) =>
+    press(t('backup.conflict.phone.action')),
+  ),
+  buildScene('different-account', {}, backUp, async (context) => {
+    await routeServer(context.page);
+    await startWithSession(context, 'signedIn', 'lin.yue@example.com');
+    await context.navigate('Backup');
+    await pressBackUp(context);
+  }),
+  buildScene('history', { backupCount: 6 }, openHistory),
+  buildScene('history-with-copy', {}, backUp, backUp, restore, openHistory),
+  buildScene('history-empty', {}, openHistory),
+  buildScene('history-offline', {}, goOffline, openHistory),
+  {
+    name: 'backup-history-signed-out',
+    ledger: 'empty',
+    run: ({ navigate }) => navigate('BackupHistory'),
+  },
+  buildScene('restore-confirmation', { backupCount: 6 }, openHistory, pressLatest),
+  buildScene('restore-progress', { backupCount: 1, pendingPath: '/backups/1' }, startRestore),
+  buildScene('restore-damaged', { backupCount: 1 }, startRestore, waitForAlert),
+  buildScene(
+    'restored',
+    { refusals: { '/media/lost.jpg': { status: 404, code: 'not_found' } } },
+    losePhoto,
+    backUp,
+    restore,
+  ),
+  {
+    name: 'backup-reminder',
+    ledger: 'demo',
+    async run({ queryLedger, restart }) {
+      await queryLedger('UPDATE change_state SET first_unbacked_change_at = ?', [
+        Date.now() - EIGHT_DAYS_MS,
+      ]);
+      await restart();
+    },
+  },
+];
