@@ -78,7 +78,7 @@ function RatesForm({ setup }: { setup: CurrencySetup }): ReactElement {
       ) : (
         <Notice tone="success" message={t('rates.sameCurrency', { currency: saleCurrency })} />
       )}
-      <OtherRatesCard setup={setup} />
+      {(currenciesConfirmed || setup.otherRates.length > 0) && <OtherRatesCard setup={setup} />}
     </ScrollScreen>
   );
 }

@@ -1,4 +1,9 @@
-import { buildRateEntry, buildRateExample, changeRateEntryMode } from './rateEntry';
+import {
+  buildRateEntry,
+  buildRateExample,
+  changeRateEntryMode,
+  suggestRateEntry,
+} from './rateEntry';
 
 describe('buildRateEntry', () => {
   it.each(['0.048', '0.05', '0.005234', '7.2'])('shows %s per unit', (exchangeRate) => {
@@ -41,4 +46,17 @@ describe('buildRateExample', () => {
       });
     },
   );
+});
+
+describe('suggestRateEntry', () => {
+  it('inverts the stored rate of the opposite direction', () => {
+    const rates = [
+      { purchaseCurrency: 'USD', saleCurrency: 'CNY', exchangeRate: '7.2', rateDate: '2026-03-14' },
+    ];
+
+    expect(suggestRateEntry(rates, { purchaseCurrency: 'CNY', saleCurrency: 'USD' })).toEqual({
+      text: '7.2',
+      mode: 'inverted',
+    });
+  });
 });

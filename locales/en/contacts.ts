@@ -50,7 +50,7 @@ export default {
     nowAgent: '{{name}} is now a level {{level}} agent',
     nowCustomer: '{{name}} is now a customer',
     archive: 'Archive',
-    archiveDescription: 'Hides them from new orders and keeps their history',
+    archiveDescription: 'Hidden from new orders, history kept',
     archived: '{{name}} archived',
     restored: '{{name}} restored',
     deleted: '{{name}} deleted',

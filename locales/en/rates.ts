@@ -1,9 +1,8 @@
 export default {
   title: 'Currencies and rates',
   subtitle: 'Saved orders keep their own rate',
-  setupSubtitle: 'One step before your first order',
-  setupMessage:
-    'Tell Tallybox where you buy and sell, and every order shows its exact profit. You can change this later.',
+  setupSubtitle: 'Set up in a few seconds',
+  setupMessage: 'With these set, every order shows its exact profit. You can change them later.',
   currencies: 'Currencies',
   saleCurrency: 'You sell in',
   purchaseCurrency: 'You usually buy in',

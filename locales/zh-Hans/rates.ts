@@ -1,7 +1,7 @@
 export default {
   title: '币种与汇率',
   subtitle: '已有订单保留各自的汇率',
-  setupSubtitle: '开单前先确认一下',
+  setupSubtitle: '几秒钟就能设好',
   setupMessage: '选好进货和销售的币种，每一单的利润都能算到分。以后可以随时修改。',
   currencies: '币种',
   saleCurrency: '销售币种',

@@ -85,14 +85,14 @@ export const scenes: Scene[] = [
   {
     name: 'products-editor',
     ledger: 'demo',
-    height: 1140,
+    height: 1200,
     run: (context) => openBestSeller(context, 'ProductEditor'),
   },
   { name: 'products-editor-new', ledger: 'empty', run: fillNewProduct },
   {
     name: 'products-editor-errors',
     ledger: 'demo',
-    height: 1140,
+    height: 1200,
     run: async (context) => {
       const { fill, press, t } = context;
       await fillNewProduct(context);

@@ -8,7 +8,7 @@ import { Screen } from '../../../components/layout/Screen';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { Notice } from '../../../components/Notice';
 import { showMenu } from '../../../components/overlays/menuStore';
-import { EmptyNote } from '../../../components/states/EmptyNote';
+import { EmptyState } from '../../../components/states/EmptyState';
 import { QueryFallback } from '../../../components/states/QueryFallback';
 import { useLedgerQuery } from '../../../hooks/useLedgerQuery';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
@@ -105,7 +105,13 @@ export function ContactDetailScreen({
             )}
           </DetailListHeader>
         }
-        empty={<EmptyNote icon="receipt-outline" message={t('contacts.detail.noOrders')} />}
+        empty={
+          <EmptyState
+            icon="receipt-outline"
+            title={t('contacts.noOrders')}
+            message={t('contacts.detail.noOrders')}
+          />
+        }
       />
     </Screen>
   );

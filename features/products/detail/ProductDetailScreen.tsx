@@ -10,6 +10,7 @@ import { Notice } from '../../../components/Notice';
 import { showMenu } from '../../../components/overlays/menuStore';
 import { EmptyNote } from '../../../components/states/EmptyNote';
 import { QueryFallback } from '../../../components/states/QueryFallback';
+import { useDateFormat } from '../../../hooks/useDateFormat';
 import { useLedgerQuery } from '../../../hooks/useLedgerQuery';
 import { useSettings } from '../../../hooks/useSettings';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
@@ -26,6 +27,7 @@ export function ProductDetailScreen({
   route,
 }: StaticScreenProps<{ productId: string }>): ReactElement {
   const { t } = useTranslation();
+  const { formatDay } = useDateFormat();
   const navigation = useStackNavigation();
   const { saleCurrency } = useSettings();
   const { setArchived, buildMenuItems } = useProductActions();
@@ -51,7 +53,7 @@ export function ProductDetailScreen({
   return (
     <Screen
       title={product.name}
-      subtitle={t(product.archived ? 'products.archived' : 'products.detail.title')}
+      subtitle={t('products.detail.updated', { date: formatDay(product.updatedAt) })}
       actions={[
         {
           icon: 'ellipsis-horizontal',
