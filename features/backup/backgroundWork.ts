@@ -1,6 +1,7 @@
 import { AUTOMATIC_INTERVAL_MS, isAutomaticBackupDue } from '../../lib/backup/backupPolicy';
 import { readBackupState } from '../../lib/backup/backupState';
 import { deleteUnusedPhotos, listMissingPhotos } from '../../services/backup/photoFiles';
+import { deleteScratchData } from '../../services/backup/scratchData';
 import { useSession } from '../account/useSession';
 import { isAutomaticBackupEnabled } from './automaticBackupSetting';
 import { runTask, useBackupStore } from './backupStore';
@@ -9,10 +10,10 @@ import { runBackup, runPhotoDownload, type BackupEnvironment } from './backupTas
 export const RETRY_DELAY_MS = 10 * 60 * 1000;
 
 /** When each job may next run, in epoch milliseconds. */
-export type Schedule = Record<'backup' | 'photoDownload' | 'photoCleanup', number>;
+export type Schedule = Record<'backup' | 'photoDownload' | 'cleanup', number>;
 
 export function createSchedule(): Schedule {
-  return { backup: 0, photoDownload: 0, photoCleanup: 0 };
+  return { backup: 0, photoDownload: 0, cleanup: 0 };
 }
 
 /** Checked just before each start, because starting a task would cancel the seller's own. */
@@ -26,7 +27,7 @@ export async function runBackgroundWork(
   schedule: Schedule,
 ): Promise<void> {
   if (environment.services.appState.getState() !== 'active') return;
-  for (const runJob of [backUpChanges, retryPhotos, cleanUpPhotos]) {
+  for (const runJob of [backUpChanges, retryPhotos, cleanUpFiles]) {
     if (isIdle()) await runJob(environment, schedule).catch(() => undefined);
   }
 }
@@ -54,11 +55,12 @@ async function retryPhotos(environment: BackupEnvironment, schedule: Schedule): 
     await runPhotoDownload(environment, 'maintenance');
 }
 
-async function cleanUpPhotos(environment: BackupEnvironment, schedule: Schedule): Promise<void> {
-  if (Date.now() < schedule.photoCleanup) return;
+async function cleanUpFiles(environment: BackupEnvironment, schedule: Schedule): Promise<void> {
+  if (Date.now() < schedule.cleanup) return;
   // Once a launch: no form can then have been holding a photo for a week.
-  schedule.photoCleanup = Infinity;
-  await runTask('maintenance', () =>
-    deleteUnusedPhotos(environment, environment.services.preferences, Date.now()),
-  );
+  schedule.cleanup = Infinity;
+  await runTask('maintenance', async () => {
+    await deleteScratchData(environment);
+    await deleteUnusedPhotos(environment, environment.services.preferences, Date.now());
+  });
 }

@@ -10,12 +10,11 @@ import { isLedgerEmpty, type RecordCounts } from '../../lib/backup/ledgerContent
 import { readChangeState } from '../../lib/database/changeState';
 import { LEDGER_DATABASE_NAME } from '../../lib/database/databaseName';
 import { ApiError } from '../api/apiError';
-import { createStepListener, runCleanup, type CloudContext } from './backupContext';
+import { createStepListener, type CloudContext } from './backupContext';
 import { buildBackupBase, checkCloudState, type CloudState } from './cloudState';
 import { uploadMissingPhotos } from './photoTransfer';
+import { runCleanup, SOURCE_DATABASE_NAME } from './scratchData';
 import { UPLOAD_PATH, writeUploadFile } from './snapshotFiles';
-
-const SOURCE_DATABASE_NAME = 'backup-source.db';
 
 export interface BackupOptions {
   /** Never uploads an empty ledger, and asks the server only about photos that are new. */

@@ -37,8 +37,3 @@ export function createStepListener(
     onProgress?.(step, fraction);
   };
 }
-
-/** Leftover scratch data is replaced by the next run, so its removal never fails an operation. */
-export async function runCleanup(cleanUp: () => Promise<unknown>): Promise<void> {
-  await cleanUp().catch(() => undefined);
-}

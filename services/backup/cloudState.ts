@@ -7,8 +7,9 @@ import {
   type PendingUpload,
 } from '../../lib/backup/backupState';
 import { SnapshotError } from '../../lib/backup/snapshotError';
-import { runCleanup, type CloudContext } from './backupContext';
+import type { CloudContext } from './backupContext';
 import type { BackupReceipt, BackupSummary } from './backupServices';
+import { runCleanup } from './scratchData';
 import { DOWNLOAD_PATH, openSnapshotFile } from './snapshotFiles';
 
 export interface CloudState {

@@ -1,26 +1,14 @@
 import { isSameRevision } from '../../lib/backup/backupPolicy';
 import { readBackupState } from '../../lib/backup/backupState';
 import { replaceLedger, type LedgerReplacement } from '../../lib/backup/replaceLedger';
-import { listRestoreCopies, type RestoreCopy } from '../../lib/backup/restoreCopies';
+import type { RestoreCopy } from '../../lib/backup/restoreCopies';
 import { stageSnapshot } from '../../lib/backup/stageSnapshot';
 import type { FilePath } from '../files/files';
-import {
-  createStepListener,
-  runCleanup,
-  type BackupContext,
-  type CloudContext,
-} from './backupContext';
+import { createStepListener, type BackupContext, type CloudContext } from './backupContext';
 import type { BackupSummary } from './backupServices';
 import { buildBackupBase, checkCloudState } from './cloudState';
-import {
-  COPY_DIRECTORY,
-  DOWNLOAD_PATH,
-  getCopyPath,
-  openSnapshotFile,
-  writeCopyFile,
-} from './snapshotFiles';
-
-const STAGING_DATABASE_NAME = 'restore-staging.db';
+import { deleteUnlistedCopies, runCleanup, STAGING_DATABASE_NAME } from './scratchData';
+import { DOWNLOAD_PATH, getCopyPath, openSnapshotFile, writeCopyFile } from './snapshotFiles';
 
 /** Replaces the ledger with a cloud revision. If it rejects, the ledger is unchanged. */
 export async function restoreBackup(context: CloudContext, backup: BackupSummary): Promise<void> {
@@ -88,17 +76,5 @@ async function stageFile(context: BackupContext, path: FilePath): Promise<void> 
     });
   } finally {
     await staging.closeAsync();
-  }
-}
-
-/** Removes the files of dropped copies, and of copies whose restore did not commit. */
-async function deleteUnlistedCopies({
-  services: { files },
-  database,
-}: BackupContext): Promise<void> {
-  const keptPaths = (await database.read(listRestoreCopies)).map((copy) => getCopyPath(copy.id));
-  for (const name of await files.list(COPY_DIRECTORY)) {
-    const path: FilePath = `${COPY_DIRECTORY}/${name}`;
-    if (!keptPaths.includes(path)) await files.delete(path);
   }
 }
