@@ -37,6 +37,8 @@ export function ApplyPriceScreen({ route: { params } }: ApplyPriceScreenProps): 
     params.productId ? 'existing' : 'create',
   );
   const [productId, setProductId] = useState(params.productId);
+  // One id per screen, so that a repeated Save creates one product.
+  const [newProductId] = useState(createId);
   const [name, setName] = useState('');
   const [level, setLevel] = useState<PriceLevel>(RETAIL_LEVEL);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -60,7 +62,7 @@ export function ApplyPriceScreen({ route: { params } }: ApplyPriceScreenProps): 
   async function savePrice(): Promise<void> {
     setIsSubmitted(true);
     if (error) return;
-    const input = applyPrice(product ?? buildProductInput(createId(), name, purchaseCurrency), {
+    const input = applyPrice(product ?? buildProductInput(newProductId, name, purchaseCurrency), {
       purchasePrice,
       purchaseCurrency,
       level,
@@ -115,7 +117,7 @@ export function ApplyPriceScreen({ route: { params } }: ApplyPriceScreenProps): 
           />
         )}
       </Card>
-      <Card>
+      <Card title={t('calculator.apply.level')} gap={4}>
         <LevelOptions product={product} currency={saleCurrency} value={level} onChange={setLevel} />
       </Card>
       <Notice

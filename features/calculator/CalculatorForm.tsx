@@ -3,11 +3,8 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { Column } from '../../components/layout/Stack';
-import { ListRow } from '../../components/ListRow';
-import { ProductPhoto } from '../../components/ProductPhoto';
 import { Text } from '../../components/Text';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
@@ -85,7 +82,7 @@ export function CalculatorForm({
   return (
     <ScrollScreen
       title={t('calculator.title')}
-      subtitle={t('calculator.subtitle')}
+      subtitle={product?.name ?? t('calculator.subtitle')}
       overlapsHeader
       footer={
         <>
@@ -112,19 +109,12 @@ export function CalculatorForm({
       }
     >
       <ResultCard result={result} currency={saleCurrency} />
-      <Card style={{ paddingVertical: 8 }}>
-        <ListRow
-          title={product?.name ?? t('calculator.chooseProduct')}
-          icon="search-outline"
-          leading={
-            product ? (
-              <ProductPhoto name={product.name} photoKey={product.photoKey} size={38} />
-            ) : undefined
-          }
-          onPress={() => setIsPickerOpen(true)}
-        />
-      </Card>
-      <CostCard control={control} saleCurrency={saleCurrency} onChangeCurrency={changeCurrency} />
+      <CostCard
+        control={control}
+        saleCurrency={saleCurrency}
+        onChangeCurrency={changeCurrency}
+        onChooseProduct={() => setIsPickerOpen(true)}
+      />
       <SharesCard control={control} />
       {isPickerOpen && (
         <ProductPickerSheet

@@ -7,6 +7,7 @@ import { CurrencyField } from '../../components/form/CurrencyField';
 import { getRateError } from '../../components/form/fieldErrors';
 import { FormAmountField } from '../../components/form/FormAmountField';
 import { FormTextField } from '../../components/form/FormTextField';
+import { LinkButton } from '../../components/LinkButton';
 import { getRateSides } from '../rates/rateText';
 import type { CalculatorValues } from './calculatorValues';
 
@@ -14,9 +15,15 @@ interface CostCardProps {
   control: Control<CalculatorValues>;
   saleCurrency: string;
   onChangeCurrency: (currency: string) => void;
+  onChooseProduct: () => void;
 }
 
-export function CostCard({ control, saleCurrency, onChangeCurrency }: CostCardProps): ReactElement {
+export function CostCard({
+  control,
+  saleCurrency,
+  onChangeCurrency,
+  onChooseProduct,
+}: CostCardProps): ReactElement {
   const { t } = useTranslation();
   const [purchaseCurrency, rateMode] = useWatch({
     control,
@@ -24,7 +31,13 @@ export function CostCard({ control, saleCurrency, onChangeCurrency }: CostCardPr
   });
   const { base, quoteCurrency } = getRateSides({ purchaseCurrency, saleCurrency }, rateMode);
   return (
-    <Card title={t('calculator.costHeading')} gap={10}>
+    <Card
+      title={t('calculator.costHeading')}
+      gap={10}
+      trailing={
+        <LinkButton icon="search" label={t('calculator.fromProduct')} onPress={onChooseProduct} />
+      }
+    >
       <FormAmountField
         control={control}
         name="purchasePrice"

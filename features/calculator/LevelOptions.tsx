@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Field } from '../../components/form/Field';
 import { Column } from '../../components/layout/Stack';
 import { ListRow } from '../../components/ListRow';
 import { formatMoney } from '../../lib/money/format';
@@ -34,18 +33,16 @@ export function LevelOptions({
   }
 
   return (
-    <Field label={t('calculator.apply.level')}>
-      <Column role="radiogroup">
-        {PRICE_LEVELS.map((level) => (
-          <ListRow
-            key={level}
-            title={describePriceLevel(level, t)}
-            value={describeCurrentPrice(level)}
-            isChecked={level === value}
-            onPress={() => onChange(level)}
-          />
-        ))}
-      </Column>
-    </Field>
+    <Column role="radiogroup">
+      {PRICE_LEVELS.map((level) => (
+        <ListRow
+          key={level}
+          title={describePriceLevel(level, t)}
+          value={describeCurrentPrice(level)}
+          isChecked={level === value}
+          onPress={() => onChange(level)}
+        />
+      ))}
+    </Column>
   );
 }

@@ -103,6 +103,7 @@ export function DocumentPage({ document, rowCount, ref }: DocumentPageProps): Re
             accessible
             wrap
             justify="space-between"
+            gap={0}
             style={[styles.balance, !document.requestsPayment && styles.settledBalance]}
           >
             <Text variant="label">{balance.label}</Text>
@@ -135,7 +136,6 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   amount: { maxWidth: '60%' },
   balance: {
-    rowGap: 0,
     paddingHorizontal: 14,
     paddingVertical: 10,
     borderRadius: radii.button,

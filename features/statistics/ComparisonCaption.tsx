@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Text } from '../../components/Text';
 import { useDateFormat } from '../../hooks/useDateFormat';
@@ -17,22 +18,18 @@ export function ComparisonCaption({
   const { formatDate } = useDateFormat();
   const formatPeriod = usePeriodFormat();
 
-  function describeComparison(): string {
-    const { startDate, endDate } = comparison.previous;
-    if (changes.orderCount === null) return t('statistics.nothingToCompare');
-    return comparison.isPartial
-      ? t('statistics.comparedSoFar', {
-          startDate: formatDate(startDate),
-          endDate: formatDate(endDate),
-        })
-      : t('statistics.comparedWith', {
-          period: formatPeriod(getPeriod(scope.period.unit, startDate)),
-        });
-  }
-
+  const { startDate, endDate } = comparison.previous;
+  const period = comparison.isPartial
+    ? `${formatDate(startDate)} – ${formatDate(endDate)}`
+    : formatPeriod(getPeriod(scope.period.unit, startDate));
+  const comparisonKey = comparison.isPartial ? 'comparedSoFar' : 'comparedWith';
   return (
-    <Text variant="caption" color="muted" align="center">
-      {describeComparison()}
+    <Text variant="caption" color="muted" style={styles.caption}>
+      {t(`statistics.${changes.orderCount === null ? 'nothingToCompare' : comparisonKey}`, {
+        period,
+      })}
     </Text>
   );
 }
+
+const styles = StyleSheet.create({ caption: { flex: 1, marginLeft: 2 } });

@@ -2,12 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../../components/Card';
+import { Row } from '../../components/layout/Stack';
+import { LinkButton } from '../../components/LinkButton';
 import { MetricRow } from '../../components/MetricRow';
 import { Notice } from '../../components/Notice';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
+import type { LocalDate } from '../../lib/dates/localDate';
 import { formatMoney } from '../../lib/money/format';
 import type { Overview } from '../../lib/statistics/overview';
-import type { Period } from '../../lib/statistics/period';
+import { containsDate, getPeriod, type Period } from '../../lib/statistics/period';
 import { calculateAverageSale } from '../../lib/statistics/totals';
 import { ChartCard } from './chart/ChartCard';
 import { ComparisonCaption } from './ComparisonCaption';
@@ -16,11 +19,16 @@ import { SummaryCards } from './SummaryCards';
 
 interface OverviewSectionsProps {
   overview: Overview;
+  today: LocalDate;
   onShowPeriod: (period: Period) => void;
 }
 
 /** The cards and the chart of a period that has orders. */
-export function OverviewSections({ overview, onShowPeriod }: OverviewSectionsProps): ReactElement {
+export function OverviewSections({
+  overview,
+  today,
+  onShowPeriod,
+}: OverviewSectionsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { scope, totals, missingCostOrderCount } = overview;
@@ -35,7 +43,15 @@ export function OverviewSections({ overview, onShowPeriod }: OverviewSectionsPro
   return (
     <>
       <SummaryCards overview={overview} />
-      <ComparisonCaption overview={overview} />
+      <Row>
+        <ComparisonCaption overview={overview} />
+        {!containsDate(scope.period, today) && (
+          <LinkButton
+            label={t(`statistics.current.${unit}`)}
+            onPress={() => onShowPeriod(getPeriod(unit, today))}
+          />
+        )}
+      </Row>
       {missingCostOrderCount > 0 && (
         <Notice
           tone="warning"

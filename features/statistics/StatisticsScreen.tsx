@@ -82,25 +82,17 @@ export function StatisticsScreen(): ReactElement {
         />
       }
     >
-      {(currencies.length > 1 || !selection.isCurrent) && (
+      {currencies.length > 1 && (
         <Row wrap gap={8} style={styles.chips}>
-          {currencies.length > 1 &&
-            currencies.map((code) => (
-              <Chip
-                key={code}
-                label={code}
-                accessibilityLabel={t('statistics.currencyChip', { currency: code })}
-                isSelected={code === scope.currency}
-                onPress={() => setChosenCurrency(code)}
-              />
-            ))}
-          {!selection.isCurrent && (
+          {currencies.map((code) => (
             <Chip
-              icon="today-outline"
-              label={t(`statistics.current.${period.unit}`)}
-              onPress={() => selection.showDate(today)}
+              key={code}
+              label={code}
+              accessibilityLabel={t('statistics.currencyChip', { currency: code })}
+              isSelected={code === scope.currency}
+              onPress={() => setChosenCurrency(code)}
             />
-          )}
+          ))}
         </Row>
       )}
       {!overview && <QueryFallback query={query} />}
@@ -109,7 +101,7 @@ export function StatisticsScreen(): ReactElement {
       )}
       {overview && overview.totals.orderCount > 0 && (
         <>
-          <OverviewSections overview={overview} onShowPeriod={selection.showPeriod} />
+          <OverviewSections overview={overview} today={today} onShowPeriod={selection.showPeriod} />
           <RankingCard
             scope={overview.scope}
             choice={rankingChoice}
@@ -121,4 +113,4 @@ export function StatisticsScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ chips: { marginVertical: -5, rowGap: 0 } });
+const styles = StyleSheet.create({ chips: { marginVertical: -5 } });

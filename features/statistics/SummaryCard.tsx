@@ -32,6 +32,9 @@ interface SummaryCardProps {
   isStacked: boolean;
 }
 
+/** 999% in basis points. */
+const MAX_SHOWN_CHANGE = 99_900;
+
 const CHANGE_STYLES = {
   up: { icon: 'caret-up', color: 'success' },
   down: { icon: 'caret-down', color: 'danger' },
@@ -42,7 +45,9 @@ function describeChange(change: number): {
   direction: keyof typeof CHANGE_STYLES;
   percent: string;
 } {
-  const percent = formatPercent(Math.abs(change));
+  const size = Math.abs(change);
+  const percent =
+    size > MAX_SHOWN_CHANGE ? `>${formatPercent(MAX_SHOWN_CHANGE)}` : formatPercent(size);
   if (percent === formatPercent(0)) return { direction: 'flat', percent };
   return { direction: change > 0 ? 'up' : 'down', percent };
 }
@@ -85,7 +90,7 @@ export function SummaryCard({ figure, isStacked }: SummaryCardProps): ReactEleme
         <Row gap={SUMMARY_TILE_GAP}>
           <IconTile icon={icon} tone={tone} size={isStacked ? 30 : SUMMARY_TILE_SIZE} />
           <Column grow>
-            <Row wrap style={styles.heading}>
+            <Row wrap gap={3}>
               <Text variant="caption" color="muted">
                 {label}
               </Text>
@@ -102,5 +107,4 @@ export function SummaryCard({ figure, isStacked }: SummaryCardProps): ReactEleme
 
 const styles = StyleSheet.create({
   card: { flex: 1, padding: SUMMARY_PADDING, justifyContent: 'center' },
-  heading: { columnGap: 3, rowGap: 0 },
 });

@@ -15,8 +15,6 @@ export interface PeriodSelection {
   /** The day within `period` that a change of unit keeps. */
   date: LocalDate;
   period: Period;
-  /** True when `period` contains today. */
-  isCurrent: boolean;
   showUnit: (unit: PeriodUnit) => void;
   showDate: (date: LocalDate) => void;
   showPeriod: (period: Period) => void;
@@ -39,7 +37,6 @@ export function usePeriodSelection(): PeriodSelection {
     today,
     date,
     period,
-    isCurrent: containsDate(period, today),
     showUnit: setUnit,
     showDate,
     showPeriod(nextPeriod) {

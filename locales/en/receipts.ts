@@ -2,7 +2,7 @@ export default {
   receipt: 'Receipt',
   statement: 'Statement',
   order: 'Order {{number}}',
-  orderNumber: 'Order no.',
+  orderNumber: 'Order number',
   date: 'Date',
   customer: 'Customer',
   item: 'Item',

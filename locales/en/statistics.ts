@@ -3,7 +3,7 @@ export default {
   units: { day: 'Day', month: 'Month', year: 'Year' },
   previous: { day: 'Previous day', month: 'Previous month', year: 'Previous year' },
   next: { day: 'Next day', month: 'Next month', year: 'Next year' },
-  current: { day: 'Today', month: 'This month', year: 'This year' },
+  current: { day: 'Go to today', month: 'Go to this month', year: 'Go to this year' },
   jumpToDate: 'Jump to a date',
   currencyChip: 'Sales in {{currency}}',
   metrics: {
@@ -19,8 +19,8 @@ export default {
   number: '{{value, number}}',
   change: { up: 'up {{percent}}', down: 'down {{percent}}', flat: 'unchanged' },
   comparedWith: 'Compared with {{period}}',
-  comparedSoFar: 'So far, compared with {{startDate}} – {{endDate}}',
-  nothingToCompare: 'No earlier orders to compare with',
+  comparedSoFar: 'So far, compared with {{period}}',
+  nothingToCompare: 'No orders to compare in {{period}}',
   chart: {
     titles: { day: 'Nearby days', month: 'Sales by day', year: 'Sales by month' },
     loss: 'Loss',

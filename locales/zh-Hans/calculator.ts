@@ -2,6 +2,7 @@ export default {
   title: '定价计算器',
   subtitle: '从进价算出售价',
   chooseProduct: '带入已有商品',
+  fromProduct: '带入商品',
   suggestedPrice: '建议售价',
   landedCost: '到手成本',
   fee: '手续费',

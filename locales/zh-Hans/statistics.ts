@@ -19,8 +19,8 @@ export default {
   number: '{{value, number}}',
   change: { up: '增长 {{percent}}', down: '下降 {{percent}}', flat: '持平' },
   comparedWith: '对比 {{period}}',
-  comparedSoFar: '对比同期 {{startDate}} – {{endDate}}',
-  nothingToCompare: '上期没有订单可对比',
+  comparedSoFar: '对比同期 {{period}}',
+  nothingToCompare: '{{period}}没有订单可对比',
   chart: {
     titles: { day: '前后几天', month: '每日销售额', year: '每月销售额' },
     loss: '亏损',

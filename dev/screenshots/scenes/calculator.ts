@@ -15,7 +15,6 @@ export const scenes: Scene[] = [
   {
     name: 'calculator-invalid',
     ledger: 'demo',
-    height: 920,
     run: async (context) => {
       await openWithProduct(context);
       await context.fill(context.t('calculator.marginPercent'), '99.5');

@@ -50,6 +50,20 @@ async function addQrPicture({ page, queryLedger, restart }: SceneContext): Promi
   await restart();
 }
 
+/** Covers the app with the file that the share sheet received. */
+async function showSharedImage({ page }: SceneContext): Promise<void> {
+  await page.waitForFunction(() => tallyboxDev.services.sharing.sharedFiles.length > 0);
+  await page.evaluate(async () => {
+    const parts = tallyboxDev.services.sharing.sharedFiles.map((file) => file.bytes.slice());
+    const image = new Image();
+    image.src = URL.createObjectURL(new Blob(parts));
+    image.style.cssText =
+      'position:fixed;inset:0;width:100%;height:100%;object-fit:contain;background:gray';
+    await image.decode();
+    document.body.append(image);
+  });
+}
+
 function buildFaultScene(name: string, fault: 'pending' | 'error'): Scene {
   return {
     name,
@@ -81,15 +95,7 @@ export const scenes: Scene[] = [
       await addQrPicture(context);
       await openReceipt(context);
       await context.press(context.t('receipts.shareImage'));
-      await context.page.getByRole('dialog', { name: 'Share sheet' }).waitFor();
-    },
-  },
-  {
-    name: 'receipt-shared-text',
-    ledger: 'demo',
-    run: async (context) => {
-      await openReceipt(context);
-      await context.press(context.t('receipts.shareText'));
+      await showSharedImage(context);
     },
   },
   {

@@ -23,6 +23,7 @@ const BAR_LABEL_TOP = PLOT_TOP + PLOT_HEIGHT + 5;
 const AXIS_GAP = 6;
 const BAR_WIDTH_RATIO = 0.68;
 const MAX_BAR_WIDTH = 26;
+const EMPTY_MARKER_HEIGHT = 2;
 
 interface BarChartProps {
   bars: ChartBar[];
@@ -73,14 +74,15 @@ export function BarChart({
     <View>
       <View aria-hidden>
         <Svg width={width} height={BAR_LABEL_TOP + LABEL_HEIGHT}>
-          <Rect
-            x={getLeft(bars.indexOf(selectedBar), slotWidth)}
-            y={PLOT_TOP}
-            width={slotWidth}
-            height={PLOT_HEIGHT}
-            rx={4}
-            fill={colors.neutralTint}
-          />
+          {selectedBar.orderCount === 0 && (
+            <Rect
+              x={getLeft(bars.indexOf(selectedBar), barWidth)}
+              y={getY(0) - EMPTY_MARKER_HEIGHT}
+              width={barWidth}
+              height={EMPTY_MARKER_HEIGHT}
+              fill={colors.accent}
+            />
+          )}
           {ticks.map(({ amount }) => (
             <Line
               key={amount}

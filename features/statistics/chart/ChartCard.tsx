@@ -74,7 +74,7 @@ export function ChartCard({ overview, onOpenPeriod }: ChartCardProps): ReactElem
 
   return (
     <Card gap={10}>
-      <Row justify="space-between" wrap style={styles.heading}>
+      <Row justify="space-between" wrap gap={0}>
         <Text role="heading" variant="heading">
           {t(`statistics.chart.titles.${scope.period.unit}`)}
         </Text>
@@ -99,7 +99,7 @@ export function ChartCard({ overview, onOpenPeriod }: ChartCardProps): ReactElem
         style={styles.readout}
       >
         <Column grow>
-          <Row justify="space-between" wrap style={styles.heading}>
+          <Row justify="space-between" wrap gap={0}>
             <Text variant="detail" weight="semibold">
               {formatPeriod(selectedBar.period)}
             </Text>
@@ -107,7 +107,7 @@ export function ChartCard({ overview, onOpenPeriod }: ChartCardProps): ReactElem
               {formatMoney(selectedBar.sale, scope.currency)}
             </Text>
           </Row>
-          <Row justify="space-between" wrap style={styles.heading}>
+          <Row justify="space-between" wrap gap={0}>
             <Text variant="caption" color="muted">
               {t('common.orderCount', { count: selectedBar.orderCount })} ·{' '}
               {t('statistics.metrics.cost')} {formatMoney(selectedBar.cost, scope.currency)}
@@ -122,7 +122,6 @@ export function ChartCard({ overview, onOpenPeriod }: ChartCardProps): ReactElem
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  heading: { rowGap: 0 },
   swatch: { width: 10, height: 10, borderRadius: 5 },
   readout: {
     flexDirection: 'row',

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Chip, ChipBar } from '../../../components/Chip';
 import { Row } from '../../../components/layout/Stack';
@@ -35,7 +36,7 @@ export function RankingChips({ choice, onChange, isInCard }: RankingChipsProps):
 
   return (
     <ChipBar isInCard={isInCard}>
-      <Row gap={6} style={{ flexGrow: 1 }}>
+      <Row gap={6} style={styles.subjects}>
         {RANKING_SUBJECTS.map((subject) => (
           <Chip
             key={subject}
@@ -55,3 +56,5 @@ export function RankingChips({ choice, onChange, isInCard }: RankingChipsProps):
     </ChipBar>
   );
 }
+
+const styles = StyleSheet.create({ subjects: { flexGrow: 1 } });
