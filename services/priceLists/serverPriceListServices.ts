@@ -51,8 +51,13 @@ function parseList(
   };
 }
 
-/** A 404 without the server's error code comes from a proxy, and says nothing about the list. */
 function convertNotFound(error: unknown): null {
+  if (error instanceof ApiError && error.status === 404) return null;
+  throw error;
+}
+
+/** A 404 without the server's error code comes from a proxy, and leaves the owner's list live. */
+function convertMissingList(error: unknown): null {
   if (error instanceof ApiError && error.code === 'not_found') return null;
   throw error;
 }
@@ -74,14 +79,14 @@ export function createServerPriceListServices(base: GeneralServices): PriceListS
     async republishList(token, code, body) {
       const result = await api
         .PUT('/lists/{code}', { params: { path: { code } }, headers: buildHeaders(token), body })
-        .catch(convertNotFound);
+        .catch(convertMissingList);
       return result && parseSummary(getResponseData(result));
     },
 
     async revokeList(token, code) {
       await api
         .DELETE('/lists/{code}', { params: { path: { code } }, headers: buildHeaders(token) })
-        .catch(convertNotFound);
+        .catch(convertMissingList);
     },
 
     async fetchOwnLists(token) {

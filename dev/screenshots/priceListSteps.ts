@@ -1,0 +1,32 @@
+import { SERVER_URL } from '../../e2e/support/addresses';
+import { signInToNewAccount } from '../../e2e/support/serverSession';
+import type { SceneContext } from './scene';
+
+export async function openPreview({ navigate, press, t }: SceneContext, level = 2): Promise<void> {
+  await navigate('PriceListEditor');
+  await press(t('common.level', { level }));
+  await press(t('priceLists.editor.selectAll'));
+  await press(t('priceLists.editor.preview'));
+}
+
+/** Publishes every product, and returns the code from the result screen. */
+export async function publishList(context: SceneContext, level = 2): Promise<string> {
+  const { page, press, queryLedger, t } = context;
+  await openPreview(context, level);
+  await press(new RegExp(`^${t('priceLists.preview.publish')}$`));
+  await page.getByText(t('priceLists.detail.codeHint')).last().waitFor();
+  const [list] = await queryLedger<{ code: string }>(
+    'SELECT code FROM price_lists ORDER BY published_at DESC',
+  );
+  return list?.code ?? '';
+}
+
+export async function signInAndPublish(context: SceneContext): Promise<string> {
+  await signInToNewAccount(context.page);
+  return publishList(context);
+}
+
+/** Leaves matching requests to the server unanswered. */
+export async function stallRequests({ page }: SceneContext, pathPattern: string): Promise<void> {
+  await page.route(`${SERVER_URL}${pathPattern}`, () => {});
+}
