@@ -6,8 +6,7 @@ import { Screen } from '../../components/layout/Screen';
 import { EmptyState } from '../../components/states/EmptyState';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { StatisticsScope } from '../../lib/statistics/overview';
-import { OrderList } from '../orders/list/OrderList';
-import { buildScopeFilter } from './scopeFilter';
+import { ScopeOrderList } from './ScopeOrderList';
 import { usePeriodFormat } from './usePeriodFormat';
 
 /** Each order opens in the editor, and leaves the list once all of its costs are filled in. */
@@ -23,8 +22,9 @@ export function MissingCostOrdersScreen({
       title={t('statistics.missingCost.title')}
       subtitle={`${formatPeriod(scope.period)} · ${t('statistics.missingCost.hint')}`}
     >
-      <OrderList
-        filter={{ ...buildScopeFilter(scope), missingCost: true }}
+      <ScopeOrderList
+        scope={scope}
+        filter={{ missingCost: true }}
         onPressOrder={(order) => navigation.navigate('OrderEditor', { orderId: order.id })}
         empty={
           <EmptyState

@@ -10,10 +10,11 @@ import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { LocalDate } from '../../lib/dates/localDate';
 import { formatMoney } from '../../lib/money/format';
 import type { Overview } from '../../lib/statistics/overview';
-import { containsDate, getPeriod, type Period } from '../../lib/statistics/period';
+import { containsDate, type Period } from '../../lib/statistics/period';
 import { calculateAverageSale } from '../../lib/statistics/totals';
 import { ChartCard } from './chart/ChartCard';
 import { ComparisonCaption } from './ComparisonCaption';
+import { EmptyPeriod } from './EmptyPeriod';
 import { formatMargin } from './formatMargin';
 import { SummaryCards } from './SummaryCards';
 
@@ -21,13 +22,15 @@ interface OverviewSectionsProps {
   overview: Overview;
   today: LocalDate;
   onShowPeriod: (period: Period) => void;
+  onShowDate: (date: LocalDate) => void;
 }
 
-/** The cards and the chart of a period that has orders. */
+/** The cards and the chart of a period, or its empty state. */
 export function OverviewSections({
   overview,
   today,
   onShowPeriod,
+  onShowDate,
 }: OverviewSectionsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
@@ -40,16 +43,26 @@ export function OverviewSections({
     else onShowPeriod(period);
   }
 
+  const chart = (
+    <ChartCard key={`${unit} ${startDate}`} overview={overview} onOpenPeriod={openPeriod} />
+  );
+
+  if (totals.orderCount === 0) {
+    const hasNeighborOrders = overview.bars.some((bar) => bar.orderCount > 0);
+    return (
+      <>
+        <EmptyPeriod latestOrderDate={overview.latestOrderDate} onShowDate={onShowDate} />
+        {hasNeighborOrders && chart}
+      </>
+    );
+  }
   return (
     <>
       <SummaryCards overview={overview} />
       <Row>
         <ComparisonCaption overview={overview} />
         {!containsDate(scope.period, today) && (
-          <LinkButton
-            label={t(`statistics.current.${unit}`)}
-            onPress={() => onShowPeriod(getPeriod(unit, today))}
-          />
+          <LinkButton label={t(`statistics.current.${unit}`)} onPress={() => onShowDate(today)} />
         )}
       </Row>
       {missingCostOrderCount > 0 && (
@@ -62,7 +75,7 @@ export function OverviewSections({
           }}
         />
       )}
-      <ChartCard key={`${unit} ${startDate}`} overview={overview} onOpenPeriod={openPeriod} />
+      {chart}
       <Card>
         <MetricRow
           metrics={[

@@ -4,9 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../components/layout/Screen';
 import type { StatisticsScope } from '../../lib/statistics/overview';
-import { OrderList } from '../orders/list/OrderList';
-import { NoOrdersState } from './NoOrdersState';
-import { buildScopeFilter } from './scopeFilter';
+import { ScopeOrderList } from './ScopeOrderList';
 import { usePeriodFormat } from './usePeriodFormat';
 
 export function PeriodOrdersScreen({
@@ -17,7 +15,7 @@ export function PeriodOrdersScreen({
   const { scope } = route.params;
   return (
     <Screen title={t('common.tabs.Orders')} subtitle={formatPeriod(scope.period)}>
-      <OrderList filter={buildScopeFilter(scope)} empty={<NoOrdersState />} />
+      <ScopeOrderList scope={scope} />
     </Screen>
   );
 }

@@ -13,7 +13,6 @@ import { useSettings } from '../../hooks/useSettings';
 import { listSaleCurrencies } from '../../lib/orders/orderSummary';
 import { getOverview } from '../../lib/statistics/overview';
 import { PERIOD_UNITS } from '../../lib/statistics/period';
-import { EmptyPeriod } from './EmptyPeriod';
 import { OverviewSections } from './OverviewSections';
 import { RankingCard } from './ranking/RankingCard';
 import type { RankingChoice } from './ranking/RankingChips';
@@ -96,18 +95,20 @@ export function StatisticsScreen(): ReactElement {
         </Row>
       )}
       {!overview && <QueryFallback query={query} />}
-      {overview?.totals.orderCount === 0 && (
-        <EmptyPeriod latestOrderDate={overview.latestOrderDate} onShowDate={selection.showDate} />
+      {overview && (
+        <OverviewSections
+          overview={overview}
+          today={today}
+          onShowPeriod={selection.showPeriod}
+          onShowDate={selection.showDate}
+        />
       )}
       {overview && overview.totals.orderCount > 0 && (
-        <>
-          <OverviewSections overview={overview} today={today} onShowPeriod={selection.showPeriod} />
-          <RankingCard
-            scope={overview.scope}
-            choice={rankingChoice}
-            onChangeChoice={setRankingChoice}
-          />
-        </>
+        <RankingCard
+          scope={overview.scope}
+          choice={rankingChoice}
+          onChangeChoice={setRankingChoice}
+        />
       )}
     </ScrollScreen>
   );

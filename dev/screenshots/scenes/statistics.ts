@@ -77,6 +77,17 @@ export const scenes: Scene[] = [
       await context.press(context.t('statistics.previous.year'));
     },
   },
+  {
+    name: 'statistics-empty-day',
+    ledger: 'demo',
+    run: async (context) => {
+      await context.queryLedger(
+        'UPDATE orders SET deleted_at = 1, box_id = NULL WHERE order_date = ?',
+        [getToday()],
+      );
+      await openUnit(context, 'day');
+    },
+  },
   buildFaultScene('statistics-loading', 'pending', 'Statistics'),
   buildFaultScene('statistics-error', 'error', 'Statistics'),
   {

@@ -1,10 +1,10 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
+import { DetailListHeader } from '../../../components/layout/DetailListHeader';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { MetricRow } from '../../../components/MetricRow';
@@ -19,10 +19,9 @@ import {
   type RankingEntry,
   type RankingSubject,
 } from '../../../lib/statistics/ranking';
-import { OrderList } from '../../orders/list/OrderList';
 import { formatMargin } from '../formatMargin';
 import { NoOrdersState } from '../NoOrdersState';
-import { buildScopeFilter } from '../scopeFilter';
+import { ScopeOrderList } from '../ScopeOrderList';
 import { usePeriodFormat } from '../usePeriodFormat';
 import { ProductNote } from './ProductNote';
 
@@ -43,7 +42,7 @@ function FiguresCard({
 }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Card style={styles.card}>
+    <Card>
       <MetricRow
         metrics={[
           { label: t('statistics.metrics.sale'), value: formatMoney(entry.sale, currency) },
@@ -102,16 +101,15 @@ export function RankingEntryScreen({ route }: RankingEntryScreenProps): ReactEle
         },
       ]}
     >
-      <OrderList
-        filter={{
-          ...buildScopeFilter(scope),
-          ...(isProduct ? { productId: id } : { contactId: id }),
-        }}
-        header={<FiguresCard entry={entry} currency={scope.currency} subject={subject} />}
-        empty={<NoOrdersState />}
+      <ScopeOrderList
+        scope={scope}
+        filter={isProduct ? { productId: id } : { contactId: id }}
+        header={
+          <DetailListHeader listTitle={t('common.tabs.Orders')}>
+            <FiguresCard entry={entry} currency={scope.currency} subject={subject} />
+          </DetailListHeader>
+        }
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ card: { marginTop: 6, marginBottom: 12 } });
