@@ -1,48 +1,26 @@
 import fc from 'fast-check';
 
+import { buildLine } from '../../dev/testing/ledger';
 import {
-  addBox,
-  addContact,
-  addProduct,
-  buildLine,
-  createTestDatabase,
-} from '../../dev/testing/ledger';
-import { dumpLedger, dumpRebuiltLedger } from '../../dev/testing/ledgerState';
-import { allocateShippingFee } from '../boxes/allocation';
+  createLedger,
+  expectLedgerToMatchModel,
+  getBalance,
+  isPaid,
+  listLiveOrders,
+  sumValues,
+  type Ledger,
+  type ModelOrder,
+} from '../../dev/testing/ledgerModel';
 import { revertBoxMove, setOrdersBox } from '../boxes/boxMembers';
-import { getBox } from '../boxes/boxQueries';
 import { saveBox } from '../boxes/boxWrites';
-import { convertAmount } from '../money/conversion';
 import { applyContactPayment } from '../payments/contactPayment';
 import { addPayment, addRefund, revertPaymentChange } from '../payments/payments';
 import { setDefaultRate } from '../rates/rates';
-import { readOrders } from './getOrder';
-import { ORDER_DEFAULTS, type OrderInput } from './order';
+import { ORDER_DEFAULTS } from './order';
 import { deleteOrders, restoreOrders, revertOrderDeletion } from './orderDeletion';
 import { revertOrderFlag, setOrderFlag } from './orderFlags';
 import { saveOrder } from './saveOrder';
 
-/** The model keeps only what the seller entered. Every total is recomputed from it. */
-interface ModelOrder {
-  input: OrderInput;
-  boxId: string | null;
-  deleted: boolean;
-  payments: number[];
-}
-
-async function createLedger() {
-  const database = await createTestDatabase();
-  return {
-    database,
-    contacts: [await addContact(database), await addContact(database, { agentLevel: 2 })],
-    products: [await addProduct(database), await addProduct(database, { purchaseCurrency: 'JPY' })],
-    boxes: [await addBox(database), await addBox(database, { shippingFee: 1001 })],
-    /** In the order of their numbers. */
-    orders: [] as ModelOrder[],
-  };
-}
-
-type Ledger = Awaited<ReturnType<typeof createLedger>>;
 /** Returns an undo, and a model update that runs only if the step is not undone. */
 type Step = (
   ledger: Ledger,
@@ -50,39 +28,6 @@ type Step = (
 
 function pickItem<Item>(items: Item[], index: number) {
   return items[index % items.length];
-}
-
-function sumValues(values: number[]) {
-  return values.reduce((sum, value) => sum + value, 0);
-}
-
-function getLineSale({ input }: ModelOrder) {
-  return sumValues(input.lines.map((line) => line.unitSale * line.quantity));
-}
-
-function getBalance(order: ModelOrder) {
-  return (
-    getLineSale(order) + order.input.shippingFee - order.input.discount - sumValues(order.payments)
-  );
-}
-
-function isPaid(order: ModelOrder) {
-  return order.payments.length > 0 && getBalance(order) <= 0;
-}
-
-function listLiveOrders({ orders }: Ledger) {
-  // The sort is stable, so orders of one date stay in the order of their numbers.
-  return orders
-    .filter((order) => !order.deleted)
-    .sort((left, right) => left.input.orderDate.localeCompare(right.input.orderDate));
-}
-
-function convertToYuan(amount: number, fromCurrency: string, exchangeRate: string | null) {
-  return convertAmount(amount, {
-    fromCurrency,
-    toCurrency: 'CNY',
-    exchangeRate: exchangeRate ?? '1',
-  });
 }
 
 const indexes = fc.nat(99);
@@ -234,51 +179,6 @@ const contactPaymentSteps = buildOrderSteps(
     return { undo: () => revertPaymentChange(ledger.database, change), update };
   },
 );
-
-async function expectLedgerToMatchModel(ledger: Ledger) {
-  const { database, orders } = ledger;
-  const shares = new Map<ModelOrder, number>();
-  for (const box of ledger.boxes) {
-    const members = listLiveOrders(ledger).filter((order) => order.boxId === box.id);
-    const fee = convertToYuan(box.shippingFee, box.feeCurrency, box.feeExchangeRate);
-    allocateShippingFee(fee, members.map(getLineSale)).forEach((share, index) =>
-      shares.set(members[index]!, share),
-    );
-    const actual = (await getBox(database, box.id))!;
-    expect(sumValues(actual.orders.map((order) => order.boxShare))).toBe(
-      members.length > 0 ? fee : 0,
-    );
-    expect(actual.profit).toBe(sumValues(actual.orders.map((order) => order.profit)));
-  }
-
-  const actualOrders = await database.read((executor) =>
-    readOrders(
-      executor,
-      orders.map(({ input }) => input.id),
-    ),
-  );
-  expect(actualOrders.sort((left, right) => left.number - right.number)).toMatchObject(
-    orders.map((order) => {
-      const { lines, shippingFee, discount, otherFees } = order.input;
-      const costs = lines.map((line) =>
-        convertToYuan(
-          (line.unitCost ?? 0) * line.quantity,
-          line.purchaseCurrency,
-          line.exchangeRate,
-        ),
-      );
-      return {
-        sale: getLineSale(order) + shippingFee - discount,
-        cost: sumValues(costs) + otherFees + (shares.get(order) ?? 0),
-        amountDue: Math.max(getBalance(order), 0),
-        paid: isPaid(order),
-        box: order.boxId === null ? null : { id: order.boxId },
-        deletedAt: order.deleted ? expect.any(Number) : null,
-      };
-    }),
-  );
-  expect(await dumpLedger(database)).toEqual(await dumpRebuiltLedger(database));
-}
 
 test('after any sequence of writes and undos, every stored total equals a fresh calculation', async () => {
   const steps = fc.oneof(
