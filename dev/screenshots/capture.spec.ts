@@ -3,7 +3,7 @@ import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { stripVTControlCharacters } from 'node:util';
 
-import { type BrowserContext, expect, type Page, test } from '@playwright/test';
+import { type Browser, type ConsoleMessage, expect, type Page, test } from '@playwright/test';
 
 import { openApp } from '../../e2e/support/preview';
 import { PHONE_VIEWPORT, PROJECT_ROOT } from '../../e2e/support/sharedConfig';
@@ -30,18 +30,13 @@ test('screenshots', async ({ browser }) => {
   for (const group of VARIANT_GROUPS) {
     const variants = group.variants.filter(({ name }) => selectedVariants.includes(name));
     if (variants.length === 0) continue;
-    // Scenes share a browser profile, so each ledger is generated once per group.
-    const context = await browser.newContext({
-      locale: group.language === 'en' ? 'en-US' : 'zh-CN',
-      deviceScaleFactor: 2,
-      reducedMotion: 'reduce',
-    });
+    const page = await openPhonePage(browser, group);
     for (const scene of scenes) {
-      const sceneProblems = await captureScene(context, scene, { ...group, variants });
+      const sceneProblems = await captureScene(page, scene, { ...group, variants });
       console.log(`${sceneProblems.length > 0 ? '✘' : '✓'} ${scene.name} (${group.name})`);
       problems.push(...sceneProblems.map((text) => `${scene.name} (${group.name}): ${text}`));
     }
-    await context.close();
+    await page.context().close();
   }
 
   const sheetName = process.env.SCREENSHOT_SHEET;
@@ -57,21 +52,34 @@ function loadScenes(): Scene[] {
   );
 }
 
-/** Writes one picture per variant and returns the problems that it found. */
-async function captureScene(
-  context: BrowserContext,
-  scene: Scene,
-  group: VariantGroup,
-): Promise<string[]> {
-  const problems = new Set<string>();
+/** Scenes share one page, so each ledger is generated and the bundle is compiled once per group. */
+async function openPhonePage(browser: Browser, group: VariantGroup): Promise<Page> {
+  const context = await browser.newContext({
+    locale: group.language === 'en' ? 'en-US' : 'zh-CN',
+    deviceScaleFactor: 2,
+    reducedMotion: 'reduce',
+  });
   const page = await context.newPage();
-  page.on('pageerror', (error) => problems.add(`uncaught error: ${error.message}`));
-  page.on('console', (message) => {
+  const session = await context.newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', {
+    insets: group.isNarrow ? NARROW_INSETS : PHONE_INSETS,
+  });
+  return page;
+}
+
+/** Writes one picture per variant and returns the problems that it found. */
+async function captureScene(page: Page, scene: Scene, group: VariantGroup): Promise<string[]> {
+  const problems = new Set<string>();
+  function recordError(error: Error): void {
+    problems.add(`uncaught error: ${error.message}`);
+  }
+  function recordMessage(message: ConsoleMessage): void {
     // Chromium logs each 4xx response and failed request, which scenes provoke on purpose.
     if (message.type() === 'error' && !message.text().startsWith('Failed to load resource')) {
       problems.add(`console error: ${message.text().slice(0, 300)}`);
     }
-  });
+  }
+  page.on('pageerror', recordError).on('console', recordMessage);
 
   try {
     await startScene(page, scene, group);
@@ -86,7 +94,10 @@ async function captureScene(
     problems.add(stripVTControlCharacters(String(error)).slice(0, 600));
     await savePicture(page, `${scene.name}.${group.name}.failed`);
   }
-  await page.close();
+  page.off('pageerror', recordError).off('console', recordMessage);
+  await page.mouse.up();
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await page.context().setOffline(false);
   return [...problems];
 }
 
@@ -94,15 +105,19 @@ async function startScene(page: Page, scene: Scene, group: VariantGroup): Promis
   const viewport = group.isNarrow ? NARROW_VIEWPORT : PHONE_VIEWPORT;
   await page.setViewportSize({ ...viewport, height: scene.height ?? viewport.height });
   await page.emulateMedia({ colorScheme: group.variants[0]?.colorScheme });
-  const session = await page.context().newCDPSession(page);
-  await session.send('Emulation.setSafeAreaInsetsOverride', {
-    insets: group.isNarrow ? NARROW_INSETS : PHONE_INSETS,
-  });
 
   const kind = group.isNarrow && scene.ledger === 'demo' ? 'stress' : scene.ledger;
   await openApp(page, {
     ledger: { kind, language: group.language },
-    beforeStart: () => page.evaluate(() => tallyboxDev.clearStorage()),
+    beforeStart: () =>
+      page.evaluate(
+        async (entries) => {
+          await tallyboxDev.clearStorage();
+          for (const [key, value] of entries)
+            await tallyboxDev.services.secureStore.setItem(key, JSON.stringify(value));
+        },
+        Object.entries(scene.secureStore ?? {}),
+      ),
   });
   await waitUntilStable(page);
 }

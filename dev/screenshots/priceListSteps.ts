@@ -26,7 +26,15 @@ export async function signInAndPublish(context: SceneContext): Promise<string> {
   return publishList(context);
 }
 
-/** Leaves matching requests to the server unanswered. */
-export async function stallRequests({ page }: SceneContext, pathPattern: string): Promise<void> {
-  await page.route(`${SERVER_URL}${pathPattern}`, () => {});
+/** Leaves matching requests to the server unanswered, after the first `answeredCount`. */
+export async function stallRequests(
+  { page }: SceneContext,
+  pathPattern: string,
+  answeredCount = 0,
+): Promise<void> {
+  let requestCount = 0;
+  await page.route(`${SERVER_URL}${pathPattern}`, async (route) => {
+    requestCount += 1;
+    if (requestCount <= answeredCount) await route.continue();
+  });
 }

@@ -31,6 +31,11 @@ export interface Scene {
   ledger: LedgerKind;
   /** A viewport height that shows a whole form. */
   height?: number;
-  /** Brings a newly started app to the state to capture. */
+  /** Entries that are stored as JSON before the app starts, such as a session. */
+  secureStore?: Record<string, object>;
+  /**
+   * Brings a newly started app to the state to capture. Scenes share a page: its `page.route`
+   * handlers are removed afterwards, but an init script or an installed clock would stay.
+   */
   run: (context: SceneContext) => Promise<void>;
 }

@@ -64,7 +64,8 @@ export default {
     introTitle: 'Get back in by email',
     introMessage:
       'We will send a code to {{email}}. Your cloud backup is then restored and the pattern is removed.',
-    undoNotice: 'Anything newer than the backup comes back with “Undo restore”.',
+    undoNotice:
+      'Anything newer than the backup comes back with “Undo restore” on the Backup screen.',
     sendCode: 'Send code',
     unavailableTitle: 'This pattern cannot be reset',
     unavailableMessage:
@@ -73,6 +74,7 @@ export default {
     restoring: 'Restoring your backup',
     restoreFailedTitle: 'The backup was not restored',
     restored: 'Backup restored and pattern removed',
-    ledgerKept: 'Pattern removed. There is no backup, so your ledger was kept.',
+    keepLedger: 'Unlock and keep this phone’s ledger',
+    ledgerKept: 'Pattern removed. Your ledger was kept.',
   },
 };

@@ -61,7 +61,7 @@ export default {
     title: '忘记手势',
     introTitle: '通过邮箱找回',
     introMessage: '验证码将发送到 {{email}}。验证后会恢复云端备份，并清除手势密码。',
-    undoNotice: '备份之后记的账，可以通过“撤销恢复”找回。',
+    undoNotice: '备份之后记的账，可以在备份页面通过“撤销恢复”找回。',
     sendCode: '发送验证码',
     unavailableTitle: '无法重置手势密码',
     unavailableMessage:
@@ -70,6 +70,7 @@ export default {
     restoring: '正在恢复备份',
     restoreFailedTitle: '备份未能恢复',
     restored: '备份已恢复，手势密码已清除',
-    ledgerKept: '手势密码已清除。云端没有备份，账本保持不变。',
+    keepLedger: '保留本机账本并解锁',
+    ledgerKept: '手势密码已清除，账本保持不变',
   },
 };

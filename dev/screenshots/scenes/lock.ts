@@ -1,27 +1,44 @@
+import { createHash } from 'node:crypto';
+
 import { drawPattern, startPattern } from '../../../e2e/support/pattern';
+import type { LockRecord } from '../../../lib/lock/lockRecord';
+import { serializePattern } from '../../../lib/lock/pattern';
 import type { Scene, SceneContext } from '../scene';
 
 const PATTERN = [0, 3, 4, 8];
 const WRONG_PATTERN = [2, 5, 8, 7];
 
-async function setPattern({ page, navigate, t }: SceneContext): Promise<void> {
-  await navigate('PatternSetup');
-  await drawPattern(page, PATTERN);
-  await page.getByText(t('lock.setup.repeatTitle'), { exact: true }).waitFor();
-  await drawPattern(page, PATTERN);
-  await page.getByText(t('lock.setup.saved')).waitFor();
-}
+const lock: LockRecord = {
+  salt: 'salt',
+  hash: createHash('sha256')
+    .update(`salt:${serializePattern(PATTERN)}`)
+    .digest('hex'),
+  failureCount: 0,
+  cooldownDeadline: null,
+};
+const session = { status: 'signedOut', email: 'mei@example.com', token: null };
 
 function createLockedScene(name: string, run: Scene['run']): Scene {
+  return { name, ledger: 'empty', secureStore: { lock }, run };
+}
+
+/** Opens "Forgot pattern" on a phone that was signed in, with a server that accepts any code. */
+function createRecoveryScene(name: string, run: Scene['run']): Scene {
   return {
     name,
     ledger: 'empty',
+    secureStore: { lock, session },
     async run(context) {
-      await setPattern(context);
-      await context.restart();
+      await context.page.route('**/auth/*', (route) => route.fulfill({ json: { token: 'token' } }));
+      await context.press(context.t('lock.forgot.link'));
       await run(context);
     },
   };
+}
+
+async function enterCode({ fill, press, t }: SceneContext): Promise<void> {
+  await press(t('lock.forgot.sendCode'));
+  await fill(t('account.code.label'), '123456');
 }
 
 export const scenes: Scene[] = [
@@ -38,6 +55,20 @@ export const scenes: Scene[] = [
     await press(t('lock.dots.topLeft'));
     await press(t('lock.dots.bottomRight'));
   }),
+  createLockedScene('lock-forgot-unavailable', ({ press, t }) => press(t('lock.forgot.link'))),
+  createRecoveryScene('lock-forgot-offline', async ({ press, setOnline, t }) => {
+    await setOnline(false);
+    await press(t('lock.forgot.sendCode'));
+  }),
+  createRecoveryScene('lock-forgot-code', ({ press, t }) => press(t('lock.forgot.sendCode'))),
+  createRecoveryScene('lock-forgot-restoring', async (context) => {
+    await context.page.route('**/backups', () => undefined);
+    await enterCode(context);
+  }),
+  createRecoveryScene('lock-forgot-failed', async (context) => {
+    await context.page.route('**/backups', (route) => route.abort());
+    await enterCode(context);
+  }),
   { name: 'lock-setup', ledger: 'empty', run: ({ navigate }) => navigate('PatternSetup') },
   { name: 'lock-settings-off', ledger: 'empty', run: ({ navigate }) => navigate('LockSettings') },
   {
@@ -51,9 +82,10 @@ export const scenes: Scene[] = [
   {
     name: 'lock-settings-on',
     ledger: 'empty',
-    async run(context) {
-      await setPattern(context);
-      await context.navigate('LockSettings');
+    secureStore: { lock, session },
+    async run({ page, navigate }) {
+      await drawPattern(page, PATTERN);
+      await navigate('LockSettings');
     },
   },
 ];

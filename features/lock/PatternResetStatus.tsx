@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/states/EmptyState';
+import { SnapshotError } from '../../lib/backup/snapshotError';
+import { BackupProgress } from '../backup/BackupProgress';
+import { describeBackupError } from '../backup/describeBackupError';
+import type { PatternReset } from './usePatternReset';
+
+/** The progress or the failure of the restore that follows a verified code. */
+export function PatternResetStatus({ reset }: { reset: PatternReset }): ReactElement {
+  const { t } = useTranslation();
+  if (!reset.isError) {
+    return (
+      <Card>
+        <EmptyState icon="cloud-download-outline" tone="info" title={t('lock.forgot.restoring')} />
+        <BackupProgress />
+      </Card>
+    );
+  }
+  return (
+    <EmptyState
+      icon="cloud-offline-outline"
+      tone="danger"
+      title={t('lock.forgot.restoreFailedTitle')}
+      message={describeBackupError(reset.error, t)}
+      action={{
+        label: t('common.retry'),
+        icon: 'refresh',
+        onPress: () => reset.mutate('restoreBackup'),
+      }}
+    >
+      {/* No retry can read a damaged backup, which must not keep a verified owner out. */}
+      {reset.error instanceof SnapshotError && (
+        <Button
+          variant="plain"
+          label={t('lock.forgot.keepLedger')}
+          onPress={() => reset.mutate('keepLedger')}
+        />
+      )}
+    </EmptyState>
+  );
+}
