@@ -19,7 +19,8 @@ const COLLOQUIAL_NAMES = new Map(
 );
 
 /** Returns the currencies that a code, symbol or name can stand for: "$" and "¥" have several. */
-export function findMarkedCurrencies(mark: string): string[] {
+export function findMarkedCurrencies(text: string): string[] {
+  const mark = text.replace(/[.。]$/, '');
   if (mark === '' || /[\d.,]/.test(mark)) return [];
   const nameKey = buildNameKey(mark);
   const colloquialCode = COLLOQUIAL_NAMES.get(nameKey);

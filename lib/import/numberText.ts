@@ -7,6 +7,7 @@ const DECIMAL_COMMA = /\d,(?:\d{1,2}|\d{4,})(?![\d.,])|\.\d{3},\d|(?:^|[^\d.,])0
 const DECIMAL_POINT = /\d\.(?:\d{1,2}|\d{4,})(?![\d.,])|,\d{3}\.\d|(?:^|[^\d.,])0\.\d/;
 const NUMBER = /\d(?:[\d.,' ]*\d)?/;
 const SINGLE_MARK_BEFORE_THREE_DIGITS = /^[1-9]\d{0,2}([.,])\d{3}$/;
+const SCIENTIFIC_NOTATION = /^\d(?:[.,](\d{1,14}))?e([+-]?\d{1,2})$/i;
 const SIGNIFICANT_DIGITS = 15;
 
 /** One unambiguous number, such as 25,00, tells what 1.980 and 2,550 mean in the same file. */
@@ -40,6 +41,13 @@ function trimFraction(number: string): string {
  * file's decimal mark, and drops padding zeros such as those of 1100.00 yen. Currency marks stay.
  */
 export function normalizeNumberCell(text: string, decimalMark: DecimalMark): string {
+  const [, fraction, exponent] = SCIENTIFIC_NOTATION.exec(text) ?? [];
+  if (exponent !== undefined) {
+    // 2.83E-05 is a whole rate, but 1.38E+03 may be all that is left of 1384.50.
+    const decimalCount = (fraction?.length ?? 0) - Number(exponent);
+    if (decimalCount < 2 || decimalCount > SIGNIFICANT_DIGITS) return text;
+    return trimFraction(Number(text.replace(',', '.')).toFixed(decimalCount));
+  }
   return normalizeNumberText(text).replace(NUMBER, (number) => {
     const mark = SINGLE_MARK_BEFORE_THREE_DIGITS.exec(number)?.[1];
     if (mark === undefined || mark === decimalMark) return trimFraction(number);

@@ -21,13 +21,15 @@ export interface OrderGroup extends OrderIdentity {
   readers: [RowReader, ...RowReader[]];
 }
 
-/** True for a total, a section title or a footnote, none of which belongs to an order. */
+/** True for a total, a title, a row of units or a footnote, none of which belongs to an order. */
 function isCaptionRow({ mapping }: Table, { cells }: SheetRow): boolean {
   const { product = -1, unitPrice = mapping.lineTotal ?? -1 } = mapping;
   if (cleanCell(cells[product]) !== '' && cleanCell(cells[unitPrice]) !== '') return false;
   const texts = cells.map(cleanCell);
   const labelIndex = texts.findIndex(Boolean);
   if (isTotalLabel(texts[labelIndex] ?? '')) return true;
+  // With no product and no figure, the row cannot change a total.
+  if (!texts[product] && !/[\d０-９]/.test(texts.join(''))) return true;
   const { orderNumber, orderDate, customer, ...contentColumns } = mapping;
   return texts.filter(Boolean).length === 1 && !Object.values(contentColumns).includes(labelIndex);
 }
@@ -53,6 +55,9 @@ function joinGroup(group: OrderGroup, identity: OrderIdentity, reader: RowReader
   group.customerName = isUnreadable
     ? identity.customerName
     : (group.customerName ?? identity.customerName);
+  for (const field of ['orderDate', 'customer'] as const) {
+    if (!group.readers[0].getText(field) && !reader.getText(field)) reader.reject(field, 'empty');
+  }
 }
 
 /**

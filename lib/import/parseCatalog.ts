@@ -26,9 +26,10 @@ async function parseRows<Item>(
     rejectedRows: [],
     questions: buildEmptyQuestions(),
   };
-  // Only the last row can be a total; elsewhere "Total" is a name.
+  // A total is the last row and holds only figures; anywhere else "Total" is a name.
   const lastRow = table.rows.at(-1);
-  const hasTotalRow = isTotalLabel(lastRow?.cells.map(cleanCell).find(Boolean) ?? '');
+  const [label = '', ...figures] = lastRow?.cells.map(cleanCell).filter(Boolean) ?? [];
+  const hasTotalRow = isTotalLabel(label) && figures.every((text) => /\d/.test(text));
   await processInBatches(
     table.rows,
     (rows) => {

@@ -48,8 +48,6 @@ function readOrder(group: OrderGroup, context: OrderContext): OrderRecord | null
     firstReader.rejection ??= { rowNumber, reason: 'tooManyLines' };
     return null;
   }
-  if (date === null) readers.forEach((reader) => reader.reject('orderDate', 'empty'));
-  if (customerName === null) readers.forEach((reader) => reader.reject('customer', 'empty'));
   const saleCurrency = readSaleCurrency(readers, context);
   const lines = readLines(readers, saleCurrency, context);
   const { phone, address, ...details } = readOrderDetails(readers, saleCurrency, context);

@@ -98,7 +98,7 @@ export class RowReader {
     const text = this.getText(field);
     if (text === '' || isEmptyMarker(text)) return null;
     const isNumeric = typeof this.getCell(field) === 'number';
-    const result = parse(isNumeric ? text : normalizeNumberCell(text, decimalMark));
+    const result = parse(normalizeNumberCell(text, isNumeric ? '.' : decimalMark));
     return result.ok ? result.value : this.reject(field, result.reason);
   }
 

@@ -27,12 +27,13 @@ const SAMPLE_LENGTH = 80;
 const MISDECODED_UTF16 = /[\0\uFFFE]/;
 
 function decodeStrictly(bytes: Uint8Array, encoding: Encoding, stream: boolean): string | null {
+  const decoder = new TextDecoder(encoding, { fatal: true });
   try {
-    const text = new TextDecoder(encoding, { fatal: true }).decode(bytes, { stream });
+    const text = decoder.decode(bytes, { stream });
     return MISDECODED_UTF16.test(text) ? null : text;
-  } catch (error) {
-    if (error instanceof TypeError) return null;
-    throw error;
+  } catch {
+    // In fatal mode, decode() throws on the first invalid byte sequence.
+    return null;
   }
 }
 

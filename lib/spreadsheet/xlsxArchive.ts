@@ -11,6 +11,8 @@ import { reportProgress, type ProgressListener } from './progress';
 
 const XML_PART = /^xl\/.*\.(xml|rels)$/;
 const WORKSHEET_PART = /^xl\/worksheets\/[^/]+\.xml$/;
+const UNCALCULATED_CELL =
+  /<c r="(\w+)"(?: s="\d+"| t="n")*><f[^>]*>[^<]*<\/f>(?:<v ?\/>|<v><\/v>)?<\/c>/g;
 const EXCEL_LAST_ROW = 1_048_576;
 
 function assertExpandedSize(bytes: Uint8Array): void {
@@ -57,9 +59,14 @@ function measureWorksheet(xml: string): number {
   return Number(lastRow) * lastColumn;
 }
 
-/** read-excel-file reads `#REF!` as an empty cell, which would turn a broken discount into none. */
+/**
+ * read-excel-file reads `#REF!`, and a formula that was saved without its result, as an empty cell.
+ * That would turn a broken discount into none, so both become text that the importer rejects.
+ */
 function convertErrorCellsToText(xml: string): string {
-  return xml.replace(/(<(?:\w+:)?c\s[^>]*?\bt=)"e"/g, '$1"str"');
+  return xml
+    .replace(/(<(?:\w+:)?c\s[^>]*?\bt=)"e"/g, '$1"str"')
+    .replace(UNCALCULATED_CELL, '<c r="$1" t="str"><v>#N/A</v></c>');
 }
 
 /**
@@ -81,7 +88,8 @@ export async function prepareXlsxArchive(
     if (gridCellCount > MAX_XLSX_GRID_CELLS) {
       throw new SpreadsheetError({ code: 'gridTooLarge', limit: MAX_XLSX_GRID_CELLS });
     }
-    if (xml.includes('t="e"')) parts[name] = utf8fromString(convertErrorCellsToText(xml));
+    const convertedXml = convertErrorCellsToText(xml);
+    if (convertedXml !== xml) parts[name] = utf8fromString(convertedXml);
   }
   await reportProgress(onProgress, 1);
   return zipSync(parts, { level: 0 });
