@@ -1,4 +1,5 @@
 import { createBrowserServices } from '../browser/browserServices';
+import { addCjkFontWeights } from '../browser/cjkFontWeights';
 import { createDevHandle } from '../browser/devHandle';
 import { showShareDialog } from '../browser/shareDialog';
 import { applyPendingLedger, type DevLaunch } from './DevApp';
@@ -15,6 +16,7 @@ export async function launchInBrowser(): Promise<DevLaunch> {
   if (serverUrl) setBrowserServerUrl(serverUrl);
   history.replaceState(null, '', location.pathname);
 
+  addCjkFontWeights();
   const services = await createBrowserServices(getBrowserServerUrl(), (content) => {
     if (!isManualStart) showShareDialog(content);
   });

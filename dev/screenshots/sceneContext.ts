@@ -20,7 +20,12 @@ export function createSceneContext(page: Page, language: Language): SceneContext
       await findPressable(page, name).click();
       await waitUntilStable(page);
     },
-    fill: (label, text) => page.getByRole('textbox', { name: label }).last().fill(text),
+    fill: (label, text) =>
+      page
+        .getByRole('textbox', { name: label })
+        .or(page.getByRole('searchbox', { name: label }))
+        .last()
+        .fill(text),
     queryLedger: (sql, parameters) => queryLedger(page, sql, parameters),
     setReadFault: (fault) =>
       page.evaluate((value) => tallyboxDev.services.databases.setReadFault(value), fault),

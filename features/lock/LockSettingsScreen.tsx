@@ -58,7 +58,12 @@ export function LockSettingsScreen(): ReactElement {
       <Button grow label={t('lock.settings.change')} onPress={handleChange} />
     </>
   ) : (
-    <Button grow icon="lock-closed-outline" label={t('lock.settings.set')} onPress={handleSet} />
+    <Button
+      grow
+      icon="lock-closed-outline"
+      label={t('lock.settings.set')}
+      onPress={() => void handleSet()}
+    />
   );
 
   return (
