@@ -1,7 +1,7 @@
 const expoPreset = require('jest-expo/jest-preset');
 
 const PLAIN_TESTS = '(lib|dev|locales|constants)/.*\\.test\\.ts$';
-const ES_MODULE_PACKAGES = ['@exodus/bytes', '@shopify/flash-list', '@gorhom'];
+const ES_MODULE_PACKAGES = ['@kayahr/text-encoding', '@shopify/flash-list', '@gorhom'];
 const ignoredPaths = ['/node_modules/', '<rootDir>/e2e/', '<rootDir>/\\.cache/', '/dist/'];
 
 const [expoIgnorePattern, ...otherIgnorePatterns] = expoPreset.transformIgnorePatterns;

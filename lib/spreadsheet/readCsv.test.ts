@@ -90,6 +90,11 @@ describe('encodings', () => {
     expect(listEncodingSamples(decodeHex(hex))).toContainEqual({ encoding, text });
   });
 
+  test('a character that spans two decoded chunks is intact', async () => {
+    const name = '客'.repeat(100_000);
+    expect((await readCells(`Name\n${name}`))[1][0] === name).toBe(true);
+  });
+
   test('UTF-16 without a byte order mark does not pass as UTF-8', async () => {
     await expect(
       readRows(Uint8Array.from(Buffer.from('Name\nLin', 'utf16le'))),

@@ -2,7 +2,7 @@ import type { HeaderPredicate } from './csvDelimiter';
 import { decodeText, type Encoding } from './encoding';
 import { SpreadsheetError } from './errors';
 import { MAX_FILE_BYTES, MAX_FILE_MEGABYTES } from './limits';
-import type { ProgressListener } from './progress';
+import { scaleProgress, type ProgressListener } from './progress';
 import { readCsv } from './readCsv';
 import { readXlsx } from './readXlsx';
 import type { Sheet } from './types';
@@ -22,6 +22,14 @@ function hasSignature(bytes: Uint8Array, signature: number[]): boolean {
   return signature.every((byte, index) => bytes[index] === byte);
 }
 
+async function readCsvBytes(
+  bytes: Uint8Array,
+  { encoding, isKnownHeader, onProgress }: ReadOptions,
+): Promise<Sheet> {
+  const text = await decodeText(bytes, encoding, scaleProgress(onProgress, 0, 0.6));
+  return readCsv(text, isKnownHeader, scaleProgress(onProgress, 0.6, 1));
+}
+
 /** Call this with the size that the file picker reports, before loading the file into memory. */
 export function assertFileSize(byteCount: number): void {
   if (byteCount > MAX_FILE_BYTES) {
@@ -35,15 +43,15 @@ export function assertFileSize(byteCount: number): void {
  */
 export async function readSpreadsheet(
   bytes: Uint8Array,
-  { encoding, isKnownHeader, onProgress }: ReadOptions,
+  options: ReadOptions,
 ): Promise<[Sheet, ...Sheet[]]> {
   assertFileSize(bytes.length);
   if (hasSignature(bytes, COMPOUND_FILE_SIGNATURE)) {
     throw new SpreadsheetError({ code: 'legacyWorkbook' });
   }
   const sheets = hasSignature(bytes, ZIP_SIGNATURE)
-    ? await readXlsx(bytes, onProgress)
-    : [await readCsv(decodeText(bytes, encoding), isKnownHeader, onProgress)];
+    ? await readXlsx(bytes, options.onProgress)
+    : [await readCsvBytes(bytes, options)];
   const [firstSheet, ...otherSheets] = sheets.filter(({ rows }) => rows.length > 0);
   if (!firstSheet) throw new SpreadsheetError({ code: 'emptyFile' });
   return [firstSheet, ...otherSheets];

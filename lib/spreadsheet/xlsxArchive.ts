@@ -1,5 +1,4 @@
-import { utf8fromString, utf8toString } from '@exodus/bytes/utf8.js';
-import { unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { SpreadsheetError } from './errors';
 import {
   MAX_EXPANDED_BYTES,
@@ -83,13 +82,13 @@ export async function prepareXlsxArchive(
   let gridCellCount = 0;
   for (const [index, [name, content]] of worksheets.entries()) {
     await reportProgress(onProgress, (index + 1) / (worksheets.length + 1));
-    const xml = utf8toString(content);
+    const xml = strFromU8(content);
     gridCellCount += measureWorksheet(xml);
     if (gridCellCount > MAX_XLSX_GRID_CELLS) {
       throw new SpreadsheetError({ code: 'gridTooLarge', limit: MAX_XLSX_GRID_CELLS });
     }
     const convertedXml = convertErrorCellsToText(xml);
-    if (convertedXml !== xml) parts[name] = utf8fromString(convertedXml);
+    if (convertedXml !== xml) parts[name] = strToU8(convertedXml);
   }
   await reportProgress(onProgress, 1);
   return zipSync(parts, { level: 0 });

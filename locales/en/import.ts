@@ -199,7 +199,7 @@ export default {
     keptTitle_other: '{{count, number}} records were kept',
     order: 'Order {{number}} · {{name}}',
     edited: 'Changed since the import',
-    inUse: 'Used by an order or a price list',
+    inUse: 'Still in use',
   },
 
   // These are also the headings of exported files and templates.

@@ -190,7 +190,7 @@ export default {
     keptTitle_other: '保留了 {{count, number}} 条记录',
     order: '订单 {{number}} · {{name}}',
     edited: '导入后有改动',
-    inUse: '订单或报价单正在使用',
+    inUse: '仍在使用中',
   },
 
   // These are also the headings of exported files and templates.

@@ -29,7 +29,6 @@ export function ChoiceQuestion<Value>({
             key={choice.label}
             label={choice.label}
             accessibilityLabel={`${question} ${choice.label}`}
-            icon={choice.value === value ? 'checkmark' : undefined}
             isSelected={choice.value === value}
             onPress={() => onChange(choice.value)}
           />

@@ -21,7 +21,7 @@ export function FilePickerCard({ onPick }: { onPick: () => Promise<void> }): Rea
         onPress={handlePress}
         style={styles.zone}
       >
-        <IconTile icon="document-attach-outline" tone="warning" size={56} />
+        <IconTile icon="folder-open-outline" tone="warning" size={56} />
         <Text variant="heading" color="primary" align="center" style={styles.title}>
           {t('import.start.chooseFile')}
         </Text>
