@@ -40,8 +40,12 @@ describe('Contacts tab', () => {
     await addOrder(database, { contactId: (await addContact(database, { name: 'Zhao Min' })).id });
     await openContacts(services);
 
+    // FlashList reorders mounted rows by position only, so the sort is chosen while none is shown.
+    await press('Agents');
+    await screen.findByText('No agents yet');
     await press('Sort: Name');
     await press('Amount owed');
+    await press('Customers');
 
     await waitFor(() => {
       const [firstRow, secondRow] = screen.getAllByRole('button', { name: /1 order/ });

@@ -59,6 +59,7 @@ export default {
   detail: {
     title: 'Contact',
     dueAndCredit: '{{amountDue}} due on some orders, {{credit}} overpaid on others',
+    added: 'Added {{date}}',
     sales: 'Sales',
     paid: '{{amount}} paid',
     call: 'Call {{phone}}',

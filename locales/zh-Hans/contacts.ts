@@ -53,6 +53,7 @@ export default {
   detail: {
     title: '联系人',
     dueAndCredit: '部分订单待收 {{amountDue}}，部分订单多付 {{credit}}',
+    added: '{{date}}添加',
     sales: '销售额',
     paid: '已付 {{amount}}',
     call: '拨打 {{phone}}',

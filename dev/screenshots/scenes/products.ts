@@ -1,11 +1,11 @@
 import type { Scene, SceneContext } from '../scene';
 
-async function openBestSeller(
+async function openHighestPricedProduct(
   { navigate, queryLedger }: SceneContext,
   route: string,
 ): Promise<void> {
   const [row] = await queryLedger<{ productId: string }>(
-    'SELECT product_id AS productId FROM order_lines GROUP BY product_id ORDER BY count(*) DESC LIMIT 1',
+    'SELECT id AS productId FROM products ORDER BY retail_price DESC LIMIT 1',
   );
   await navigate(route, row);
 }
@@ -67,7 +67,7 @@ export const scenes: Scene[] = [
   {
     name: 'products-detail',
     ledger: 'demo',
-    run: (context) => openBestSeller(context, 'ProductDetail'),
+    run: (context) => openHighestPricedProduct(context, 'ProductDetail'),
   },
   {
     name: 'products-detail-new',
@@ -85,14 +85,14 @@ export const scenes: Scene[] = [
   {
     name: 'products-editor',
     ledger: 'demo',
-    height: 1200,
-    run: (context) => openBestSeller(context, 'ProductEditor'),
+    height: 1240,
+    run: (context) => openHighestPricedProduct(context, 'ProductEditor'),
   },
   { name: 'products-editor-new', ledger: 'empty', run: fillNewProduct },
   {
     name: 'products-editor-errors',
     ledger: 'demo',
-    height: 1200,
+    height: 1240,
     run: async (context) => {
       const { fill, press, t } = context;
       await fillNewProduct(context);
@@ -105,7 +105,7 @@ export const scenes: Scene[] = [
     name: 'products-fill',
     ledger: 'demo',
     run: async (context) => {
-      await openBestSeller(context, 'ProductEditor');
+      await openHighestPricedProduct(context, 'ProductEditor');
       await context.press(context.t('products.fill.open'));
     },
   },

@@ -71,16 +71,10 @@ export function ContactDetailScreen({
             />
           )}
           {contact.archived ? (
-            <Button
-              grow
-              icon="arrow-undo-outline"
-              label={t('common.restore')}
-              onPress={() => setArchived(contact, false)}
-            />
+            <Button grow label={t('common.restore')} onPress={() => setArchived(contact, false)} />
           ) : (
             <Button
               grow
-              icon="add"
               label={t('contacts.actions.newOrder')}
               onPress={() => navigation.navigate('OrderEditor', { contactId })}
             />

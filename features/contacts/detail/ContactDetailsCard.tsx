@@ -8,9 +8,10 @@ import { Column, Row } from '../../../components/layout/Stack';
 import { ListRow } from '../../../components/ListRow';
 import { showToast } from '../../../components/overlays/toastStore';
 import { Text } from '../../../components/Text';
-import { IconTile } from '../../../components/Tile';
+import { Avatar, IconTile } from '../../../components/Tile';
 import type { Tone } from '../../../constants/colors';
 import { useCopyText } from '../../../hooks/useCopyText';
+import { useDateFormat } from '../../../hooks/useDateFormat';
 import { useServices } from '../../../hooks/useServices';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import type { Contact } from '../../../lib/contacts/contact';
@@ -39,6 +40,7 @@ function DetailRow({ icon, tone, text, children }: DetailRowProps): ReactElement
 
 export function ContactDetailsCard({ contact }: { contact: Contact }): ReactElement {
   const { t } = useTranslation();
+  const { formatDate } = useDateFormat();
   const navigation = useStackNavigation();
   const { links } = useServices();
   const copyText = useCopyText();
@@ -53,6 +55,11 @@ export function ContactDetailsCard({ contact }: { contact: Contact }): ReactElem
 
   return (
     <Card gap={8}>
+      <ListRow
+        leading={<Avatar name={name} size={38} />}
+        title={name}
+        subtitle={t('contacts.detail.added', { date: formatDate(contact.createdAt) })}
+      />
       {phone !== null && (
         <DetailRow icon="phone-portrait-outline" tone="success" text={phone}>
           {callUrl !== null && (

@@ -7,6 +7,7 @@ import { PressableCard } from '../../../components/Card';
 import { Column, Row } from '../../../components/layout/Stack';
 import { Text } from '../../../components/Text';
 import { Avatar } from '../../../components/Tile';
+import { TOUCH_TARGET } from '../../../constants/theme';
 import { useDateFormat } from '../../../hooks/useDateFormat';
 import type { ContactTotals, ContactWithTotals } from '../../../lib/contacts/contact';
 import { describeBalance } from '../describeBalance';
@@ -49,9 +50,9 @@ export function ContactCard({ contact, ...pressProps }: ContactCardProps): React
   const orderCount = totals.reduce((sum, currencyTotals) => sum + currencyTotals.orderCount, 0);
   return (
     <PressableCard {...pressProps}>
-      <Row gap={12}>
+      <Row gap={12} align="flex-start">
         <Avatar name={name} />
-        <Row grow wrap gap={6}>
+        <Row grow wrap gap={6} style={styles.details}>
           <Column gap={2} style={styles.identity}>
             <Text variant="label" numberOfLines={2}>
               {name}
@@ -75,6 +76,7 @@ export function ContactCard({ contact, ...pressProps }: ContactCardProps): React
 }
 
 const styles = StyleSheet.create({
+  details: { minHeight: TOUCH_TARGET, alignContent: 'center' },
   identity: { flexGrow: 1, flexBasis: 110, minWidth: 0 },
   balances: { flexShrink: 1, marginLeft: 'auto' },
 });

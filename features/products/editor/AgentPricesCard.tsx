@@ -37,7 +37,11 @@ function AgentPriceField({ level, cost, saleCurrency }: AgentPriceFieldProps): R
       label={t('common.level', { level })}
       currency={saleCurrency}
       warning={comparison?.isBelowCost ? t('products.belowCost') : undefined}
-      trailing={margin === null || comparison?.isBelowCost ? undefined : formatPercent(margin)}
+      hint={
+        margin === null
+          ? undefined
+          : t('products.editor.margin', { percent: formatPercent(margin) })
+      }
     />
   );
 }
