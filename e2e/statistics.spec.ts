@@ -40,7 +40,7 @@ test('the image of a 100-line receipt is whole and light in dark mode', async ({
      FROM order_lines, positions WHERE position = 0 AND order_number = (SELECT max(number) FROM orders)`,
   );
   await openNewestReceipt(page);
-  const firstLine = await page.getByRole('heading', { name: 'Momo’s Tokyo Finds' }).boundingBox();
+  const firstLine = await page.getByText('Momo’s Tokyo Finds').boundingBox();
   const lastLine = await page.getByText('Thank you for your order').boundingBox();
   await findButton(page, 'Share image').click();
   await page.waitForFunction(() => tallyboxDev.services.sharing.sharedFiles.length > 0);

@@ -117,7 +117,11 @@ export function ApplyPriceScreen({ route: { params } }: ApplyPriceScreenProps): 
           />
         )}
       </Card>
-      <Card title={t('calculator.apply.level')} gap={4}>
+      <Card
+        title={t('calculator.apply.level')}
+        trailing={product && t('calculator.apply.current')}
+        gap={4}
+      >
         <LevelOptions product={product} currency={saleCurrency} value={level} onChange={setLevel} />
       </Card>
       <Notice

@@ -33,7 +33,7 @@ test('the results follow the inputs, at the rate from Settings', async () => {
   await openCalculator();
   await fill('Purchase price', '1,500');
   await fill('Shipping share', '5');
-  await fill('Platform or payment fee', '0,6');
+  await fill('Platform fee', '0,6');
   await fill('Target margin', '25');
   for (const amount of ['¥77.00', '¥103.49', '+¥25.87'])
     expect(screen.getByText(amount)).toBeOnTheScreen();
@@ -42,7 +42,7 @@ test('the results follow the inputs, at the rate from Settings', async () => {
 test('a fee and margin of 100% get a message and no price', async () => {
   await openCalculator();
   await fill('Purchase price', '1500');
-  await fill('Platform or payment fee', '70');
+  await fill('Platform fee', '70');
   expect(screen.getByText('Fee and margin together must be under 100%')).toBeOnTheScreen();
   expect(await findControl('Apply to product')).toBeDisabled();
 });

@@ -29,7 +29,7 @@ export function LevelOptions({
     const { price, retailFallback } = getPriceForLevel(product, level);
     return price === null || retailFallback
       ? t('calculator.apply.empty')
-      : t('calculator.apply.current', { price: formatMoney(price, currency) });
+      : formatMoney(price, currency);
   }
 
   return (

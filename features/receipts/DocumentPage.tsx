@@ -54,19 +54,23 @@ export function DocumentPage({ document, rowCount, ref }: DocumentPageProps): Re
   return (
     <ThemeContext value={themes.light}>
       <View ref={ref} collapsable={false} style={styles.page}>
-        <Row align="flex-start" style={styles.masthead}>
-          <Column grow>
-            <Text role="heading" variant="title" color="onHeader">
-              {shop.shopName ?? title}
+        <Column gap={4} style={styles.masthead}>
+          {shop.shopName !== null && (
+            <Text variant="title" color="onHeader">
+              {shop.shopName}
             </Text>
-            {shop.shopName !== null && (
-              <Text variant="detail" color="onHeaderMuted">
-                {title}
-              </Text>
-            )}
-          </Column>
-          <Badge label={t(`receipts.statuses.${status}`)} {...STATUS_BADGES[status]} />
-        </Row>
+          )}
+          <Row justify="space-between">
+            <Text
+              role="heading"
+              variant={shop.shopName === null ? 'title' : 'body'}
+              color={shop.shopName === null ? 'onHeader' : 'onHeaderMuted'}
+            >
+              {title}
+            </Text>
+            <Badge label={t(`receipts.statuses.${status}`)} {...STATUS_BADGES[status]} />
+          </Row>
+        </Column>
         <Column gap={14} style={styles.body}>
           <Column gap={4}>
             {fields.map((field) => (

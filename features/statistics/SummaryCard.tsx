@@ -88,9 +88,9 @@ export function SummaryCard({ figure, isStacked }: SummaryCardProps): ReactEleme
         gap={6}
       >
         <Row gap={SUMMARY_TILE_GAP}>
-          <IconTile icon={icon} tone={tone} size={isStacked ? 30 : SUMMARY_TILE_SIZE} />
+          <IconTile icon={icon} tone={tone} size={SUMMARY_TILE_SIZE} />
           <Column grow>
-            <Row wrap gap={3}>
+            <Row wrap gap={isStacked ? 0 : 3} style={isStacked && styles.stackedHeading}>
               <Text variant="caption" color="muted">
                 {label}
               </Text>
@@ -107,4 +107,5 @@ export function SummaryCard({ figure, isStacked }: SummaryCardProps): ReactEleme
 
 const styles = StyleSheet.create({
   card: { flex: 1, padding: SUMMARY_PADDING, justifyContent: 'center' },
+  stackedHeading: { flexDirection: 'column', alignItems: 'flex-start' },
 });

@@ -50,8 +50,7 @@ export default {
     namePlaceholder: 'The name your customers know',
     paymentHeading: 'Getting paid',
     instructions: 'Payment instructions',
-    instructionsPlaceholder:
-      'Bank account, Alipay or WeChat ID, and what to put in the transfer note',
+    instructionsPlaceholder: 'Your bank account, Alipay or WeChat ID',
     instructionsHint: 'Shown whenever there is an amount due.',
     qrCode: 'Payment QR code',
     addQrCode: 'Add a payment QR code',

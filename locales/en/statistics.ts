@@ -3,7 +3,7 @@ export default {
   units: { day: 'Day', month: 'Month', year: 'Year' },
   previous: { day: 'Previous day', month: 'Previous month', year: 'Previous year' },
   next: { day: 'Next day', month: 'Next month', year: 'Next year' },
-  current: { day: 'Go to today', month: 'Go to this month', year: 'Go to this year' },
+  current: { day: 'Today', month: 'This month', year: 'This year' },
   jumpToDate: 'Jump to a date',
   currencyChip: 'Sales in {{currency}}',
   metrics: {

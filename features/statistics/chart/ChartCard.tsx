@@ -112,7 +112,11 @@ export function ChartCard({ overview, onOpenPeriod }: ChartCardProps): ReactElem
               {t('common.orderCount', { count: selectedBar.orderCount })} ·{' '}
               {t('statistics.metrics.cost')} {formatMoney(selectedBar.cost, scope.currency)}
             </Text>
-            <ProfitText profit={selectedBar.profit} currency={scope.currency} />
+            <ProfitText
+              style={styles.profit}
+              profit={selectedBar.profit}
+              currency={scope.currency}
+            />
           </Row>
         </Column>
         <Icon name="chevron-forward" size={16} color="muted" />
@@ -122,6 +126,7 @@ export function ChartCard({ overview, onOpenPeriod }: ChartCardProps): ReactElem
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  profit: { marginLeft: 'auto' },
   swatch: { width: 10, height: 10, borderRadius: 5 },
   readout: {
     flexDirection: 'row',

@@ -10,6 +10,7 @@ import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { MetricRow } from '../../../components/MetricRow';
 import { getProfitColor } from '../../../components/ProfitText';
 import { QueryFallback } from '../../../components/states/QueryFallback';
+import { ValueRow } from '../../../components/ValueRow';
 import { useLedgerQuery } from '../../../hooks/useLedgerQuery';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { formatMoney } from '../../../lib/money/format';
@@ -46,6 +47,7 @@ function FiguresCard({
       <MetricRow
         metrics={[
           { label: t('statistics.metrics.sale'), value: formatMoney(entry.sale, currency) },
+          { label: t('statistics.metrics.cost'), value: formatMoney(entry.cost, currency) },
           {
             label: t('statistics.metrics.profit'),
             value: formatMoney(entry.profit, currency, { signed: true }),
@@ -54,12 +56,7 @@ function FiguresCard({
         ]}
       />
       <Divider />
-      <MetricRow
-        metrics={[
-          { label: t('statistics.metrics.cost'), value: formatMoney(entry.cost, currency) },
-          { label: t('statistics.metrics.margin'), value: formatMargin(entry) },
-        ]}
-      />
+      <ValueRow label={t('statistics.metrics.margin')} value={formatMargin(entry)} />
       {subject === 'product' && <ProductNote />}
     </Card>
   );
