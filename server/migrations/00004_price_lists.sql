@@ -12,7 +12,7 @@ CREATE TABLE price_lists (
     currency   text,
     item_count integer NOT NULL,
     -- The body of GET /lists/{code} and its entity tag, encoded once when the list is published.
-    document   bytea NOT NULL,
+    document   text NOT NULL,
     entity_tag text NOT NULL,
     created_at timestamptz NOT NULL,
     updated_at timestamptz NOT NULL,

@@ -21,6 +21,7 @@ type Store struct {
 	db           *gorm.DB
 	publicURL    string
 	maxLiveCount int
+	documents    *readBatcher
 }
 
 type record struct {
@@ -40,7 +41,9 @@ func (record) TableName() string { return "price_lists" }
 
 // NewStore returns a Store that allows an account maxLiveCount live lists.
 func NewStore(db *gorm.DB, publicURL string, maxLiveCount int) *Store {
-	return &Store{db: db, publicURL: publicURL, maxLiveCount: maxLiveCount}
+	store := &Store{db: db, publicURL: publicURL, maxLiveCount: maxLiveCount}
+	store.documents = newReadBatcher(store.queryDocument)
+	return store
 }
 
 // ListOwned returns the account's live lists, newest first.

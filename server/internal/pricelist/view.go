@@ -21,8 +21,12 @@ type Document struct {
 	EntityTag string
 }
 
-// ReadDocument returns the live list with code.
+// ReadDocument returns the live list with code. Callers share its JSON and must not modify it.
 func (s *Store) ReadDocument(ctx context.Context, code Code) (Document, error) {
+	return s.documents.read(ctx, code)
+}
+
+func (s *Store) queryDocument(ctx context.Context, code Code) (Document, error) {
 	var document Document
 	err := s.db.WithContext(ctx).Raw(DocumentQuery, code).Row().Scan(&document.JSON, &document.EntityTag)
 	if errors.Is(err, sql.ErrNoRows) {
