@@ -2,13 +2,13 @@ package backup
 
 import (
 	"bytes"
+	"compress/gzip"
 	"context"
 	"crypto/sha256"
 	"errors"
 	"fmt"
 	"io"
 
-	"github.com/klauspost/compress/gzip"
 	"gorm.io/gorm"
 
 	"tallybox/server/internal/account"
@@ -59,7 +59,7 @@ func (d Download) WriteSnapshot(ctx context.Context, destination io.Writer) erro
 		return fmt.Errorf("open backup %d: %w", d.row.ID, err)
 	}
 	hasher := sha256.New()
-	if _, err := decompressor.WriteTo(io.MultiWriter(destination, hasher)); err != nil {
+	if _, err := io.Copy(io.MultiWriter(destination, hasher), decompressor); err != nil {
 		return fmt.Errorf("stream backup %d: %w", d.row.ID, err)
 	}
 	if !bytes.Equal(hasher.Sum(nil), d.row.Checksum) {

@@ -90,7 +90,7 @@ func decodeMediaKeys(decoder *jx.Decoder) ([]string, error) {
 
 func decodeRecordCounts(decoder *jx.Decoder) (api.RecordCounts, error) {
 	errInvalid := apierror.New(api.ErrorCodeValidationFailed,
-		"recordCounts must map at most %d names, each of at most %d bytes without NUL, to integers from 0",
+		"recordCounts must map at most %d names, each of at most %d bytes without NUL or a lone surrogate, to integers from 0",
 		maxRecordCountEntries, maxRecordCountNameLength)
 	if decoder.Next() != jx.Object {
 		return nil, errInvalid
@@ -98,7 +98,8 @@ func decodeRecordCounts(decoder *jx.Decoder) (api.RecordCounts, error) {
 	counts := api.RecordCounts{}
 	err := decoder.Obj(func(decoder *jx.Decoder, name string) error {
 		count, err := decoder.Int64()
-		isValidName := len(name) <= maxRecordCountNameLength && !strings.ContainsRune(name, 0)
+		// jx decodes a lone surrogate as U+FFFD.
+		isValidName := len(name) <= maxRecordCountNameLength && !strings.ContainsAny(name, "\x00\uFFFD")
 		if err != nil || count < 0 || !isValidName || len(counts) == maxRecordCountEntries {
 			return errInvalid
 		}

@@ -1,6 +1,8 @@
 package backup
 
 import (
+	"bufio"
+	"compress/gzip"
 	"context"
 	"crypto/sha256"
 	"errors"
@@ -9,7 +11,6 @@ import (
 	"os"
 	"strings"
 
-	"github.com/klauspost/compress/gzip"
 	"gorm.io/gorm"
 
 	"tallybox/server/internal/account"
@@ -68,14 +69,15 @@ func (s *Store) Put(ctx context.Context, accountID account.ID, snapshot io.Reade
 
 // receiveSnapshot validates, hashes and compresses snapshot into file, in one pass.
 func receiveSnapshot(snapshot io.Reader, file *os.File) (row record, mediaKeys []string, err error) {
-	compressor := gzip.NewWriter(file)
+	bufferedFile := bufio.NewWriter(file)
+	compressor := gzip.NewWriter(bufferedFile)
 	hasher := sha256.New()
 	var counter byteCounter
 	scanned, err := scanSnapshot(io.TeeReader(snapshot, io.MultiWriter(compressor, hasher, &counter)))
 	if err != nil {
 		return record{}, nil, err
 	}
-	if err := compressor.Close(); err != nil {
+	if err := errors.Join(compressor.Close(), bufferedFile.Flush()); err != nil {
 		return record{}, nil, fmt.Errorf("compress snapshot: %w", err)
 	}
 	info, err := file.Stat()
