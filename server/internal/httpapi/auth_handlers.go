@@ -1,7 +1,6 @@
 package httpapi
 
 import (
-	"context"
 	"net/http"
 
 	"github.com/gin-gonic/gin"
@@ -41,9 +40,7 @@ func (h *handlers) DeleteAccount(c *gin.Context) {
 		h.writeError(c, err)
 		return
 	}
-	ctx, cancel := context.WithTimeout(context.WithoutCancel(c.Request.Context()), requestTimeout)
-	defer cancel()
-	h.Media.RemoveAccountDirectory(ctx, accountID)
+	h.Media.RemoveAccountDirectory(c.Request.Context(), accountID)
 	c.Status(http.StatusNoContent)
 }
 

@@ -6,13 +6,17 @@ import (
 	"fmt"
 	"io/fs"
 	"os"
+	"time"
 
 	"gorm.io/gorm"
 
 	"tallybox/server/internal/account"
 )
 
-const obsoleteFileBatchSize = 500
+const (
+	obsoleteFileBatchSize = 100
+	directoryRemovalWait  = 2 * time.Second
+)
 
 // obsoleteMediaFile is queued by a trigger when a media row is deleted or replaced.
 type obsoleteMediaFile struct {
@@ -33,21 +37,35 @@ func (s *Store) DeleteUnreferenced(ctx context.Context) error {
 	return errors.Join(err, s.drainObsoleteFiles(s.db.WithContext(ctx)))
 }
 
-// RemoveObsoleteFiles removes the files of the account's replaced or deleted photos. A failure is
+// removeObsoleteFiles removes the files of the account's replaced photos. A failure is
 // only logged, because DeleteUnreferenced tries again.
-func (s *Store) RemoveObsoleteFiles(ctx context.Context, accountID account.ID) {
+func (s *Store) removeObsoleteFiles(ctx context.Context, accountID account.ID) {
 	queue := s.db.Where("account_id = ?", accountID).WithContext(ctx)
 	if err := s.drainObsoleteFiles(queue); err != nil {
 		s.logger.WarnContext(ctx, "obsolete media files remain", "error", err)
 	}
 }
 
-// RemoveAccountDirectory removes the files and the directory of an account that has been deleted.
+// RemoveAccountDirectory removes the files of an account that has been deleted. Thousands of files
+// can take longer than the app waits, so it returns after directoryRemovalWait and the removal
+// continues. If the process exits first, the files are still queued for DeleteUnreferenced.
 func (s *Store) RemoveAccountDirectory(ctx context.Context, accountID account.ID) {
-	if err := os.RemoveAll(s.buildPath(accountID, "")); err != nil {
-		s.logger.WarnContext(ctx, "media directory of a deleted account remains", "error", err)
+	ctx = context.WithoutCancel(ctx)
+	done := make(chan struct{})
+	go func() {
+		defer close(done)
+		err := os.RemoveAll(s.buildPath(accountID, ""))
+		if err == nil {
+			err = s.db.WithContext(ctx).Delete(&obsoleteMediaFile{}, "account_id = ?", accountID).Error
+		}
+		if err != nil {
+			s.logger.WarnContext(ctx, "media files of a deleted account remain queued", "error", err)
+		}
+	}()
+	select {
+	case <-done:
+	case <-time.After(directoryRemovalWait):
 	}
-	s.RemoveObsoleteFiles(ctx, accountID)
 }
 
 func deleteUnreferencedRows(tx *gorm.DB, accountID account.ID) error {

@@ -73,7 +73,7 @@ func (s *Store) Put(ctx context.Context, accountID account.ID, key string, conte
 	if err != nil {
 		return err
 	}
-	s.RemoveObsoleteFiles(ctx, accountID)
+	s.removeObsoleteFiles(ctx, accountID)
 	return nil
 }
 
