@@ -134,6 +134,7 @@ button:active {
   background: none;
   color: var(--text);
   font: inherit;
+  text-overflow: ellipsis;
   /* iOS zooms in on a field with smaller text. */
   font-size: 1rem;
 }
@@ -192,7 +193,7 @@ button:active {
   padding-left: 6px;
 }
 .name {
-  flex: 1 1 7.5rem;
+  flex: 1 1 6rem;
   font-weight: 600;
 }
 .price {
@@ -225,7 +226,7 @@ button:active {
   -webkit-user-select: all;
   user-select: all;
 }
-@media (max-height: 480px) {
+@media (max-height: 30em) {
   .footer {
     position: static;
   }
@@ -242,6 +243,7 @@ button:active {
 }
 .notice p {
   max-width: 19rem;
+  text-wrap: balance;
   color: var(--muted);
 }
 .notice .button {
