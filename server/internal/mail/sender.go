@@ -3,6 +3,7 @@ package mail
 
 import (
 	"context"
+	"crypto/tls"
 	"errors"
 	"fmt"
 	"time"
@@ -36,11 +37,13 @@ type Settings struct {
 type Sender struct {
 	settings Settings
 	timeout  time.Duration
+	// tlsConfig verifies the server against the system's certificate authorities.
+	tlsConfig *tls.Config
 }
 
 // NewSender returns a Sender that gives up on a message after timeout.
 func NewSender(settings Settings, timeout time.Duration) *Sender {
-	return &Sender{settings: settings, timeout: timeout}
+	return &Sender{settings: settings, timeout: timeout, tlsConfig: &tls.Config{ServerName: settings.Host, MinVersion: tls.VersionTLS12}}
 }
 
 // SendCode mails code to recipient. Its error contains neither of them.
@@ -69,7 +72,7 @@ func (s *Sender) SendCode(ctx context.Context, recipient, code string, language 
 }
 
 func (s *Sender) buildClientOptions() []gomail.Option {
-	options := []gomail.Option{gomail.WithPort(s.settings.Port), gomail.WithTimeout(s.timeout)}
+	options := []gomail.Option{gomail.WithPort(s.settings.Port), gomail.WithTimeout(s.timeout), gomail.WithTLSConfig(s.tlsConfig)}
 	authType := gomail.SMTPAuthAutoDiscover
 	switch s.settings.TLSMode {
 	case TLSModeStartTLS:
