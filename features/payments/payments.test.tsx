@@ -1,0 +1,77 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { addContact, addOrder } from '../../dev/testing/ledger';
+import {
+  createTestDevice,
+  fill,
+  findControl,
+  navigate,
+  press,
+  renderApp,
+} from '../../dev/testing/renderApp';
+import { getOrder } from '../../lib/orders/getOrder';
+import { addPayment } from '../../lib/payments/payments';
+
+/** Opens `route` on an order of 100.00 that has received `paidAmount`. */
+async function openOrder(route, paidAmount = 0) {
+  const { services, database } = await createTestDevice();
+  const { id } = await addOrder(database);
+  if (paidAmount > 0) await addPayment(database, { orderId: id, amount: paidAmount });
+  await renderApp(services);
+  await navigate(route, { orderId: id });
+  return { readOrder: () => getOrder(database, id) };
+}
+
+test('a deposit shows the remaining amount due', async () => {
+  await openOrder('OrderDetail');
+  await press('Record payment');
+  await fill('Amount', '30');
+  await press('Save payment');
+  expect(await screen.findByText('¥70.00 due')).toBeOnTheScreen();
+});
+
+test('switching Paid on records the amount due', async () => {
+  const { readOrder } = await openOrder('OrderDetail', 3000);
+  await press('Paid');
+  await waitFor(async () =>
+    expect((await readOrder()).payments.map(({ amount }) => amount)).toEqual([3000, 7000]),
+  );
+});
+
+test('switching Paid off opens the payments when deposits cover the order', async () => {
+  await openOrder('OrderDetail', 10_000);
+  await press('Paid');
+  expect(await findControl('Remove Payment ¥100.00')).toBeOnTheScreen();
+});
+
+test('a refund lowers the profit and creates no debt', async () => {
+  const { readOrder } = await openOrder('OrderPayments', 10_000);
+  await press('Refund');
+  await fill('Amount', '15');
+  await press('Save refund');
+  await screen.findByText('Refund ¥15.00');
+  expect(await readOrder()).toMatchObject({ profit: 2500, amountDue: 0 });
+});
+
+test('a refund above what was received gets a message', async () => {
+  await openOrder('OrderPayments', 3000);
+  await press('Refund');
+  await fill('Amount', '30.01');
+  await press('Save refund');
+  expect(await screen.findByText('Only ¥30.00 has been received')).toBeOnTheScreen();
+});
+
+test('one payment settles the oldest orders as its preview shows', async () => {
+  const { services, database } = await createTestDevice();
+  const { id: contactId } = await addContact(database);
+  const newerOrder = await addOrder(database, { contactId, orderDate: '2026-03-02' });
+  const olderOrder = await addOrder(database, { contactId, orderDate: '2026-03-01' });
+  await renderApp(services);
+  await navigate('ReceivePayment', { contactId });
+  await fill('Amount', '130');
+  await screen.findByText('¥70.00 due');
+  await press('Save payment');
+  await screen.findByText('¥130.00 received');
+  expect(await getOrder(database, olderOrder.id)).toMatchObject({ paid: true });
+  expect(await getOrder(database, newerOrder.id)).toMatchObject({ amountDue: 7000 });
+});
