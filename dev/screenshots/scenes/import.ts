@@ -135,7 +135,6 @@ export const scenes: Scene[] = [
       await navigate('Export');
       await press(new RegExp(`^${t('export.confirm', { records: '' })}\\d`));
       await page.getByText(t('export.filesTitle')).waitFor();
-      await page.keyboard.press('Escape');
     },
   },
   { name: 'export-empty', ledger: 'empty', run: ({ navigate }) => navigate('Export') },

@@ -1,0 +1,101 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { encodeLines, readAllOrders, readNames } from '../../dev/testing/import';
+import {
+  createTestDevice,
+  fill,
+  findControl,
+  navigate,
+  press,
+  renderApp,
+} from '../../dev/testing/renderApp';
+import { MAX_FILE_BYTES } from '../../lib/spreadsheet/limits';
+
+async function pickFile(kind, bytes) {
+  const device = await createTestDevice();
+  await renderApp(device.services);
+  await navigate('Import', { kind });
+  device.services.documents.setNextFile('old.csv', bytes);
+  await press('Choose a file');
+  return device;
+}
+
+test('orders are imported only once every open question is answered', async () => {
+  const { database } = await pickFile(
+    'orders',
+    encodeLines(
+      'Order no,Date,Customer,Product,Qty,Price,Cost,Shipped,Supplier paid',
+      '1,01/02/2026,Lin,Soap,1,100,1000,yes,yes',
+    ),
+  );
+  await press('Preview');
+  expect(await findControl('Answer 3 questions first')).toBeDisabled();
+
+  await press(/Month first/);
+  await press(/customers paid.*Yes, all/);
+  await press(/Enter the rate/);
+  await fill('1 JPY =', '0.048');
+  await press('Use this rate');
+  await press('Import 1 order');
+
+  await screen.findByText('1 order imported');
+  expect(await readAllOrders(database)).toMatchObject([
+    { orderDate: '2026-01-02', paid: true, profit: 5200 },
+  ]);
+});
+
+test('an unknown heading can be matched by hand', async () => {
+  await pickFile('contacts', encodeLines('Who,Phone', 'Lin,0138'));
+  expect(await findControl('Preview')).toBeDisabled();
+  await press('Who, Not imported');
+  await press('Name');
+  await press('Preview');
+  expect(await findControl('Import 1 contact')).toBeEnabled();
+});
+
+test('a GB18030 file is read after the seller picks the readable sample', async () => {
+  await pickFile('products', Uint8Array.from(Buffer.from('c9ccc6b7c3fbb3c60abfdabaec', 'hex')));
+  await screen.findByText(/not valid UTF-8/);
+  await press(/GB18030/);
+  expect(await screen.findByText('口红')).toBeOnTheScreen();
+});
+
+test('Back returns from the preview to the columns', async () => {
+  await pickFile('products', encodeLines('Name,Price', 'Soap,free'));
+  await press('Preview');
+  await screen.findByText('Retail price “free” is not a number');
+  await press('Back');
+  expect(await screen.findByText('Match columns')).toBeOnTheScreen();
+});
+
+test('Undo removes what was just imported', async () => {
+  const { database } = await pickFile('products', encodeLines('Name', 'Soap'));
+  await press('Preview');
+  await press('Import 1 product');
+  await press('Undo');
+  await press('Undo import');
+  await screen.findByText('Removed 1 product');
+  expect(await readNames(database, 'products')).toEqual([]);
+});
+
+test('an oversized file is refused without being loaded', async () => {
+  const readBytes = jest.fn();
+  const pick = async () => ({ name: 'large.csv', size: MAX_FILE_BYTES + 1, readBytes });
+  await renderApp((await createTestDevice({ documents: { pick } })).services);
+  await navigate('Import');
+  await press('Choose a file');
+  await screen.findByText(/larger than 50 MB/);
+  expect(readBytes).not.toHaveBeenCalled();
+});
+
+test('the template of the chosen kind is shared', async () => {
+  const { services } = await createTestDevice();
+  await renderApp(services);
+  await navigate('Import', { kind: 'contacts' });
+  await press('Share template');
+  await waitFor(() =>
+    expect(services.sharing.sharedFiles).toMatchObject([
+      { name: 'Tallybox Contacts template.xlsx' },
+    ]),
+  );
+});
