@@ -4,7 +4,7 @@ import type { SceneContext } from './scene';
 
 export async function openPreview({ navigate, press, t }: SceneContext, level = 2): Promise<void> {
   await navigate('PriceListEditor');
-  await press(t('common.level', { level }));
+  await press(t('priceLists.editor.levelOption', { level }));
   await press(t('priceLists.editor.selectAll'));
   await press(t('priceLists.editor.preview'));
 }

@@ -8,7 +8,7 @@ import { Row } from '../../components/layout/Stack';
 import { Text } from '../../components/Text';
 import { radii } from '../../constants/theme';
 import { useCopyText } from '../../hooks/useCopyText';
-import { useDateFormat } from '../../hooks/useDateFormat';
+import { useTimestampFormat } from '../../hooks/useTimestampFormat';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { formatListCode } from '../../lib/priceLists/listCode';
 import type { PublishedList } from '../../lib/priceLists/publishedLists';
@@ -17,14 +17,14 @@ import { StatusBadge } from './StatusBadge';
 export function CodeCard({ list }: { list: PublishedList }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { formatDateTime } = useDateFormat();
+  const { formatShortTimestamp } = useTimestampFormat();
   const copyText = useCopyText();
   return (
     <Card>
       <Row justify="space-between" wrap>
         <StatusBadge list={list} />
         <Text variant="caption" color="muted">
-          {t('priceLists.updated', { time: formatDateTime(list.publishedAt) })}
+          {t('priceLists.updated', { time: formatShortTimestamp(list.publishedAt) })}
         </Text>
       </Row>
       <View style={styles.codeBox}>

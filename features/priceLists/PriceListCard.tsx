@@ -20,7 +20,7 @@ export function PriceListCard({
   onPress: () => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const { formatDateTime } = useDateFormat();
+  const { formatDay } = useDateFormat();
   return (
     <PressableCard onPress={onPress}>
       <Column gap={10}>
@@ -40,7 +40,7 @@ export function PriceListCard({
           <Row gap={8} wrap>
             <StatusBadge list={list} />
             <Text variant="caption" color="muted">
-              {formatDateTime(list.publishedAt)}
+              {formatDay(list.publishedAt)}
             </Text>
           </Row>
           <Text variant="amount" color={list.revoked ? 'muted' : 'primary'}>

@@ -68,7 +68,7 @@ export function PriceListsScreen(): ReactElement {
       subtitle={liveCount ? t('priceLists.liveCount', { count: liveCount }) : undefined}
       actions={[
         {
-          icon: 'enter-outline',
+          icon: 'keypad-outline',
           label: t('priceLists.lookup.title'),
           onPress: () => navigation.navigate('PriceListLookup'),
         },

@@ -5,6 +5,7 @@ import { requestConfirmation } from '../../components/overlays/dialogStore';
 import { showToast } from '../../components/overlays/toastStore';
 import { useLedgerWrite } from '../../hooks/useLedgerWrite';
 import { useServices } from '../../hooks/useServices';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { formatListCode } from '../../lib/priceLists/listCode';
 import { markListRevoked } from '../../lib/priceLists/publishedLists';
 import { describeApiError } from '../account/describeApiError';
@@ -20,6 +21,7 @@ interface ListRevocation {
 export function useRevokeList(code: string): ListRevocation {
   const { t } = useTranslation();
   const { haptics, priceLists, secureStore } = useServices();
+  const navigation = useStackNavigation();
   const writeLedger = useLedgerWrite();
   const describeFailure = (error: unknown): string =>
     t('priceLists.detail.revokeFailed', { reason: describeApiError(error, t) });
@@ -32,7 +34,7 @@ export function useRevokeList(code: string): ListRevocation {
     onError(failure) {
       haptics.error();
       // The seller may have left the screen while the request ran.
-      showToast({ tone: 'danger', message: describeFailure(failure) });
+      if (!navigation.isFocused()) showToast({ tone: 'danger', message: describeFailure(failure) });
     },
   });
 

@@ -48,6 +48,7 @@ export function ManualEntryPane({
           {...TRACKING_INPUT_PROPS}
           autoFocus={reason === 'chosen'}
           label={t('scanner.trackingNumber')}
+          hint={t('scanner.manualHint')}
           value={text}
           onChangeText={setText}
           onSubmitEditing={submitNumber}

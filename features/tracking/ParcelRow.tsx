@@ -9,7 +9,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { radii, TOUCH_TARGET } from '../../constants/theme';
 import { useCopyText } from '../../hooks/useCopyText';
-import { useDateFormat } from '../../hooks/useDateFormat';
+import { useTimestampFormat } from '../../hooks/useTimestampFormat';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useServices } from '../../hooks/useServices';
 import { createThemedStyles } from '../../hooks/useTheme';
@@ -37,7 +37,7 @@ export function ParcelRow({
   const { t } = useTranslation();
   const language = useLanguage();
   const { sharing } = useServices();
-  const { formatDate } = useDateFormat();
+  const { formatFullTimestamp } = useTimestampFormat();
   const copyText = useCopyText();
 
   function chooseCarrier(): void {
@@ -61,11 +61,10 @@ export function ParcelRow({
       t('tracking.shareHeading', { parcel: `${carrierName} ${trackingNumber}`.trim() }),
     ];
     if (latestEvent) {
-      // The message may be read days later, so it has a date instead of "Today".
       lines.push(
         t('tracking.shareEvent', {
           description: latestEvent.description,
-          time: formatDate(latestEvent.time),
+          time: formatFullTimestamp(latestEvent.time),
         }),
       );
     }

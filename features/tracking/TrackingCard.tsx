@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { useDatabase } from '../../hooks/useDatabase';
-import { useDateFormat } from '../../hooks/useDateFormat';
+import { useTimestampFormat } from '../../hooks/useTimestampFormat';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useServices } from '../../hooks/useServices';
 import { buildTrackingPage, findCarrier } from '../../lib/tracking/carriers';
@@ -30,7 +30,7 @@ export function TrackingCard({
 }: TrackingCardProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { formatDateTime } = useDateFormat();
+  const { formatShortTimestamp } = useTimestampFormat();
   const database = useDatabase();
   const { tracking } = useServices();
   const request = buildTrackingRequest(parcel);
@@ -45,7 +45,7 @@ export function TrackingCard({
   const failure = lookup.isError && !lookup.isFetching ? classifyTrackingError(lookup.error) : null;
   const isPhoneMissing = carrier?.needsPhoneSuffix && !request.phoneSuffix;
   const lastUpdatedText = history
-    ? t('tracking.lastUpdated', { time: formatDateTime(history.fetchedAt) })
+    ? t('tracking.lastUpdated', { time: formatShortTimestamp(history.fetchedAt) })
     : undefined;
 
   return (

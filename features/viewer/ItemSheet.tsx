@@ -18,22 +18,20 @@ interface ItemSheetProps {
   onClose: () => void;
 }
 
-/** An item's photo at full width, with its whole name. */
+/** An item's photo at full width. */
 export function ItemSheet({ list, item, onClose }: ItemSheetProps): ReactElement {
   const { width, height } = useWindowDimensions();
   return (
-    <Sheet title={formatListPrice(item.price, list.currency)} onClose={onClose}>
-      {item.photoKey !== null && (
-        <Column align="center">
-          <ItemPhoto
-            code={list.code}
-            item={item}
-            size={Math.min(width - 2 * spacing.gutter, height / 2)}
-          />
-        </Column>
-      )}
-      <Text variant="heading" selectable>
-        {item.name}
+    <Sheet title={item.name} onClose={onClose}>
+      <Column align="center">
+        <ItemPhoto
+          code={list.code}
+          item={item}
+          size={Math.min(width - 2 * spacing.gutter, height / 2)}
+        />
+      </Column>
+      <Text variant="display" color="primary">
+        {formatListPrice(item.price, list.currency)}
       </Text>
     </Sheet>
   );

@@ -2,7 +2,7 @@ import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { PressableCard } from '../../components/Card';
+import { Card, PressableCard } from '../../components/Card';
 import { SearchField } from '../../components/form/SearchField';
 import { Screen } from '../../components/layout/Screen';
 import { Notice } from '../../components/Notice';
@@ -10,7 +10,7 @@ import { showToast } from '../../components/overlays/toastStore';
 import { PagedList } from '../../components/PagedList';
 import { NoMatchState } from '../../components/states/NoMatchState';
 import { spacing } from '../../constants/theme';
-import { useDateFormat } from '../../hooks/useDateFormat';
+import { useTimestampFormat } from '../../hooks/useTimestampFormat';
 import { createItemSearch } from '../../lib/priceLists/itemSearch';
 import type { PriceListItem } from '../../lib/priceLists/priceList';
 import type { ViewedList } from '../../lib/priceLists/viewedLists';
@@ -25,7 +25,7 @@ export function ListView({
   checkAgain,
 }: SharedListState & { list: ViewedList }): ReactElement {
   const { t } = useTranslation();
-  const { formatDateTime } = useDateFormat();
+  const { formatFullTimestamp, formatShortTimestamp } = useTimestampFormat();
   const [searchText, setSearchText] = useState('');
   const [openItem, setOpenItem] = useState<PriceListItem | null>(null);
   const deferredSearchText = useDeferredValue(searchText);
@@ -36,10 +36,25 @@ export function ListView({
     if ((await checkAgain()) === 'live') showToast({ message: t('priceLists.viewer.upToDate') });
   }
 
+  function renderItem(item: PriceListItem): ReactElement {
+    const row = (
+      <PriceItemRow
+        item={item}
+        currency={list.currency}
+        photo={<ItemPhoto code={list.code} item={item} size={ITEM_PHOTO_SIZE} />}
+      />
+    );
+    return item.photoKey === null ? (
+      <Card>{row}</Card>
+    ) : (
+      <PressableCard onPress={() => setOpenItem(item)}>{row}</PressableCard>
+    );
+  }
+
   return (
     <Screen
       title={list.title ?? t('priceLists.untitled')}
-      subtitle={`${t('priceLists.productCount', { count: list.items.length })} · ${t('priceLists.updated', { time: formatDateTime(list.updatedAt) })}`}
+      subtitle={`${t('priceLists.productCount', { count: list.items.length })} · ${t('priceLists.updated', { time: formatShortTimestamp(list.updatedAt) })}`}
       actions={[
         { icon: 'refresh', label: t('priceLists.viewer.refresh'), onPress: checkForUpdates },
       ]}
@@ -58,7 +73,7 @@ export function ListView({
               tone="warning"
               icon="cloud-offline-outline"
               message={t(`priceLists.viewer.savedCopy.${checkResult}`, {
-                time: formatDateTime(list.fetchedAt),
+                time: formatFullTimestamp(list.fetchedAt),
               })}
             />
           </View>
@@ -68,15 +83,8 @@ export function ListView({
         query={{ rows }}
         resetKey={deferredSearchText}
         empty={<NoMatchState onClear={() => setSearchText('')} />}
-        renderItem={({ item }) => (
-          <PressableCard onPress={() => setOpenItem(item)}>
-            <PriceItemRow
-              item={item}
-              currency={list.currency}
-              photo={<ItemPhoto code={list.code} item={item} size={ITEM_PHOTO_SIZE} />}
-            />
-          </PressableCard>
-        )}
+        getItemType={(item) => (item.photoKey === null ? 'plain' : 'photo')}
+        renderItem={({ item }) => renderItem(item)}
       />
       {/* A republish that changes the item closes its sheet, which would show the old price. */}
       {openItem && list.items.includes(openItem) && (

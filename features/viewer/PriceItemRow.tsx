@@ -20,9 +20,7 @@ export function PriceItemRow({ item, currency, photo, mark }: PriceItemRowProps)
     <Row gap={12}>
       {photo}
       <Column grow gap={4}>
-        <Text variant="label" numberOfLines={3}>
-          {item.name}
-        </Text>
+        <Text variant="label">{item.name}</Text>
         <Row gap={6} justify="space-between" wrap>
           <Text variant="title" weight="bold" color="primary">
             {formatListPrice(item.price, currency)}

@@ -9,7 +9,6 @@ import { ListRow } from '../../components/ListRow';
 import { EmptyState } from '../../components/states/EmptyState';
 import { QueryFallback } from '../../components/states/QueryFallback';
 import { useDatabase } from '../../hooks/useDatabase';
-import { useDateFormat } from '../../hooks/useDateFormat';
 import { useIsScreenActive } from '../../hooks/useIsScreenActive';
 import { useLedgerWrite } from '../../hooks/useLedgerWrite';
 import { useServices } from '../../hooks/useServices';
@@ -19,7 +18,6 @@ import { prunePhotos } from './photoCache';
 
 export function RecentLists({ onOpen }: { onOpen: (code: string) => void }): ReactElement {
   const { t } = useTranslation();
-  const { formatDay } = useDateFormat();
   const queryClient = useQueryClient();
   const services = useServices();
   const database = useDatabase();
@@ -51,15 +49,15 @@ export function RecentLists({ onOpen }: { onOpen: (code: string) => void }): Rea
   }
   return (
     <Card title={t('priceLists.lookup.recent')}>
-      {query.data.map(({ code, title, itemCount, updatedAt }) => {
-        const displayTitle = title ?? `${t('priceLists.untitled')} ${formatListCode(code)}`;
+      {query.data.map(({ code, title, itemCount }) => {
+        const displayTitle = title ?? t('priceLists.untitled');
         return (
           <Row key={code} gap={0}>
             <Column grow>
               <ListRow
                 icon="pricetags-outline"
                 title={displayTitle}
-                subtitle={`${t('priceLists.productCount', { count: itemCount })} · ${t('priceLists.updated', { time: formatDay(updatedAt) })}`}
+                subtitle={`${formatListCode(code)} · ${t('priceLists.productCount', { count: itemCount })}`}
                 trailing={null}
                 onPress={() => onOpen(code)}
               />

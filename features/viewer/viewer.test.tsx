@@ -85,7 +85,7 @@ test('offline, a recent list shows its stored copy with its date and photos', as
   await navigate('PriceListLookup');
   await press(/2 products/);
   expect(
-    await screen.findByText(/No connection. This is the copy saved Today \d\d:\d\d/),
+    await screen.findByText(/No connection. Showing the copy from \d+ \w+ \d{4}/),
   ).toBeOnTheScreen();
   expect(screen.getByText('¥82.00')).toBeOnTheScreen();
   await waitFor(() => expect(screen.UNSAFE_queryAllByType(Image)).toHaveLength(1));
@@ -112,7 +112,7 @@ test('the socket closes in the background, and a change made meanwhile shows on 
   const { services, code } = await openList();
   act(() => services.appState.setState('background'));
   expect(services.priceLists.server.watchers.size).toBe(0);
-  await services.priceLists.republishList('', code, REPUBLISHED_LIST);
+  await act(() => services.priceLists.republishList('', code, REPUBLISHED_LIST));
   act(() => services.appState.setState('active'));
   expect(await screen.findByText('¥85.00')).toBeOnTheScreen();
 });

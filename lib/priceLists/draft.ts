@@ -1,4 +1,5 @@
 import type { Database } from '../database/database';
+import { JSON_LIST } from '../database/statements';
 import { getPriceForLevel } from '../products/pricing';
 import type { AgentLevel, Product } from '../products/product';
 import { readProducts } from '../products/productRows';
@@ -55,8 +56,14 @@ export async function filterSelectableProductIds(
   database: Database,
   productIds: Iterable<string>,
 ): Promise<string[]> {
-  const selectedIds = new Set(productIds);
-  return (await listSelectableProductIds(database)).filter((id) => selectedIds.has(id));
+  // Without the unary plus, the planner scans the whole name index instead of looking up each id.
+  const rows = await database.read((executor) =>
+    executor.getAllAsync<{ id: string }>(
+      `SELECT id FROM products WHERE id IN ${JSON_LIST} AND +archived = 0 ORDER BY sort_name, id`,
+      [JSON.stringify([...productIds])],
+    ),
+  );
+  return rows.map((row) => row.id);
 }
 
 export async function buildDraft(

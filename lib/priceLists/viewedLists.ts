@@ -10,7 +10,7 @@ export interface ViewedList extends SharedPriceList {
   fetchedAt: number;
 }
 
-export type RecentList = Pick<ViewedList, 'code' | 'title' | 'updatedAt'> & { itemCount: number };
+export type RecentList = Pick<ViewedList, 'code' | 'title'> & { itemCount: number };
 
 export interface ListPhoto {
   code: string;
@@ -36,7 +36,7 @@ export async function getViewedList(database: Database, code: string): Promise<V
 export function listRecentLists(database: Database): Promise<RecentList[]> {
   return database.read((executor) =>
     executor.getAllAsync<RecentList>(
-      `SELECT code, title, item_count AS itemCount, updated_at AS updatedAt
+      `SELECT code, title, item_count AS itemCount
        FROM viewed_price_lists ORDER BY rowid DESC`,
       [],
     ),

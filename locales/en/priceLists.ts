@@ -9,13 +9,14 @@ export default {
   liveCount_other: '{{count, number}} live lists',
   emptyTitle: 'No price lists yet',
   emptyMessage:
-    'Send agents a link with your products and the prices of their level. They need no account.',
+    'Send agents a link to your products at their level’s prices. They need no account.',
   signInToSee: 'Sign in to publish, and to see lists you published before.',
   syncFailed: 'Lists published from another phone may be missing. {{reason}}',
   status: { live: 'Live', outOfDate: 'Out of date', revoked: 'Revoked' },
   editor: {
     editTitle: 'Edit price list',
-    subtitle: 'Choose a level and products',
+    subtitle: 'Prices for level {{level}} agents',
+    levelOption: 'L{{level}}',
     search: 'Name or initials',
     selectedCount: '{{count, number}} selected',
     selectAll: 'Select all',
@@ -109,8 +110,8 @@ export default {
     refresh: 'Check for updates',
     upToDate: 'This list is up to date',
     savedCopy: {
-      offline: 'No connection. This is the copy saved {{time}}.',
-      failed: 'Could not check for updates. This is the copy saved {{time}}.',
+      offline: 'No connection. Showing the copy from {{time}}.',
+      failed: 'Could not check for updates. Showing the copy from {{time}}.',
     },
     unavailableTitle: 'List no longer available',
     unavailableMessage: 'Check the code, or ask your seller for a new link.',

@@ -12,6 +12,7 @@ export default {
   torchOn: 'Torch on',
   torchOff: 'Torch off',
   typeInstead: 'Type it in',
+  manualHint: 'It is printed under the barcode on the parcel label.',
   useCamera: 'Use the camera',
   useNumber: 'Use this number',
   deniedTitle: 'Camera access is off',

@@ -3,7 +3,7 @@ export default {
   lastUpdated: 'Last updated {{time}}',
   checking: 'Checking…',
   noInformation: 'No information yet',
-  noInformationHint: 'A new parcel appears after the carrier’s first scan.',
+  noInformationHint: 'Check again after the carrier scans it.',
   phoneNeeded: '{{carrier}} needs the last four digits of the recipient’s phone number.',
   showAll: 'Show all {{count}} updates',
   showFewer: 'Show fewer',
@@ -21,7 +21,7 @@ export default {
   refreshed: 'Tracking checked',
   refreshFailed: 'Tracking could not be updated',
   failure: {
-    offline: 'No connection. Tracking needs a network.',
+    offline: 'No connection; try later',
     timeout: 'The carrier took too long to answer.',
     notConfigured: 'This server has no tracking provider.',
     failed: 'Tracking is not available right now.',

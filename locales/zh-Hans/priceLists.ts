@@ -14,7 +14,8 @@ export default {
   status: { live: '生效中', outOfDate: '待更新', revoked: '已停用' },
   editor: {
     editTitle: '编辑报价单',
-    subtitle: '选择代理级别和商品',
+    subtitle: '给 {{level}} 级代理的价格',
+    levelOption: '{{level}}级',
     search: '名称或拼音首字母',
     selectedCount: '已选 {{count, number}} 款',
     selectAll: '全选',
@@ -104,8 +105,8 @@ export default {
     refresh: '检查更新',
     upToDate: '已是最新报价',
     savedCopy: {
-      offline: '没有网络，这是{{time}} 保存的版本。',
-      failed: '未能检查更新，这是{{time}} 保存的版本。',
+      offline: '没有网络，这是 {{time}} 保存的版本。',
+      failed: '未能检查更新，这是 {{time}} 保存的版本。',
     },
     unavailableTitle: '报价单已失效',
     unavailableMessage: '请核对查看码，或向卖家索取新的链接。',

@@ -12,6 +12,7 @@ export default {
   torchOn: '打开手电筒',
   torchOff: '关闭手电筒',
   typeInstead: '手动输入',
+  manualHint: '单号印在快递面单的条形码下方。',
   useCamera: '用相机扫码',
   useNumber: '使用这个单号',
   deniedTitle: '没有相机权限',

@@ -64,7 +64,7 @@ export const scenes: Scene[] = [
     ledger: 'demo',
     async run({ page, navigate, press, t }) {
       await navigate('PriceListEditor');
-      await press(t('common.level', { level: 3 }));
+      await press(t('priceLists.editor.levelOption', { level: 3 }));
       await press(t('priceLists.editor.selectAll'));
       await page.getByRole('checkbox').nth(1).click();
     },
@@ -73,7 +73,7 @@ export const scenes: Scene[] = [
   {
     name: 'lists-uploading',
     ledger: 'demo',
-    run: (context) => startPublishing(context, () => stallRequests(context, '/media/[0-3]*')),
+    run: (context) => startPublishing(context, () => stallRequests(context, '/media/*', 16)),
   },
   {
     name: 'lists-publish-offline',

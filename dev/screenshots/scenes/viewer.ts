@@ -8,7 +8,6 @@ async function openPublishedList(context: SceneContext): Promise<string> {
   await context.restart();
   await context.navigate('PriceListViewer', { code });
   await context.page.locator('img[src^="blob:"]:visible').last().waitFor();
-  await context.page.waitForLoadState('networkidle');
   return code;
 }
 

@@ -6,10 +6,9 @@ import {
   type SetStateAction,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
-import { Chip, ChipBar } from '../../../components/Chip';
 import { SearchField } from '../../../components/form/SearchField';
 import { Screen } from '../../../components/layout/Screen';
 import { Column, Row } from '../../../components/layout/Stack';
@@ -17,6 +16,7 @@ import { LinkButton } from '../../../components/LinkButton';
 import { Notice } from '../../../components/Notice';
 import { showToast } from '../../../components/overlays/toastStore';
 import { PagedList } from '../../../components/PagedList';
+import { SegmentedControl } from '../../../components/SegmentedControl';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { NoMatchState } from '../../../components/states/NoMatchState';
 import { Text } from '../../../components/Text';
@@ -79,7 +79,7 @@ export function SelectionStep({
   return (
     <Screen
       title={title}
-      subtitle={t('priceLists.editor.subtitle')}
+      subtitle={t('priceLists.editor.subtitle', { level })}
       leading="close"
       accessory={
         <SearchField
@@ -107,16 +107,16 @@ export function SelectionStep({
         </Column>
       }
     >
-      <ChipBar>
-        {AGENT_LEVELS.map((option) => (
-          <Chip
-            key={option}
-            label={t('common.level', { level: option })}
-            isSelected={option === level}
-            onPress={() => onChangeLevel(option)}
-          />
-        ))}
-      </ChipBar>
+      <View style={styles.levels}>
+        <SegmentedControl
+          options={AGENT_LEVELS.map((value) => ({
+            value,
+            label: t('priceLists.editor.levelOption', { level: value }),
+          }))}
+          value={level}
+          onChange={onChangeLevel}
+        />
+      </View>
       <Row gap={16} style={styles.selectionBar}>
         <Text variant="label" style={styles.count}>
           {t('priceLists.editor.selectedCount', { count: selectedIds.size })}
@@ -172,6 +172,7 @@ export function SelectionStep({
 }
 
 const styles = StyleSheet.create({
-  selectionBar: { paddingHorizontal: spacing.gutter, paddingTop: 8, paddingBottom: 8 },
+  levels: { paddingHorizontal: spacing.gutter, paddingTop: 12 },
+  selectionBar: { paddingHorizontal: spacing.gutter, paddingTop: 12, paddingBottom: 8 },
   count: { flex: 1 },
 });
