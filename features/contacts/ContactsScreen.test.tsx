@@ -27,6 +27,7 @@ async function openDetail(
   await addOrders?.(database, contactId);
   await renderApp(services);
   await navigate('ContactDetail', { contactId });
+  await screen.findAllByText(addOrders ? /Lip balm/ : 'Their orders will appear here.');
   return { services, database, contactId };
 }
 

@@ -28,6 +28,7 @@ describe('Products tab', () => {
     await press('New product');
     await fill('Name', 'Lip balm');
     await press('Save product');
+    await screen.findByText('Orders with this product will appear here.');
     await press('Back');
     await findControl(/Face serum/);
 
@@ -115,8 +116,8 @@ describe('product detail', () => {
 
     await navigate('ProductDetail', { productId: product.id });
 
-    expect(await screen.findByText('3 items')).toBeOnTheScreen();
-    expect(await findControl(/Sunscreen ×3/)).toBeOnTheScreen();
+    await findControl(/Sunscreen ×3/);
+    expect(screen.getByText('3 items')).toBeOnTheScreen();
     expect(screen.queryByText(/Eye mask/)).toBeNull();
   });
 
@@ -126,6 +127,7 @@ describe('product detail', () => {
     await renderApp(services);
     await navigate('ProductDetail', { productId: product.id });
 
+    await screen.findByText('Orders with this product will appear here.');
     await press('Set rate');
     await fill('1 USD =', '7.2');
     await press('Save rate');

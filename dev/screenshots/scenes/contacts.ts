@@ -80,4 +80,30 @@ export const scenes: Scene[] = [
       await press(t('contacts.editor.save.customer'));
     },
   },
+  {
+    name: 'contacts-detail-archived',
+    ledger: 'demo',
+    run: async (context) => {
+      await openNewestOrderContact(context, 'ContactDetail');
+      await context.press(context.t('common.more'));
+      await context.press(context.t('contacts.actions.archiveDescription'));
+    },
+  },
+  {
+    name: 'contacts-detail-error',
+    ledger: 'empty',
+    run: async ({ navigate, setReadFault }) => {
+      await setReadFault('error');
+      await navigate('ContactDetail', { contactId: 'unreadable' });
+    },
+  },
+  {
+    name: 'contacts-picker',
+    ledger: 'demo',
+    run: async ({ navigate, press, fill, t }) => {
+      await navigate('OrderEditor');
+      await press(t('orders.editor.chooseCustomer'));
+      await fill(t('contacts.picker.search'), 'L');
+    },
+  },
 ];

@@ -117,4 +117,21 @@ export const scenes: Scene[] = [
       await context.press(context.t('products.photo.add'));
     },
   },
+  {
+    name: 'products-detail-archived',
+    ledger: 'demo',
+    run: async (context) => {
+      await openHighestPricedProduct(context, 'ProductDetail');
+      await context.press(context.t('common.more'));
+      await context.press(context.t('products.actions.archiveDescription'));
+    },
+  },
+  {
+    name: 'products-detail-error',
+    ledger: 'empty',
+    run: async ({ navigate, setReadFault }) => {
+      await setReadFault('error');
+      await navigate('ProductDetail', { productId: 'unreadable' });
+    },
+  },
 ];
