@@ -4,9 +4,9 @@ import type { Page, Route } from '@playwright/test';
 
 import { SERVER_URL } from '../../e2e/support/addresses';
 import type { BackupSummary } from '../../services/backup/backupServices';
-import type { SceneContext } from './scene';
 
 export const SAMPLE_EMAIL = 'momo.tokyo.finds@example.com';
+export const SAMPLE_SESSION = { status: 'signedIn', email: SAMPLE_EMAIL, token: 'token' };
 
 const HOUR_MS = 60 * 60 * 1000;
 const CORS_HEADERS = {
@@ -62,6 +62,8 @@ export async function routeServer(
     return path.startsWith('/backups/') ? `{"snapshot":${snapshotText}}` : '';
   }
 
+  // No upload may start in the middle of a scene.
+  await page.evaluate(() => tallyboxDev.services.preferences.setItem('automaticBackup', 'off'));
   await page.route(`${SERVER_URL}/**`, async (route) => {
     const path = new URL(route.request().url()).pathname;
     if (path === pendingPath) return;
@@ -69,18 +71,4 @@ export async function routeServer(
     const body = refusal ? JSON.stringify({ code: refusal.code }) : buildBody(path, route);
     await route.fulfill({ status: refusal?.status ?? 200, headers: CORS_HEADERS, body });
   });
-}
-
-/** Restarts the app with a stored session. Automatic backups are off, so none starts mid-scene. */
-export async function startWithSession(
-  { page, restart }: SceneContext,
-  status: 'signedIn' | 'expired' = 'signedIn',
-  email = SAMPLE_EMAIL,
-): Promise<void> {
-  const session = JSON.stringify({ status, email, token: status === 'signedIn' ? 'token' : null });
-  await page.evaluate(async (text) => {
-    await tallyboxDev.services.secureStore.setItem('session', text);
-    await tallyboxDev.services.preferences.setItem('automaticBackup', 'off');
-  }, session);
-  await restart();
 }

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { ListRow } from '../../components/ListRow';
@@ -36,13 +35,11 @@ export function BackupHistoryScreen(): ReactElement {
               key={backup.revision}
               icon={index === 0 ? 'cloud-done-outline' : 'cloud-outline'}
               tone={index === 0 ? 'success' : 'info'}
-              title={formatDateTime(backup.updatedAt)}
-              subtitle={describeRecordCounts(backup.recordCounts, t)}
-              trailing={
-                index === 0 ? (
-                  <Badge tone="success" label={t('backup.history.latest')} />
-                ) : undefined
+              title={
+                formatDateTime(backup.updatedAt) +
+                (index === 0 ? ` · ${t('backup.history.latest')}` : '')
               }
+              subtitle={describeRecordCounts(backup.recordCounts, t)}
               onPress={() => void requestRestore({ backup })}
             />
           ))}

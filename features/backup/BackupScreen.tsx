@@ -4,14 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { Column } from '../../components/layout/Stack';
 import { QueryFallback } from '../../components/states/QueryFallback';
 import { SwitchRow } from '../../components/SwitchRow';
 import { AccountCard } from '../account/AccountCard';
 import { useSession } from '../account/useSession';
 import { useAutomaticBackupSetting } from './automaticBackupSetting';
+import { BackupProgress } from './BackupProgress';
 import { BackupStatusCard } from './BackupStatusCard';
 import { cancelTask, useBackupStore } from './backupStore';
 import { runCloudCheck } from './backupTasks';
+import { FailureNotice } from './FailureNotice';
 import { MissingPhotosNotice } from './MissingPhotosNotice';
 import { RestoreCard } from './RestoreCard';
 import { RestoreProgressDialog } from './RestoreProgressDialog';
@@ -36,16 +39,24 @@ export function BackupScreen(): ReactElement {
     runCloudCheck(environment).catch(() => undefined);
   }, [environment]);
 
-  const footer = isTransferring ? (
-    <Button key="cancel" grow variant="secondary" label={t('common.cancel')} onPress={cancelTask} />
-  ) : (
-    <Button
-      key="backUp"
-      grow
-      icon="cloud-upload-outline"
-      label={t('backup.backUpNow')}
-      onPress={() => backUpNow()}
-    />
+  // A failure that the seller has seen is not shown again on the next visit.
+  useEffect(() => () => useBackupStore.setState({ failure: null }), []);
+
+  // Progress and failures sit by the button, so they are in view at any scroll position.
+  const footer = (
+    <Column grow gap={12}>
+      {isTransferring ? <BackupProgress /> : <FailureNotice />}
+      {isTransferring ? (
+        <Button key="cancel" variant="secondary" label={t('common.cancel')} onPress={cancelTask} />
+      ) : (
+        <Button
+          key="backUp"
+          icon="cloud-upload-outline"
+          label={t('backup.backUpNow')}
+          onPress={() => backUpNow()}
+        />
+      )}
+    </Column>
   );
 
   return (
@@ -56,7 +67,7 @@ export function BackupScreen(): ReactElement {
     >
       {status ? (
         <>
-          <BackupStatusCard status={status} isTransferring={isTransferring} />
+          <BackupStatusCard status={status} />
           {!isTransferring && <MissingPhotosNotice />}
           {session.status === 'signedIn' && (
             <Card>

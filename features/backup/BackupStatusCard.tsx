@@ -5,16 +5,11 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
 import { Column, Row } from '../../components/layout/Stack';
-import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { IconTile } from '../../components/Tile';
 import { ValueRow } from '../../components/ValueRow';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
-import { isSessionError } from '../account/useSession';
-import { BackupProgress } from './BackupProgress';
-import { useBackupStore } from './backupStore';
-import { describeBackupError } from './describeBackupError';
 import { RecordCountMetrics } from './RecordCountMetrics';
 import { STATUS_APPEARANCES } from './statusAppearance';
 import type { BackupStatus, BackupStatusName } from './useBackupStatus';
@@ -31,29 +26,7 @@ const STATUS_ACTIONS: Partial<Record<BackupStatusName, StatusAction>> = {
   restorable: { labelKey: 'common.restore', route: 'BackupHistory' },
 };
 
-function FailureNotice(): ReactElement | null {
-  const { t } = useTranslation();
-  const failure = useBackupStore((store) => store.failure);
-  // The card's heading already reports an expired session.
-  if (!failure || isSessionError(failure.error)) return null;
-  const { kind, error } = failure;
-  const reason = describeBackupError(error, t);
-  const needsContext = kind === 'restore' || kind === 'automaticBackup';
-  return (
-    <Notice
-      tone="danger"
-      message={needsContext ? t(`backup.failures.${kind}`, { reason }) : reason}
-    />
-  );
-}
-
-export function BackupStatusCard({
-  status,
-  isTransferring,
-}: {
-  status: BackupStatus;
-  isTransferring: boolean;
-}): ReactElement {
+export function BackupStatusCard({ status }: { status: BackupStatus }): ReactElement {
   const navigation = useStackNavigation();
   const { formatDateTime } = useDateFormat();
   const { t } = useTranslation();
@@ -72,9 +45,7 @@ export function BackupStatusCard({
           </Text>
         </Column>
       </Row>
-      {isTransferring && <BackupProgress />}
-      <FailureNotice />
-      {action && !isTransferring && (
+      {action && (
         <Button
           variant="accent"
           label={t(action.labelKey)}

@@ -17,7 +17,7 @@ export function MissingPhotosNotice(): ReactElement | null {
     async () => (await listMissingPhotos(environment)).length,
   );
   if (!count) return null;
-  // The status card shows the failure.
+  // The Backup screen shows the failure.
   const retryDownload = (): Promise<void> =>
     runPhotoDownload(environment, 'photos').catch(() => undefined);
   return (

@@ -9,6 +9,7 @@ import type { BackupOptions } from '../../services/backup/backUpLedger';
 import { useSession } from '../account/useSession';
 import { useBackupStore } from './backupStore';
 import { isCancellation, runBackup } from './backupTasks';
+import { describeBackupError } from './describeBackupError';
 import { useBackupEnvironment } from './useBackupEnvironment';
 
 /** Returns the "Back up now" action. The Backup screen shows its progress and its failure. */
@@ -53,7 +54,13 @@ export function useBackUpNow(): (consent?: BackupOptions['consent']) => Promise<
       navigation.navigate('SignIn');
     } else {
       await uploadLedger(consent).catch((error: unknown) => {
-        if (!isCancellation(error)) haptics.error();
+        if (isCancellation(error)) return;
+        haptics.error();
+        if (navigation.isFocused()) return;
+        showToast({
+          tone: 'danger',
+          message: t('backup.failures.backup', { reason: describeBackupError(error, t) }),
+        });
       });
     }
   };

@@ -95,7 +95,7 @@ export default {
     },
     confirmTitle: 'Keep this phone’s ledger?',
     confirmMessage:
-      'The latest backup of {{email}} will hold {{phoneOrders}} from this phone instead of {{cloudOrders}} from the cloud. The other backup can be restored for at least the next 9 backups.',
+      'The latest backup of {{email}} will hold {{phoneOrders}} from this phone instead of {{cloudOrders}} from the cloud. The other one stays in the history for your next 9 backups.',
     confirm: 'Back up this phone',
   },
   history: {
@@ -137,6 +137,7 @@ export default {
   },
   undo: { action: 'Undo restore' },
   failures: {
+    backup: 'Not backed up. {{reason}}',
     restore: 'Not restored; your ledger is unchanged. {{reason}}',
     automaticBackup: 'The automatic backup did not finish. {{reason}}',
   },

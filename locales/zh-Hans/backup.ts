@@ -105,6 +105,7 @@ export default {
   },
   undo: { action: '撤销恢复' },
   failures: {
+    backup: '未能备份。{{reason}}',
     restore: '未能恢复，账本没有改动。{{reason}}',
     automaticBackup: '自动备份没有完成。{{reason}}',
   },

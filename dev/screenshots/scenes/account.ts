@@ -1,4 +1,4 @@
-import { routeServer, SAMPLE_EMAIL, startWithSession } from '../backupServer';
+import { routeServer, SAMPLE_EMAIL, SAMPLE_SESSION } from '../backupServer';
 import type { Scene, SceneContext } from '../scene';
 
 async function requestCode({ navigate, fill, press, t }: SceneContext): Promise<void> {
@@ -35,10 +35,8 @@ export const scenes: Scene[] = [
   {
     name: 'account-sign-in-expired',
     ledger: 'empty',
-    async run(context) {
-      await startWithSession(context, 'expired');
-      await context.navigate('SignIn');
-    },
+    secureStore: { session: { status: 'expired', email: SAMPLE_EMAIL, token: null } },
+    run: ({ navigate }) => navigate('SignIn'),
   },
   {
     name: 'account-code',
@@ -71,9 +69,10 @@ export const scenes: Scene[] = [
   ...(['signOut', 'deletion'] as const).map((action): Scene => ({
     name: action === 'signOut' ? 'account-sign-out' : 'account-delete',
     ledger: 'demo',
+    secureStore: { session: SAMPLE_SESSION },
     async run(context) {
       await routeServer(context.page);
-      await startWithSession(context);
+
       await context.navigate('Backup');
       await context.press(context.t(`account.${action}.action`));
       await context.page.getByRole('dialog').waitFor();

@@ -1,4 +1,4 @@
-import { routeServer, startWithSession, type ServerScript } from '../backupServer';
+import { routeServer, SAMPLE_SESSION, type ServerScript } from '../backupServer';
 import type { Scene, SceneContext } from '../scene';
 
 type Step = (context: SceneContext) => Promise<unknown>;
@@ -10,9 +10,9 @@ function buildScene(name: string, script: ServerScript, ...steps: Step[]): Scene
   return {
     name: `backup-${name}`,
     ledger: 'demo',
+    secureStore: { session: SAMPLE_SESSION },
     async run(context) {
       await routeServer(context.page, script);
-      await startWithSession(context);
       await context.navigate('Backup');
       for (const step of steps) await step(context);
     },
@@ -46,20 +46,12 @@ const losePhoto: Step = ({ queryLedger }) =>
 
 export const scenes: Scene[] = [
   { name: 'backup-signed-out', ledger: 'demo', run: ({ navigate }) => navigate('Backup') },
-  ...(['pending', 'error'] as const).map((fault): Scene => ({
-    name: fault === 'pending' ? 'backup-history-loading' : 'backup-history-error',
-    ledger: 'empty',
-    async run(context) {
-      await routeServer(
-        context.page,
-        fault === 'pending'
-          ? { pendingPath: '/backups' }
-          : { refusals: { '/backups': { status: 503, code: 'service_unavailable' } } },
-      );
-      await startWithSession(context);
-      await openHistory(context);
-    },
-  })),
+  buildScene('history-loading', { pendingPath: '/backups' }, openHistory),
+  buildScene(
+    'history-error',
+    { refusals: { '/backups': { status: 503, code: 'service_unavailable' } } },
+    openHistory,
+  ),
   { ...buildScene('empty', {}), ledger: 'empty' },
   { ...buildScene('restorable', { backupCount: 2 }), ledger: 'empty' },
   buildScene('up-to-date', {}, backUp, ({ press, t }) => press(t('backup.automatic.title'))),
@@ -81,7 +73,12 @@ export const scenes: Scene[] = [
   ),
   buildScene('different-account', {}, backUp, async (context) => {
     await routeServer(context.page);
-    await startWithSession(context, 'signedIn', 'lin.yue@example.com');
+    const session = JSON.stringify({ ...SAMPLE_SESSION, email: 'lin.yue@example.com' });
+    await context.page.evaluate(
+      (text) => tallyboxDev.services.secureStore.setItem('session', text),
+      session,
+    );
+    await context.restart();
     await context.navigate('Backup');
     await pressBackUp(context);
   }),
