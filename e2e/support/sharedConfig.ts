@@ -14,30 +14,34 @@ import {
 export const PROJECT_ROOT = resolve(__dirname, '../..');
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
-const EXPORT_DIRECTORY = resolve(PROJECT_ROOT, '.cache/preview');
 const BUILD_TIMEOUT_MS = 600_000;
+
+/** The server creates this database beside the developer's. Each flow uses a new account in it. */
+function getScratchDatabaseUrl(): string {
+  const url = new URL(process.env.DATABASE_URL ?? 'postgres://localhost:5432');
+  url.pathname = '/tallybox_e2e';
+  return url.href;
+}
 
 const OWN_SERVERS: PlaywrightTestConfig['webServer'] = [
   {
     name: 'preview',
     command: [
-      `npx expo export ./dev --platform web --output-dir "${EXPORT_DIRECTORY}"`,
-      `npx sirv "${EXPORT_DIRECTORY}" --single --quiet --port ${OWN_PREVIEW_PORT}`,
+      'npx expo export --platform web',
+      `npx sirv dist --single --quiet --port ${OWN_PREVIEW_PORT}`,
     ].join(' && '),
     url: PREVIEW_URL,
-    cwd: PROJECT_ROOT,
+    cwd: resolve(PROJECT_ROOT, 'dev'),
     env: { EXPO_OFFLINE: '1' },
     timeout: BUILD_TIMEOUT_MS,
   },
   {
     name: 'server',
-    command: 'go -C server run ./dev -scratch',
+    command: 'go -C server run ./dev',
     url: `${SERVER_URL}/healthz`,
     cwd: PROJECT_ROOT,
-    env: { LISTEN_ADDRESS: `localhost:${OWN_SERVER_PORT}` },
+    env: { LISTEN_ADDRESS: `localhost:${OWN_SERVER_PORT}`, DATABASE_URL: getScratchDatabaseUrl() },
     timeout: BUILD_TIMEOUT_MS,
-    // The server drops its scratch database when it is asked to stop.
-    gracefulShutdown: { signal: 'SIGINT', timeout: 10_000 },
   },
 ];
 

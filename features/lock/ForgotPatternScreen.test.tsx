@@ -54,8 +54,9 @@ test('Undo restore brings back what was newer than the backup', async () => {
   await screen.findByText(/Lin Yue/);
   await navigate('Backup');
   await press(/Undo restore/);
-  await screen.findByRole('dialog');
-  await press(/^(Undo restore|Restore)$/);
+  await screen.findByText('Go back to this ledger?');
+  await press('Undo restore');
+  await screen.findByText('Ledger restored');
   await navigate('Tabs');
   expect(await screen.findByText(/Chen Jing/)).toBeOnTheScreen();
 });
