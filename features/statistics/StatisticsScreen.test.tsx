@@ -1,8 +1,12 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 
 import { setClock } from '../../dev/testing/clock';
 import { addContact, addOrder, addProduct } from '../../dev/testing/ledger';
 import { createTestDevice, findControl, press, renderApp } from '../../dev/testing/renderApp';
+
+// The ranking loads after the cards, so its result can arrive between two steps of a test.
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 let services;
 let database;
@@ -59,7 +63,7 @@ test("acceptance 12: Month view ranks the month's products", async () => {
   await addSampleOrders();
   await openStatistics();
   await expectRanking(['Face serum', 'Lip balm']);
-  expect(screen.getByText('¥160.00')).toBeOnTheScreen();
+  expect(within(await findControl('Lip balm')).getByText('¥160.00')).toBeOnTheScreen();
 });
 
 test('acceptance 12: an order entered on 1 February at 00:30 in Tokyo is still in February in Shanghai', async () => {
