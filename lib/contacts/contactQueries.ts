@@ -117,7 +117,3 @@ export async function hasContactOrders(executor: SqlExecutor, id: string): Promi
   const source = 'SELECT 1 FROM orders WHERE contact_id = ? LIMIT 1';
   return (await getFirstRow(executor, source, [id])) !== null;
 }
-
-export function isContactInUse(database: Database, id: string): Promise<boolean> {
-  return database.read((executor) => hasContactOrders(executor, id));
-}

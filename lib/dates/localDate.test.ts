@@ -1,4 +1,4 @@
-import { addDays, countDaysBetween, fromLocalDate, isLocalDate, toLocalDate } from './localDate';
+import { addDays, fromLocalDate, isLocalDate, toLocalDate } from './localDate';
 
 test.each(['2026-02-29', '2026-13-01', '2026-1-1', '0026-01-01', '2026-01-01T00:00'])(
   '%s is not a local date',
@@ -17,6 +17,6 @@ test('every day of a leap year survives the round trip through a picker', () => 
   expect(dates[365]).toBe('2028-12-31');
 });
 
-test('days are counted across a daylight-saving change', () => {
-  expect(countDaysBetween('2026-03-07', '2026-03-30')).toBe(23);
+test('days are added across a daylight-saving change', () => {
+  expect(addDays('2026-03-07', 23)).toBe('2026-03-30');
 });

@@ -2,13 +2,6 @@
 export type LocalDate = string;
 
 const LOCAL_DATE_PATTERN = /^(19|2\d)\d{2}-\d{2}-\d{2}$/;
-const MILLISECONDS_PER_DAY = 86_400_000;
-
-// Day arithmetic runs in UTC, where every day has 24 hours.
-function getUtcTime(date: LocalDate): number {
-  const { year, month, day } = splitLocalDate(date);
-  return Date.UTC(year, month - 1, day);
-}
 
 /** `month` is 1 to 12. */
 export function splitLocalDate(date: LocalDate): { year: number; month: number; day: number } {
@@ -43,12 +36,8 @@ export function getToday(): LocalDate {
   return toLocalDate(new Date());
 }
 
+/** Counts in UTC, where every day has 24 hours. */
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
   const { year, month, day } = splitLocalDate(date);
   return buildLocalDate(year, month, day + dayCount);
-}
-
-/** Negative when `endDate` is before `startDate`. */
-export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
-  return (getUtcTime(endDate) - getUtcTime(startDate)) / MILLISECONDS_PER_DAY;
 }

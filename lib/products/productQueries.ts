@@ -95,7 +95,3 @@ export async function hasProductOrders(executor: SqlExecutor, id: string): Promi
   const source = 'SELECT 1 FROM order_lines WHERE product_id = ? LIMIT 1';
   return (await getFirstRow(executor, source, [id])) !== null;
 }
-
-export function isProductInUse(database: Database, id: string): Promise<boolean> {
-  return database.read((executor) => hasProductOrders(executor, id));
-}

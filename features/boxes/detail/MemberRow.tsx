@@ -23,10 +23,24 @@ export const MemberRow = memo(function MemberRow({
 }: MemberRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { saleCurrency } = order;
+  const { saleCurrency, number } = order;
+  const sale = formatMoney(order.sale, saleCurrency);
+  const share = t('boxes.detail.shippingShare', {
+    amount: formatMoney(order.boxShare, saleCurrency),
+  });
+  const payment = order.paid
+    ? t('orders.flags.paid.on')
+    : t('boxes.detail.due', { amount: formatMoney(order.amountDue, saleCurrency) });
   return (
     <Row gap={0} style={styles.row}>
       <Touchable
+        aria-label={[
+          t('orders.orderNumber', { number }),
+          order.contactName,
+          sale,
+          share,
+          payment,
+        ].join(', ')}
         onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
         onLongPress={() => onShowMenu(order)}
         style={styles.target}
@@ -36,21 +50,18 @@ export const MemberRow = memo(function MemberRow({
           <Row gap={0} wrap justify="space-between" style={styles.line}>
             <Text variant="label" numberOfLines={1} style={styles.name}>
               {order.contactName}
+              <Text variant="caption" color="muted">{` #${number}`}</Text>
             </Text>
             <Text variant="amount" color="primary">
-              {formatMoney(order.sale, saleCurrency)}
+              {sale}
             </Text>
           </Row>
           <Row gap={0} wrap justify="space-between" style={styles.line}>
             <Text variant="caption" color="muted">
-              {t('boxes.detail.shippingShare', {
-                amount: formatMoney(order.boxShare, saleCurrency),
-              })}
+              {share}
             </Text>
             <Text variant="caption" weight="medium" color={order.paid ? 'success' : 'warning'}>
-              {order.paid
-                ? t('orders.flags.paid.on')
-                : t('boxes.detail.due', { amount: formatMoney(order.amountDue, saleCurrency) })}
+              {payment}
             </Text>
           </Row>
         </Column>
@@ -58,7 +69,7 @@ export const MemberRow = memo(function MemberRow({
       <IconButton
         icon="ellipsis-vertical"
         color="muted"
-        label={t('boxes.detail.orderActions', { number: order.number })}
+        label={t('boxes.detail.orderActions', { number })}
         onPress={() => onShowMenu(order)}
       />
     </Row>
