@@ -13,6 +13,9 @@ import { readBackupState } from '../../lib/backup/backupState';
 import { listRestoreCopies } from '../../lib/backup/restoreCopies';
 import { getDayTotals } from '../../lib/orders/orderSummary';
 import { deleteOrders } from '../../lib/orders/orderDeletion';
+import { loadOrderEditorData } from '../../lib/orders/orderEditorData';
+import { saveOrderDraft } from '../../lib/orders/saveOrderDraft';
+import { addStatus } from '../../lib/statuses/statuses';
 import { backUpLedger } from './backUpLedger';
 import { restoreBackup, restoreCopy } from './restoreLedger';
 import { COPY_DIRECTORY } from './snapshotFiles';
@@ -200,4 +203,24 @@ test.each([
   backup.snapshot = alterSnapshot(backup.snapshot);
   await expect(restoreLatest(phone)).rejects.toMatchObject({ code });
   expect(await dumpLedger(phone)).toEqual(expected);
+});
+
+test('an edit that was drafted before a restore removed its order can still be saved', async () => {
+  const phone = await createPhoneWithBackup(1, 0);
+  const { database } = phone;
+  const [contact] = (await dumpLedger(phone)).contacts;
+  const status = await addStatus(database, 'Rush');
+  const order = await addOrder(database, {
+    contactId: contact.id,
+    statusId: status.id,
+    note: 'Gift wrap',
+  });
+  const { draft: resumedDraft } = await loadOrderEditorData(database, { orderId: order.id });
+  await restoreLatest(phone);
+  const { draft } = await loadOrderEditorData(database, { resumedDraft });
+  expect(await saveOrderDraft(database, draft)).toMatchObject({
+    number: 3,
+    note: 'Gift wrap',
+    statusId: null,
+  });
 });
