@@ -122,6 +122,20 @@ test('a failed publication keeps the selection for another attempt', async () =>
   expect(lists.size).toBe(1);
 });
 
+test('a failure after the seller has left the preview is still shown', async () => {
+  const { services } = await createSeller();
+  let rejectRequest = (_error: ApiError) => {};
+  jest
+    .spyOn(services.priceLists, 'publishList')
+    .mockReturnValue(new Promise((_, reject) => (rejectRequest = reject)));
+  await renderApp(services);
+  await openPreview();
+  await press('Publish');
+  await press('Back');
+  await act(async () => rejectRequest(new ApiError('timeout')));
+  expect(await screen.findByText(/The server did not confirm/)).toBeOnTheScreen();
+});
+
 test('cancelling the photo upload publishes nothing', async () => {
   const { services, lists } = await createSeller({ hasPhoto: true });
   let finishUpload = () => {};

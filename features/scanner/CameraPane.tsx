@@ -10,6 +10,7 @@ import { useAppStatus } from '../../hooks/useAppStatus';
 import { useServices } from '../../hooks/useServices';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { parseBarcode, type Barcode, type BarcodeRejection } from '../../lib/tracking/barcode';
+import { useLockStore } from '../lock/lockStore';
 import { Viewfinder } from './Viewfinder';
 
 interface CameraPaneProps {
@@ -31,6 +32,8 @@ export function CameraPane({
   const { t } = useTranslation();
   const { BarcodeCamera } = useServices().scanner;
   const isInBackground = useAppStatus() === 'background';
+  // A scan under the lock screen would change an order without the pattern.
+  const isLocked = useLockStore((state) => state.isLocked);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [rejection, setRejection] = useState<BarcodeRejection | null>(null);
 
@@ -71,7 +74,7 @@ export function CameraPane({
       }
     >
       <View style={styles.preview}>
-        {isPermitted && !isInBackground && (
+        {isPermitted && !isInBackground && !isLocked && (
           <BarcodeCamera isTorchOn={isTorchOn} onBarcode={handleBarcode} onError={onCameraError} />
         )}
         <Viewfinder>

@@ -9,6 +9,7 @@ import {
   press,
   renderApp,
 } from '../../dev/testing/renderApp';
+import { useLockStore } from '../lock/lockStore';
 
 const LABEL_BARCODE = { type: 'code128', data: '420787459400111206206406260787' };
 const PRINTED_NUMBER = '9400111206206406260787';
@@ -66,6 +67,12 @@ test('the torch can be switched on', async () => {
 test('the camera stops in the background', async () => {
   const { scanner, appState } = await openScanner();
   act(() => appState.setState('background'));
+  expect(scanner.camera).toBeNull();
+});
+
+test('the camera stops under the lock screen', async () => {
+  const { scanner } = await openScanner();
+  await act(async () => useLockStore.setState({ isLocked: true }));
   expect(scanner.camera).toBeNull();
 });
 

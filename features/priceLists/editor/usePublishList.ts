@@ -49,7 +49,20 @@ export function usePublishList(): ListPublisher {
   const writeLedger = useLedgerWrite();
   const [state, setState] = useState<PublishState>({ phase: 'idle' });
   const uploadController = useRef<AbortController>(null);
-  useEffect(() => () => uploadController.current?.abort(), []);
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+      uploadController.current?.abort();
+    };
+  }, []);
+
+  /** The seller may leave the preview while the list is being sent. */
+  function showFailure(message: string): void {
+    if (isMounted.current) setState({ phase: 'failed', message });
+    else showToast({ tone: 'danger', message });
+  }
 
   /** Returns the number of photos that could not be uploaded. */
   async function uploadPhotos(token: string, { items }: PriceListDraft): Promise<number> {
@@ -85,7 +98,7 @@ export function usePublishList(): ListPublisher {
       : services.priceLists.publishList(token, input));
     if (!summary) {
       if (code) await writeLedger((database) => markListRevoked(database, code));
-      setState({ phase: 'failed', message: t('priceLists.preview.revokedElsewhere') });
+      showFailure(t('priceLists.preview.revokedElsewhere'));
       return null;
     }
     const successMessage = t(
@@ -121,12 +134,8 @@ export function usePublishList(): ListPublisher {
         return sendList(credentials, request, skippedPhotoCount);
       });
     } catch (error) {
-      const isCancelled = error instanceof ApiError && error.kind === 'cancelled';
-      setState(
-        isCancelled
-          ? { phase: 'idle' }
-          : { phase: 'failed', message: describeFailure(error, isListSent, t) },
-      );
+      if (error instanceof ApiError && error.kind === 'cancelled') setState({ phase: 'idle' });
+      else showFailure(describeFailure(error, isListSent, t));
       return null;
     }
   }
