@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
-import { MAX_XLSX_ROWS } from '../../lib/spreadsheet/limits';
+import { MAX_EXPORT_ROWS } from '../../lib/export/exportLedger';
 import { formatRecordCount } from '../import/importText';
 import type { ExportedFile } from './useExport';
 import { useSpreadsheetFiles } from './useSpreadsheetFiles';
@@ -15,7 +15,7 @@ export function ExportedFilesCard({ files }: { files: ExportedFile[] }): ReactEl
   const { shareFile, reportFailure } = useSpreadsheetFiles();
   return (
     <Card title={t('export.filesTitle')}>
-      {files.length > 1 && <Notice message={t('export.splitNotice', { limit: MAX_XLSX_ROWS })} />}
+      {files.length > 1 && <Notice message={t('export.splitNotice', { limit: MAX_EXPORT_ROWS })} />}
       {files.map(({ kind, fileName, recordCount }) => (
         <ListRow
           key={fileName}

@@ -8,12 +8,14 @@ import { listOrderIds } from '../orders/listOrders';
 import type { OrderFilter } from '../orders/orderFilter';
 import { readAllProducts } from '../products/productRows';
 import { getSettings } from '../settings/settings';
-import { MAX_XLSX_ROWS } from '../spreadsheet/limits';
 import { processInBatches, type ProgressListener } from '../spreadsheet/progress';
 import { writeXlsx, type OutputCell } from '../spreadsheet/writeXlsx';
 import { buildContactColumns, buildProductColumns } from './catalogColumns';
 import { buildHeaders, type ExportColumn, type ExportLabels } from './columns';
 import { buildOrderColumns, type OrderRow } from './orderColumns';
+
+/** Rows per file. A workbook is built in memory, and each file must stay importable. */
+export const MAX_EXPORT_ROWS = 20_000;
 
 export interface ExportPart {
   bytes: Uint8Array;
@@ -27,7 +29,6 @@ export interface ExportRequest {
   labels: ExportLabels;
   /** Receives each file as soon as it is complete, so that only one is in memory. */
   savePart: (part: ExportPart) => Promise<void>;
-  /** Defaults to the importer's limit, so that every exported file can be imported. */
   maxRowCount?: number;
   onProgress?: ProgressListener;
 }
@@ -37,7 +38,7 @@ async function writeParts<Key, Row>(
   keys: Key[],
   loadRecords: (keys: Key[]) => Promise<Row[][]>,
   columns: ExportColumn<Row>[],
-  { labels, savePart, maxRowCount = MAX_XLSX_ROWS, onProgress }: ExportRequest,
+  { labels, savePart, maxRowCount = MAX_EXPORT_ROWS, onProgress }: ExportRequest,
 ): Promise<void> {
   let rows: OutputCell[][] = [];
   let recordCount = 0;
