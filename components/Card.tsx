@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
 
 import { radii, shadows, spacing } from '../constants/theme';
 import { createThemedStyles } from '../hooks/useTheme';
 import { Row } from './layout/Stack';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { LongPressable } from './LongPressable';
+import { Touchable, type TouchableProps } from './Touchable';
 
 interface CardProps {
   children?: ReactNode;
@@ -63,23 +63,18 @@ export function PressableCard({
   style,
 }: PressableCardProps): ReactElement {
   const styles = useStyles();
-  const cardStyle = [styles.card, styles.selectable, isSelected && styles.selected, style];
-  const sharedProps = {
+  const touchableProps = {
     role: isSelected === undefined ? 'button' : 'checkbox',
     'aria-label': label,
     'aria-checked': isSelected,
+    style: [styles.card, styles.selectable, isSelected && styles.selected, style],
     onPress,
     children,
-  } as const;
-  if (!onLongPress) return <Touchable {...sharedProps} style={cardStyle} />;
-  return (
-    <Pressable
-      {...sharedProps}
-      onLongPress={onLongPress}
-      accessibilityActions={[{ name: 'longpress' }]}
-      onAccessibilityAction={onLongPress}
-      style={({ pressed }) => [cardStyle, pressed && styles.pressed]}
-    />
+  } satisfies TouchableProps;
+  return onLongPress ? (
+    <LongPressable {...touchableProps} onLongPress={onLongPress} />
+  ) : (
+    <Touchable {...touchableProps} />
   );
 }
 
@@ -98,7 +93,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.card,
   },
   selected: { borderColor: colors.primary },
-  pressed: { opacity: 0.65 },
   accentBar: { width: 3, height: 16, borderRadius: 2, backgroundColor: colors.accent },
   title: { flexGrow: 1, flexShrink: 1 },
   caption: { flexShrink: 1 },

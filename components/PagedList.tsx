@@ -21,6 +21,7 @@ export interface PagedListProps<Row> extends Pick<
   /** The empty or no-match state. */
   empty: ReactElement;
   header?: ReactElement | null;
+  footer?: ReactElement | null;
   hasFloatingButton?: boolean;
   /** The list scrolls to the top when this changes, such as on a new search text. */
   resetKey?: unknown;
@@ -35,6 +36,7 @@ export function PagedList<Row>({
   query,
   empty,
   header,
+  footer,
   hasFloatingButton,
   resetKey,
   ...listProps
@@ -56,6 +58,7 @@ export function PagedList<Row>({
       >
         {header}
         {query.rows && !query.isError ? empty : <QueryFallback query={query} />}
+        {footer}
       </ScrollView>
     );
   }
@@ -65,6 +68,7 @@ export function PagedList<Row>({
       ref={listRef}
       data={query.rows}
       ListHeaderComponent={header}
+      ListFooterComponent={footer}
       ItemSeparatorComponent={Separator}
       contentContainerStyle={contentStyle}
       onEndReached={query.loadMore}

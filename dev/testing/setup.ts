@@ -36,3 +36,9 @@ timeoutManager.setTimeoutProvider({
   setInterval: (callback, delay) => setInterval(callback, delay),
   clearInterval: (timer) => clearInterval(timer),
 });
+
+// The whole app runs on real timers and a real database, so updates outside act() are expected.
+// Tests wait for what they assert with findBy and waitFor.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

@@ -75,7 +75,7 @@ function ProductChoices({
       onChangeSearchText={setSearchText}
       query={query}
       keyExtractor={(product) => product.id}
-      header={
+      footer={
         onCreate && isNameNew ? (
           <CreateProductRow name={typedName} onPress={() => onCreate(typedName)} />
         ) : null
@@ -130,4 +130,4 @@ export function ProductPickerSheet({
   );
 }
 
-const styles = StyleSheet.create({ createRow: { marginBottom: spacing.cardGap } });
+const styles = StyleSheet.create({ createRow: { marginTop: spacing.cardGap } });

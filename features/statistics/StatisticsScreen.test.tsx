@@ -1,12 +1,8 @@
-import { notifyManager } from '@tanstack/react-query';
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 
 import { setClock } from '../../dev/testing/clock';
 import { addContact, addOrder, addProduct } from '../../dev/testing/ledger';
 import { createTestDevice, findControl, press, renderApp } from '../../dev/testing/renderApp';
-
-// The ranking loads after the cards, so its result can arrive between two steps of a test.
-notifyManager.setNotifyFunction((notify) => act(notify));
 
 let services;
 let database;

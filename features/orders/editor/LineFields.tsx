@@ -71,7 +71,7 @@ export const LineFields = memo(function LineFields({
   return (
     <Column gap={8}>
       <Field error={quantityError?.message ?? variant.fieldState.error?.message}>
-        <Row gap={6}>
+        <Row gap={6} wrap justify="flex-end">
           <Touchable
             aria-label={t('orders.editor.lineOptions', { name: lineName })}
             onPress={() => onOpenOptions(index)}
@@ -132,5 +132,12 @@ export const LineFields = memo(function LineFields({
 });
 
 const styles = StyleSheet.create({
-  product: { flex: 1, minHeight: 44, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  product: {
+    flex: 1,
+    minWidth: 170,
+    minHeight: 44,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+  },
 });

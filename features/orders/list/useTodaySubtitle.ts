@@ -6,7 +6,7 @@ import { useToday } from '../../../hooks/useToday';
 import { formatMoney } from '../../../lib/money/format';
 import { getDayTotals } from '../../../lib/orders/orderSummary';
 
-/** Today's sales and profit, or the date before the day's first order. */
+/** Today's sales and profit in one sale currency, or the date before the day's first order. */
 export function useTodaySubtitle(): string {
   const { t } = useTranslation();
   const { formatDate } = useDateFormat();
@@ -14,9 +14,11 @@ export function useTodaySubtitle(): string {
   const { data: totals = [] } = useLedgerQuery(['dayTotals', today], (database) =>
     getDayTotals(database, today),
   );
-  if (totals.length === 0) return formatDate(today);
+  const [firstTotals] = totals;
+  if (!firstTotals) return formatDate(today);
+  const { sale, profit, saleCurrency } = firstTotals;
   return t('orders.todayTotals', {
-    sale: totals.map(({ sale, saleCurrency }) => formatMoney(sale, saleCurrency)).join(' + '),
-    profit: totals.map(({ profit, saleCurrency }) => formatMoney(profit, saleCurrency)).join(' + '),
+    sale: formatMoney(sale, saleCurrency),
+    profit: formatMoney(profit, saleCurrency),
   });
 }
