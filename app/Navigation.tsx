@@ -27,9 +27,10 @@ const linking: LinkingOptions<ReactNavigation.RootParamList> = {
   config: { initialRouteName: 'Tabs', screens: { PriceListViewer: 'list/:code' } },
 };
 
+/** Not collapsable: flattening the view when an overlay closes would re-attach every screen. */
 function Screens({ children }: { children: ReactElement }): ReactElement {
   return (
-    <View style={styles.screens} aria-hidden={useIsOverlayOpen()}>
+    <View collapsable={false} style={styles.screens} aria-hidden={useIsOverlayOpen()}>
       {children}
     </View>
   );
