@@ -36,7 +36,9 @@ export function replaceLedger(
     await connection.runAsync('ATTACH DATABASE ? AS staging', [stagingPath]);
     await runTransaction(connection, async (executor) => {
       await insertRestoreCopy(executor, await writeCopy(executor));
-      await runWithoutTriggers(executor, () => copyStagedTables(executor));
+      await runWithoutTriggers(executor, () =>
+        runWithoutIndexes(executor, () => copyStagedTables(executor)),
+      );
       await setBackupBase(executor, base);
       await recordChange(executor);
       if (isBackedUp) {
@@ -45,6 +47,20 @@ export function replaceLedger(
       }
     }).finally(detachStaging);
   });
+}
+
+/** Building an index from finished tables is a sort; maintaining it row by row is random access. */
+async function runWithoutIndexes(
+  executor: SqlExecutor,
+  operation: () => Promise<void>,
+): Promise<void> {
+  const indexes = await executor.getAllAsync<{ name: string; sql: string }>(
+    "SELECT name, sql FROM main.sqlite_schema WHERE sql LIKE 'CREATE INDEX%' ORDER BY rowid",
+    [],
+  );
+  await executor.execAsync(indexes.map(({ name }) => `DROP INDEX main.${name};`).join('\n'));
+  await operation();
+  await executor.execAsync(indexes.map(({ sql }) => `${sql};`).join('\n'));
 }
 
 async function copyStagedTables(executor: SqlExecutor): Promise<void> {

@@ -224,3 +224,14 @@ test('an edit that was drafted before a restore removed its order can still be s
     statusId: null,
   });
 });
+
+test('a restore leaves every index and trigger as it was', async () => {
+  const phone = await createPhoneWithBackup(1, 1);
+  const readSchema = () =>
+    phone.database.read((executor) =>
+      executor.getAllAsync('SELECT name, sql FROM sqlite_schema ORDER BY name', []),
+    );
+  const expected = await readSchema();
+  await restoreLatest(phone);
+  expect(await readSchema()).toEqual(expected);
+});
