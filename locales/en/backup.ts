@@ -114,7 +114,7 @@ export default {
     emptyMessage: 'Each backup appears here with its date.',
     goToBackup: 'Go to backup',
     signInTitle: 'Sign in to see your backups',
-    signInMessage: 'Use the email address that you backed up with.',
+    signInMessage: 'Use the same email address as before.',
   },
   restore: {
     prompts: {
