@@ -23,7 +23,10 @@ func TestMalformedSnapshotIsRefused(t *testing.T) {
 	server := startServer(t)
 	seller := server.signIn(sellerEmail)
 
-	for _, snapshot := range []string{``, `[]`, `null`, `{"orders":[{"id":1}`, `{"a":1,}`, `{} {}`, "{\"a\":\"\x00\"}", "{\"a\":\"\xff\"}"} {
+	for _, snapshot := range []string{
+		``, `[]`, `null`, `{"orders":[{"id":1}`, `{"a":1,}`, `{} {}`, `{} {"a":`, "{\"a\":\"\x00\"}", "{\"a\":\"\xff\"}",
+		`{"mediaKeys":`, `{"mediaKeys":["a.p`, `{"recordCounts":`, `{"recordCounts":{"orders":`,
+	} {
 		message := seller.put("/backup", snapshot).requireError(http.StatusBadRequest, api.ErrorCodeMalformedRequest)
 
 		assert.Contains(t, message, "snapshot")

@@ -1,6 +1,7 @@
 package backup
 
 import (
+	"cmp"
 	"errors"
 	"io"
 	"math"
@@ -52,7 +53,7 @@ func scanSnapshot(snapshot io.Reader) (metadata, error) {
 		source.budgetBytes = maxMetadataBytes
 		return err
 	})
-	if err == nil && !errors.Is(decoder.Skip(), io.EOF) {
+	if err == nil && !isAtEnd(decoder) {
 		err = errors.New("data follows the object")
 	}
 
@@ -70,16 +71,33 @@ func scanSnapshot(snapshot io.Reader) (metadata, error) {
 	return result, nil
 }
 
+// isAtEnd reports whether only white space remains. Neither call suffices alone: Next is Invalid
+// for a stray byte too, and Skip returns io.EOF for some truncated values too.
+func isAtEnd(decoder *jx.Decoder) bool {
+	return decoder.Next() == jx.Invalid && errors.Is(decoder.Skip(), io.EOF)
+}
+
+// preferSyntaxError returns validationError, unless the next value is truncated or is not JSON.
+func preferSyntaxError(decoder *jx.Decoder, validationError error) error {
+	return cmp.Or(decoder.Skip(), validationError)
+}
+
 func decodeMediaKeys(decoder *jx.Decoder) ([]string, error) {
 	errInvalid := apierror.New(api.ErrorCodeValidationFailed,
 		"mediaKeys must be an array of at most %d strings that match %s", maxMediaKeyCount, media.KeyPattern)
 	if decoder.Next() != jx.Array {
-		return nil, errInvalid
+		return nil, preferSyntaxError(decoder, errInvalid)
 	}
 	keys := []string{}
 	err := decoder.Arr(func(decoder *jx.Decoder) error {
+		if decoder.Next() != jx.String {
+			return preferSyntaxError(decoder, errInvalid)
+		}
 		key, err := decoder.Str()
-		if err != nil || !media.IsValidKey(key) || len(keys) == maxMediaKeyCount {
+		if err != nil {
+			return err
+		}
+		if !media.IsValidKey(key) || len(keys) == maxMediaKeyCount {
 			return errInvalid
 		}
 		keys = append(keys, key)
@@ -93,10 +111,13 @@ func decodeRecordCounts(decoder *jx.Decoder) (api.RecordCounts, error) {
 		"recordCounts must map at most %d names, each of at most %d bytes without NUL or a lone surrogate, to integers from 0",
 		maxRecordCountEntries, maxRecordCountNameLength)
 	if decoder.Next() != jx.Object {
-		return nil, errInvalid
+		return nil, preferSyntaxError(decoder, errInvalid)
 	}
 	counts := api.RecordCounts{}
 	err := decoder.Obj(func(decoder *jx.Decoder, name string) error {
+		if decoder.Next() != jx.Number {
+			return preferSyntaxError(decoder, errInvalid)
+		}
 		count, err := decoder.Int64()
 		// jx decodes a lone surrogate as U+FFFD.
 		isValidName := len(name) <= maxRecordCountNameLength && !strings.ContainsAny(name, "\x00\uFFFD")

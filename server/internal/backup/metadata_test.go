@@ -66,7 +66,7 @@ func TestScanRefusesToBufferALargeTopLevelName(t *testing.T) {
 func FuzzScanAgreesWithEncodingJSON(f *testing.F) {
 	for _, seed := range []string{
 		`{}`, `{"a":[1,-0.5e+3,true,null,"\u00e9\n"],"b":{"c":{}}}`, `{"a":01}`, `{"a":1.}`, `{"a":tru}`, `{"\ud800\x":1}`,
-		`{} 1`, `{"mediaKeys":["a"],"recordCounts":{"a":10}}`, `{"recordCounts":{"a":01}}`, `{"recordCounts":{"a":-0}}`,
+		`{} 1`, `{} {"a":`, `{"mediaKeys":["a"],"recordCounts":{"a":10}}`, `{"recordCounts":{"a":01}}`, `{"recordCounts":{"a":-0}}`,
 	} {
 		f.Add([]byte(seed))
 	}
