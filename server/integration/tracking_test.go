@@ -96,6 +96,7 @@ func TestProviderAnswerOfAnotherShapeIsABadGateway(t *testing.T) {
 		"no-events": `{"error":"quota"}`,
 		"bad-time":  `{"events":[{"time":"yesterday","description":"a"}]}`,
 		"no-time":   `{"events":[{"description":"a"}]}`,
+		"bad-year":  `{"events":[{"time":"0000-01-01T00:00:00+08:00","description":"a"}]}`,
 		"oversized": `{"events":[],"carrier":"` + strings.Repeat("a", 300_000) + `"}`,
 	}
 	server, _ := startServerWithProvider(t, func(writer http.ResponseWriter, request *http.Request) {

@@ -87,11 +87,16 @@ func decodeParcel(body io.Reader) (api.Tracking, error) {
 		return api.Tracking{}, fmt.Errorf("read provider response: %w", err)
 	}
 	var parcel api.Tracking
-	isUndated := func(event api.TrackingEvent) bool { return event.Time.IsZero() }
-	if json.Unmarshal(data, &parcel) != nil || parcel.Events == nil || slices.ContainsFunc(parcel.Events, isUndated) {
+	if json.Unmarshal(data, &parcel) != nil || parcel.Events == nil || slices.ContainsFunc(parcel.Events, hasInvalidTime) {
 		return api.Tracking{}, fmt.Errorf("provider response is not a Tracking object of at most %d bytes", maxResponseBytes)
 	}
 	return parcel, nil
+}
+
+// hasInvalidTime reports a time that is missing, or whose year in UTC RFC 3339 cannot express.
+func hasInvalidTime(event api.TrackingEvent) bool {
+	_, err := event.Time.UTC().MarshalText()
+	return err != nil || event.Time.IsZero()
 }
 
 // redactURL drops the request URL, which holds the number and the phone suffix, from err.
