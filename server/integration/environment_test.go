@@ -12,6 +12,7 @@ import (
 	"net/http"
 	"net/http/httptest"
 	"path/filepath"
+	"strings"
 	"sync"
 	"testing"
 	"time"
@@ -173,6 +174,11 @@ func waitUntil(t *testing.T, description string, isMet func() bool) {
 	for deadline := time.Now().Add(waitTimeout); !isMet(); time.Sleep(pollInterval) {
 		require.True(t, time.Now().Before(deadline), "timed out waiting until %s", description)
 	}
+}
+
+func (e *environment) waitForLogText(expected string) {
+	e.t.Helper()
+	waitUntil(e.t, "the log has "+expected, func() bool { return strings.Contains(e.log.String(), expected) })
 }
 
 type synchronizedBuffer struct {

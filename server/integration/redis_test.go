@@ -76,9 +76,7 @@ func TestScheduledJobsRunThroughRedis(t *testing.T) {
 
 	require.NotEmpty(t, server.app.CleanupJobs)
 	for _, job := range server.app.CleanupJobs {
-		waitUntil(t, job.Name+" has finished", func() bool {
-			return strings.Contains(env.log.String(), `"msg":"job finished","job":"`+job.Name+`"`)
-		})
+		env.waitForLogText(`"msg":"job finished","job":"` + job.Name + `"`)
 	}
 }
 
@@ -91,7 +89,7 @@ func TestEveryRouteWorksWithRedisDown(t *testing.T) {
 
 	for _, route := range listRoutes() {
 		expected := `"method":"` + route.Method + `","route":"` + strings.NewReplacer("{", ":", "}", "").Replace(route.Path) + `"`
-		waitUntil(t, "the log has "+expected, func() bool { return strings.Contains(env.log.String(), expected) })
+		env.waitForLogText(expected)
 	}
 }
 

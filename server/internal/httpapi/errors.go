@@ -40,7 +40,8 @@ var statusByErrorCode = map[api.ErrorCode]int{
 // writeError ends the request with err. The text of an internal error goes to the log only.
 func (h *handlers) writeError(c *gin.Context, err error) {
 	c.Abort()
-	if errors.Is(err, context.Canceled) && c.Request.Context().Err() != nil {
+	isDisconnected := errors.Is(c.Request.Context().Err(), context.Canceled)
+	if isDisconnected && (errors.Is(err, context.Canceled) || postgres.IsAborted(err)) {
 		c.Status(statusClientClosedRequest)
 		return
 	}
@@ -84,9 +85,7 @@ func (h *handlers) writeEmptyResult(c *gin.Context, err error) {
 
 // abortResponse drops the connection, so that the client cannot take a partial body for a whole one.
 func abortResponse(c *gin.Context, err error) {
-	if c.Request.Context().Err() == nil {
-		_ = c.Error(err) // The result is only the recorded entry.
-	}
+	_ = c.Error(err) // The result is only the recorded entry.
 	panic(http.ErrAbortHandler)
 }
 

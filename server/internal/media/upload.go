@@ -24,8 +24,11 @@ import (
 	"tallybox/server/internal/scratch"
 )
 
-// minStoredBytes charges a small file for the disk block that it occupies.
-const minStoredBytes = 4096
+const (
+	// minStoredBytes charges a small file for the disk block that it occupies.
+	minStoredBytes     = 4096
+	transactionTimeout = time.Minute
+)
 
 var contentTypeByFormat = map[string]string{"jpeg": "image/jpeg", "png": "image/png", "webp": "image/webp"}
 
@@ -61,6 +64,10 @@ func (s *Store) Put(ctx context.Context, accountID account.ID, key string, conte
 		StoredBytes:   max(sizeBytes, minStoredBytes),
 		RetainedUntil: time.Now().Add(retentionPeriod),
 	}
+	// A client that disconnects must not cancel the transaction: a rollback after moveFile would
+	// leave a file that has no row, which neither the quota nor the clean-up sees.
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), transactionTimeout)
+	defer cancel()
 	err = account.RunLocked(ctx, s.db, accountID, func(tx *gorm.DB) error {
 		if err := tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&row).Error; err != nil {
 			return fmt.Errorf("write photo row: %w", err)

@@ -89,9 +89,15 @@ func IsUnavailable(err error) bool {
 	}
 	_, isNetworkError := errors.AsType[*net.OpError](err)
 	return isNetworkError ||
-		errors.Is(err, driver.ErrBadConn) ||
+		IsAborted(err) ||
 		errors.Is(err, io.ErrUnexpectedEOF) ||
 		errors.Is(err, context.DeadlineExceeded)
+}
+
+// IsAborted reports whether err is one that database/sql returns in place of the context's error,
+// when the context ends between two steps of a transaction.
+func IsAborted(err error) bool {
+	return errors.Is(err, sql.ErrTxDone) || errors.Is(err, driver.ErrBadConn)
 }
 
 func parseURL(databaseURL string) (*pgx.ConnConfig, error) {
