@@ -18,6 +18,8 @@ export interface DevHandle {
   services: BrowserServices;
   /** Call before `start`. A request that this profile has loaded before is copied, not rebuilt. */
   loadLedger(request: LedgerRequest): Promise<void>;
+  /** Call before `start`. Replaces the ledger with the bytes of a SQLite file. */
+  loadLedgerBytes(bytes: Uint8Array): Promise<void>;
   /** Call before `start`. Clears preferences, secrets, and every file except photos. */
   clearStorage(): Promise<void>;
   start(): void;
@@ -35,6 +37,7 @@ export function createDevHandle(services: BrowserServices, start: () => void): D
   return {
     services,
     loadLedger: (request) => loadCachedLedger(services, request),
+    loadLedgerBytes,
     clearStorage: () => clearStorage(services),
     start,
     isNavigationReady: () => navigationRef.isReady(),
@@ -50,17 +53,19 @@ export function createDevHandle(services: BrowserServices, start: () => void): D
 async function loadCachedLedger(services: BrowserServices, request: LedgerRequest): Promise<void> {
   const { files } = services;
   const cachePath = `${LEDGER_CACHE_DIRECTORY}/${Object.values(request).join('-')}.db` as const;
-  const isCached = await files.exists(cachePath);
-  if (!isCached) await replaceLedger(services, request);
+  if (await files.exists(cachePath)) return loadLedgerBytes(await files.readBytes(cachePath));
 
+  await replaceLedger(services, request);
   const ledger = await openDatabaseAsync(LEDGER_DATABASE_NAME, { useNewConnection: true });
-  if (isCached) {
-    const cachedLedger = await deserializeDatabaseAsync(await files.readBytes(cachePath));
-    await backupDatabaseAsync({ sourceDatabase: cachedLedger, destDatabase: ledger });
-    await cachedLedger.closeAsync();
-  } else {
-    await files.writeBytes(cachePath, await ledger.serializeAsync());
-  }
+  await files.writeBytes(cachePath, await ledger.serializeAsync());
+  await ledger.closeAsync();
+}
+
+async function loadLedgerBytes(bytes: Uint8Array): Promise<void> {
+  const ledger = await openDatabaseAsync(LEDGER_DATABASE_NAME, { useNewConnection: true });
+  const sourceDatabase = await deserializeDatabaseAsync(bytes);
+  await backupDatabaseAsync({ sourceDatabase, destDatabase: ledger });
+  await sourceDatabase.closeAsync();
   await ledger.closeAsync();
 }
 

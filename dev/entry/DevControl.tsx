@@ -7,17 +7,6 @@ const CHOICES: { label: string; request: LedgerRequest }[] = [
   { label: 'Demo ledger, English', request: { kind: 'demo', language: 'en' } },
   { label: 'Demo ledger, 中文', request: { kind: 'demo', language: 'zh-Hans' } },
   { label: 'Long names, large amounts', request: { kind: 'stress', language: 'en' } },
-  {
-    label: '100,000 orders (slow to build)',
-    request: {
-      kind: 'generated',
-      orderCount: 100_000,
-      contactCount: 5000,
-      productCount: 5000,
-      years: 3,
-      seed: 1,
-    },
-  },
   { label: 'Empty ledger', request: { kind: 'empty', language: 'en' } },
 ];
 

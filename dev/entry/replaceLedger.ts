@@ -12,7 +12,10 @@ export async function replaceLedger(
   request: LedgerRequest,
 ): Promise<void> {
   await databases.delete(LEDGER_DATABASE_NAME);
-  const database = await openDatabase(await databases.open(LEDGER_DATABASE_NAME));
+  const connection = await databases.open(LEDGER_DATABASE_NAME);
+  // With the default 2 MB cache, a large ledger rewrites its index pages to disk many times.
+  await connection.execAsync('PRAGMA cache_size = -400000; PRAGMA temp_store = MEMORY;');
+  const database = await openDatabase(connection);
   try {
     if (request.kind === 'generated') {
       await generateLedger(database, request);

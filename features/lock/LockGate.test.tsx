@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler, Linking, Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 
 import { navigationRef } from '../../app/navigationRef';
@@ -179,6 +179,14 @@ test('a link that arrives while locked opens only after the unlock', async () =>
   await leaveApp(services, 61_000);
   await navigate('PriceListViewer', { code: 'ABCD2345' });
   expectLocked();
+  await drawPattern(PATTERN);
+  expect(navigationRef.getCurrentRoute().name).toBe('PriceListViewer');
+});
+
+test('a link that launches the app opens only after the unlock', async () => {
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce('tallybox://list/ABCD2345');
+  await launchLocked();
+  expect(navigationRef.isReady()).toBe(false);
   await drawPattern(PATTERN);
   expect(navigationRef.getCurrentRoute().name).toBe('PriceListViewer');
 });

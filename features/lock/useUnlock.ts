@@ -10,6 +10,7 @@ const RESUMED_ROUTES = new Set([
   'Calculator',
   'Import',
   'PriceListViewer',
+  'Rates',
   'ReceivePayment',
   'SaleCurrencyChange',
   'ShopDetails',

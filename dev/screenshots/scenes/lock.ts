@@ -69,6 +69,15 @@ export const scenes: Scene[] = [
     await context.page.route('**/backups', (route) => route.abort());
     await enterCode(context);
   }),
+  createLockedScene('lock-confirm', async ({ page, navigate, press, t }) => {
+    await drawPattern(page, PATTERN);
+    await navigate('LockSettings');
+    await press(t('lock.settings.change'));
+  }),
+  createLockedScene('lock-error', async ({ page, restart }) => {
+    await page.evaluate(() => tallyboxDev.services.secureStore.setItem('lock', 'unreadable'));
+    await restart();
+  }),
   { name: 'lock-setup', ledger: 'empty', run: ({ navigate }) => navigate('PatternSetup') },
   { name: 'lock-settings-off', ledger: 'empty', run: ({ navigate }) => navigate('LockSettings') },
   {
