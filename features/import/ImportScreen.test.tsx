@@ -9,6 +9,7 @@ import {
   press,
   renderApp,
 } from '../../dev/testing/renderApp';
+import { buildWorkbook } from '../../dev/testing/workbook';
 import { MAX_FILE_BYTES } from '../../lib/spreadsheet/limits';
 
 async function pickFile(kind, bytes) {
@@ -66,6 +67,18 @@ test('Back returns from the preview to the columns', async () => {
   await screen.findByText('Retail price “free” is not a number');
   await press('Back');
   expect(await screen.findByText('Match columns')).toBeOnTheScreen();
+});
+
+test('a workbook of several sheets says that only one is imported', async () => {
+  const rows = [['Name'], ['Soap']];
+  await pickFile('products', await buildWorkbook({ March: rows, April: rows }));
+  expect(await screen.findByText(/Only this sheet is imported/)).toBeOnTheScreen();
+});
+
+test('the preview points out a row that has only a name', async () => {
+  await pickFile('products', encodeLines('Name,Price', 'Skin care,', 'Soap,5'));
+  await press('Preview');
+  expect(await screen.findByText(/Row 2 has only a name/)).toBeOnTheScreen();
 });
 
 test('Undo removes what was just imported', async () => {

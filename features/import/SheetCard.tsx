@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { SelectField } from '../../components/form/SelectField';
 import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
 import { showMenu } from '../../components/overlays/menuStore';
 import { matchColumns } from '../../lib/import/headers';
 import type { ImportSource } from '../../lib/import/previewImport';
@@ -85,6 +86,7 @@ export function SheetCard({ fileName, sheets, source, onChange }: SheetCardProps
         value={describeHeaderRow(headerIndex)}
         onPress={openHeaderMenu}
       />
+      {sheets.length > 1 && <Notice message={t('import.columns.otherSheets')} />}
     </Card>
   );
 }

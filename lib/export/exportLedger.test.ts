@@ -4,9 +4,11 @@ import { addContact, addOrder, addProduct, createTestDatabase } from '../../dev/
 import { buildExportLabels } from '../../features/export/exportLabels';
 import { createI18n } from '../../locales';
 import { selectContacts } from '../contacts/contactRows';
+import { saveContact } from '../contacts/contactWrites';
 import { IMPORT_KINDS, listMissingFields } from '../import/fields';
 import { readImportFile } from '../import/readImportFile';
 import { deleteOrders } from '../orders/orderDeletion';
+import { saveOrder } from '../orders/saveOrder';
 import { readAllProducts } from '../products/productRows';
 import { readXlsx } from '../spreadsheet/readXlsx';
 import { exportLedger } from './exportLedger';
@@ -118,6 +120,36 @@ test('an export adds nothing to the ledger that it came from', async () => {
     addedCounts: { orders: 0 },
     duplicateCount: 2,
   });
+});
+
+test.each([
+  ['redated', (database, order) => saveOrder(database, { ...order, orderDate: '2020-01-01' })],
+  ['deleted', (database, order) => deleteOrders(database, [order.id])],
+  ['renamed', (database, order) => saveContact(database, { ...order.contact, name: 'Other' })],
+])('an export does not repeat an order that was %s since', async (_name, editOrder) => {
+  const database = await createTestDatabase();
+  const order = await addOrder(database);
+  const [{ bytes }] = await exportParts(database, 'orders');
+  await editOrder(database, order);
+  expect((await importFile(database, 'orders', bytes)).addedCounts.orders).toBe(0);
+});
+
+test('an exported row that was copied and renumbered is a new order', async () => {
+  const database = await createTestDatabase();
+  const { id } = await addOrder(database);
+  const { addedCounts } = await importFile(database, 'orders', [
+    'Order no,Date,Customer,Product,Qty,Price,Tallybox ID',
+    `99,2026-03-14,Lin,Soap,1,5,${id}`,
+  ]);
+  expect(addedCounts.orders).toBe(1);
+});
+
+test('progress is reported, and is below 1, before the workbook is written', async () => {
+  const database = await createTestDatabase();
+  await addOrder(database);
+  const fractions = [];
+  const savePart = async () => expect(fractions.at(-1)).toBeLessThan(1);
+  await exportParts(database, 'orders', { savePart, onProgress: (value) => fractions.push(value) });
 });
 
 test('only live orders that match the filter are exported', async () => {

@@ -8,7 +8,11 @@ import { listOrderIds } from '../orders/listOrders';
 import type { OrderFilter } from '../orders/orderFilter';
 import { readAllProducts } from '../products/productRows';
 import { getSettings } from '../settings/settings';
-import { processInBatches, type ProgressListener } from '../spreadsheet/progress';
+import {
+  processInBatches,
+  reportProgressBeforeBlocking,
+  type ProgressListener,
+} from '../spreadsheet/progress';
 import { writeXlsx, type OutputCell } from '../spreadsheet/writeXlsx';
 import { buildContactColumns, buildProductColumns } from './catalogColumns';
 import { buildHeaders, type ExportColumn, type ExportLabels } from './columns';
@@ -42,10 +46,18 @@ async function writeParts<Key, Row>(
 ): Promise<void> {
   let rows: OutputCell[][] = [];
   let recordCount = 0;
+  let writtenCount = 0;
+
+  // Loading a record is the first half of its progress, and writing it the second.
+  function calculateFraction(): number {
+    return (writtenCount + recordCount / 2) / Math.max(keys.length, 1);
+  }
 
   async function flushPart(): Promise<void> {
+    await reportProgressBeforeBlocking(onProgress, calculateFraction());
     const sheet = { name: labels.sheetName, columns: buildHeaders(columns, labels), rows };
     await savePart({ bytes: await writeXlsx(sheet), recordCount });
+    writtenCount += recordCount;
     rows = [];
     recordCount = 0;
   }
@@ -58,7 +70,11 @@ async function writeParts<Key, Row>(
     }
   }
 
-  await processInBatches(keys, appendRecords, onProgress);
+  await processInBatches(
+    keys,
+    appendRecords,
+    onProgress && (() => onProgress(calculateFraction())),
+  );
   await flushPart();
 }
 

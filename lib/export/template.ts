@@ -9,6 +9,7 @@ const OMITTED_FIELDS: Field[] = [
   'saleCurrency',
   'priceLevel',
   'sourceNumber',
+  'orderId',
   'recipientName',
   'recipientPhone',
   'recipientAddress',

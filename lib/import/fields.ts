@@ -52,6 +52,7 @@ export const FIELDS = {
     'recipientAddress',
     'note',
     'sourceNumber',
+    'orderId',
   ],
 } as const;
 

@@ -8,6 +8,7 @@ import {
   findContact,
   findContactByName,
   readContactIndex,
+  readExportedOrderNumbers,
   readOrderKeys,
   readProductIndex,
   type KnownContact,
@@ -66,6 +67,7 @@ async function planOrders(
 ): Promise<ImportPlan> {
   const plan: ImportPlan = { products: [], contacts: [], orders: [], duplicateRowNumbers: [] };
   const orderKeys = await readOrderKeys(executor, records);
+  const exportedNumbers = await readExportedOrderNumbers(executor, records);
   const productIds = await readProductIndex(executor);
   const contactIndex = await readContactIndex(executor);
   const getNameKey = memoizeByText(buildNameKey);
@@ -93,8 +95,14 @@ async function planOrders(
     });
   }
 
+  function isInLedger({ sourceKey, exportedOrder }: OrderRecord): boolean {
+    if (orderKeys.has(sourceKey)) return true;
+    // A row that the seller copied to start a new order keeps the id, but gets another number.
+    return exportedOrder !== null && exportedNumbers.get(exportedOrder.id) === exportedOrder.number;
+  }
+
   function addOrder(record: OrderRecord): void {
-    if (orderKeys.has(record.sourceKey)) {
+    if (isInLedger(record)) {
       plan.duplicateRowNumbers.push(record.rowNumber);
       return;
     }

@@ -13,10 +13,15 @@ const FALSE_WORDS = buildKeywordSet(
 );
 const AGENT_WORDS = buildKeywordSet('agent|reseller|代理|代理商|分销|分销商');
 const CUSTOMER_WORDS = buildKeywordSet('customer|client|retail|客户|顾客|零售|散客|客戶|顧客');
-const EMPTY_WORDS = buildKeywordSet('|–|—|n/a|null|none|nan|无|無');
-const TOTAL_WORDS = buildKeywordSet(
-  'total|totals|subtotal|grand total|sum|合计|总计|小计|汇总|合計|總計|小計',
+const EMPTY_WORDS = buildKeywordSet(
+  '|–|—|n/a|null|none|nan|无|無|包邮|包郵|免邮|免运费|免運|free shipping',
 );
+/** These match a keyword. An English label must be whole: "Total Effects" is a product. */
+const CHINESE_TOTAL =
+  /^.{0,8}(?:[合总總小共累][计計]|汇总|[总總]金?[额額])(?:$|\d|金[额額]|人民币)/;
+const ENGLISH_TOTAL =
+  /^(?:sum|(?:grand|sub|order|daily|monthly|(?:jan|feb|mar|apr|may|jun|jul|aug|sept?|oct|nov|dec)(?:r?uary|ch|il|e|y|ust|[oe]m?ber)?\d*)?totals?(?:sales|amount|\d+(?:items|rows|records|products|contacts|orders))?)$/;
+const MAX_TOTAL_LABEL_LENGTH = 30;
 const CHINESE_NUMERALS = '一二三四五六';
 
 /** An empty cell is false. Returns null for an unknown word. */
@@ -50,5 +55,7 @@ export function isEmptyMarker(text: string): boolean {
 }
 
 export function isTotalLabel(text: string): boolean {
-  return text.length <= 12 && TOTAL_WORDS.has(buildKeyword(text));
+  if (text.length > MAX_TOTAL_LABEL_LENGTH) return false;
+  const keyword = buildKeyword(text);
+  return CHINESE_TOTAL.test(keyword) || ENGLISH_TOTAL.test(keyword);
 }

@@ -88,3 +88,15 @@ export async function readOrderKeys(
     ...ledgerRows.map(({ number, date, name }) => buildOrderKey(number, date, name)),
   ]);
 }
+
+/** Returns the number, by id, of each exported order that this ledger has, deleted ones included. */
+export async function readExportedOrderNumbers(
+  executor: SqlExecutor,
+  orders: readonly OrderRecord[],
+): Promise<Map<string, string>> {
+  const rows = await executor.getAllAsync<{ id: string; number: number }>(
+    `SELECT id, number FROM orders WHERE id IN ${JSON_LIST}`,
+    [JSON.stringify(orders.flatMap(({ exportedOrder }) => exportedOrder?.id ?? []))],
+  );
+  return new Map(rows.map(({ id, number }) => [id, String(number)]));
+}

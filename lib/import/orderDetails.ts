@@ -7,7 +7,14 @@ import type { OrderRecord } from './types';
 
 type OrderDetails = Omit<
   OrderRecord,
-  'rowNumber' | 'sourceKey' | 'sourceNumber' | 'orderDate' | 'saleCurrency' | 'customer' | 'lines'
+  | 'rowNumber'
+  | 'sourceKey'
+  | 'sourceNumber'
+  | 'exportedOrder'
+  | 'orderDate'
+  | 'saleCurrency'
+  | 'customer'
+  | 'lines'
 > &
   Pick<OrderRecord['customer'], 'phone' | 'address'>;
 
@@ -42,6 +49,18 @@ function readCharge(
   return total;
 }
 
+/** A payment that is merged across orders does not say how much of it each order received. */
+function rejectSharedPayment(readers: RowReader[]): void {
+  const rowNumbers = readers.map(({ row }) => row.rowNumber);
+  for (const reader of readers) {
+    const span = reader.getMergedSpan('amountPaid');
+    if (!span) continue;
+    const isWithinOrder =
+      rowNumbers.includes(span.firstRowNumber) && rowNumbers.includes(span.lastRowNumber);
+    if (!isWithinOrder) reader.reject('amountPaid', 'mergedCell');
+  }
+}
+
 /** Rows that disagree on payment leave the amount received unknown, so they reject the order. */
 function readPaid(readers: RowReader[]): boolean {
   let paid: boolean | null = null;
@@ -69,7 +88,7 @@ export function readOrderDetails(
     return readDistinctValues(readers, (reader) => reader.readText(field, maxLength));
   }
   function readIdentifiers(field: Field, maxLength: number): string[] {
-    return readDistinctValues(readers, (reader) => reader.readIdentifier(field, maxLength));
+    return readDistinctValues(readers, (reader) => reader.readOptionalIdentifier(field, maxLength));
   }
 
   // An order stores one tracking number; those of further parcels are kept in its note.
@@ -79,6 +98,7 @@ export function readOrderDetails(
   );
   const note = [...readTexts('note', TEXT_LIMITS.note), ...otherTrackingNumbers].join('\n');
   if (countCharacters(note) > TEXT_LIMITS.note) readers[0].reject('note', 'tooLong');
+  rejectSharedPayment(readers);
 
   return {
     shippingFee: readCharge(readers, 'shippingFee', saleCurrency, context),

@@ -2,12 +2,15 @@ import { TEXT_LIMITS } from '../database/validation';
 import type { LocalDate } from '../dates/localDate';
 import { processInBatches, type ProgressListener } from '../spreadsheet/progress';
 import type { SheetRow } from '../spreadsheet/types';
+import { isOrderCaption, listFilledTexts } from './captions';
 import { parseDate, type DateOrder } from './dates';
 import { isTotalLabel } from './keywords';
 import type { RejectedRow } from './rejection';
 import { RowReader } from './rowReader';
 import type { Table } from './table';
-import { cleanCell, memoizeByText } from './text';
+import { memoizeByText } from './text';
+
+const IDENTITY_FIELDS = ['orderNumber', 'orderDate', 'customer'] as const;
 
 /** A part is null when its cell is empty or bad. */
 export interface OrderIdentity {
@@ -21,17 +24,12 @@ export interface OrderGroup extends OrderIdentity {
   readers: [RowReader, ...RowReader[]];
 }
 
-/** True for a total, a title, a row of units or a footnote, none of which belongs to an order. */
-function isCaptionRow({ mapping }: Table, { cells }: SheetRow): boolean {
-  const { product = -1, unitPrice = mapping.lineTotal ?? -1 } = mapping;
-  if (cleanCell(cells[product]) !== '' && cleanCell(cells[unitPrice]) !== '') return false;
-  const texts = cells.map(cleanCell);
-  const labelIndex = texts.findIndex(Boolean);
-  if (isTotalLabel(texts[labelIndex] ?? '')) return true;
-  // With no product and no figure, the row cannot change a total.
-  if (!texts[product] && !/[\d０-９]/.test(texts.join(''))) return true;
-  const { orderNumber, orderDate, customer, ...contentColumns } = mapping;
-  return texts.filter(Boolean).length === 1 && !Object.values(contentColumns).includes(labelIndex);
+/** True for a caption that may name another order, which the rows under it would belong to. */
+function isOrderHeading(reader: RowReader): boolean {
+  return (
+    IDENTITY_FIELDS.some((field) => reader.hasOwnText(field)) &&
+    !listFilledTexts(reader.row).some(isTotalLabel)
+  );
 }
 
 /** True if the two identities differ in no date or customer that both have. */
@@ -84,7 +82,7 @@ export async function groupOrderRows(
 
   function findGroup(identity: OrderIdentity, reader: RowReader): OrderGroup | undefined {
     if (!hasNumbers) {
-      const isContinuation = !reader.getText('orderDate') && !reader.getText('customer');
+      const isContinuation = !reader.hasOwnText('orderDate') && !reader.hasOwnText('customer');
       return isContinuation ? previousGroup : undefined;
     }
     const continuesPrevious =
@@ -109,11 +107,12 @@ export async function groupOrderRows(
   }
 
   function addRow(row: SheetRow): void {
-    if (isCaptionRow(table, row)) {
+    const reader = new RowReader(table, row);
+    if (isOrderCaption(table, row)) {
       captionRows.push({ rowNumber: row.rowNumber, reason: 'captionRow' });
+      if (isOrderHeading(reader)) previousGroup = undefined;
       return;
     }
-    const reader = new RowReader(table, row);
     const identity: OrderIdentity = {
       number: reader.readIdentifier('orderNumber', TEXT_LIMITS.name),
       date: reader.readKeyword('orderDate', parseDateText, 'invalidDate'),
@@ -121,7 +120,8 @@ export async function groupOrderRows(
     };
     // The cells of a shifted row are in the wrong columns, so they must not split it from its order.
     if (table.isShifted(row)) Object.assign(identity, { date: null, customerName: null });
-    const group = findGroup(identity, reader);
+    // Under another header no cell can be trusted, so the row must not join an order above it.
+    const group = table.otherHeaderRowNumbers.has(row) ? undefined : findGroup(identity, reader);
     if (group) joinGroup(group, identity, reader);
     previousGroup = group ?? startGroup(identity, reader);
     if (identity.number !== null) {

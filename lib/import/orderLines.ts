@@ -31,10 +31,13 @@ export function readSaleCurrency(
 }
 
 function readUnitSale(reader: RowReader, quantity: number, saleCurrency: string): number | null {
-  const hasUnitPrices = reader.table.mapping.unitPrice !== undefined;
-  const field = hasUnitPrices ? 'unitPrice' : 'lineTotal';
+  const { mapping } = reader.table;
+  const isDerived =
+    mapping.unitPrice === undefined ||
+    (reader.getText('unitPrice') === '' && reader.getText('lineTotal') !== '');
+  const field = isDerived ? 'lineTotal' : 'unitPrice';
   const amount = reader.readAmount(field, saleCurrency) ?? reader.reject(field, 'empty');
-  if (hasUnitPrices || amount === null) return amount;
+  if (!isDerived || amount === null) return amount;
   return amount % quantity === 0 ? amount / quantity : reader.reject(field, 'indivisibleTotal');
 }
 

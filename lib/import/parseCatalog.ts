@@ -1,12 +1,12 @@
 import { TEXT_LIMITS } from '../database/validation';
 import { AGENT_LEVELS } from '../products/product';
 import { processInBatches, type ProgressListener } from '../spreadsheet/progress';
+import { isCatalogCaption, listFilledTexts, listFooterRows } from './captions';
 import { AGENT_PRICE_FIELDS } from './fields';
-import { isEmptyMarker, isTotalLabel, parseContactKind, parseLevel } from './keywords';
+import { isEmptyMarker, parseContactKind, parseLevel } from './keywords';
 import { readCurrency } from './rowCurrency';
 import { RowReader } from './rowReader';
 import type { Table } from './table';
-import { cleanCell } from './text';
 import {
   buildEmptyQuestions,
   type ContactRecord,
@@ -16,6 +16,8 @@ import {
   type ProductRecord,
 } from './types';
 
+const SELLING_PRICE_FIELDS = ['retailPrice', ...AGENT_PRICE_FIELDS] as const;
+
 async function parseRows<Item>(
   table: Table,
   readRecord: (reader: RowReader, questions: ImportQuestions) => Item,
@@ -24,29 +26,42 @@ async function parseRows<Item>(
   const parsed: ParsedRows<Item> = {
     records: [],
     rejectedRows: [],
+    nameOnlyRowNumbers: [],
     questions: buildEmptyQuestions(),
   };
-  // A total is the last row and holds only figures; anywhere else "Total" is a name.
-  const lastRow = table.rows.at(-1);
-  const [label = '', ...figures] = lastRow?.cells.map(cleanCell).filter(Boolean) ?? [];
-  const hasTotalRow = isTotalLabel(label) && figures.every((text) => /\d/.test(text));
+  const footerRows = listFooterRows(table.rows);
   await processInBatches(
     table.rows,
     (rows) => {
       for (const row of rows) {
-        if (hasTotalRow && row === lastRow) {
+        if (footerRows.has(row) || isCatalogCaption(row)) {
           parsed.rejectedRows.push({ rowNumber: row.rowNumber, reason: 'captionRow' });
           continue;
         }
         const reader = new RowReader(table, row);
         const record = readRecord(reader, parsed.questions);
-        if (reader.rejection) parsed.rejectedRows.push(reader.rejection);
-        else parsed.records.push(record);
+        if (reader.rejection) {
+          parsed.rejectedRows.push(reader.rejection);
+          continue;
+        }
+        parsed.records.push(record);
+        if (listFilledTexts(row).length === 1) parsed.nameOnlyRowNumbers.push(row.rowNumber);
       }
     },
     onProgress,
   );
-  return parsed;
+  const isNameList = parsed.nameOnlyRowNumbers.length === parsed.records.length;
+  return isNameList ? { ...parsed, nameOnlyRowNumbers: [] } : parsed;
+}
+
+/** Without a cost column, a currency column can only describe the selling prices. */
+function rejectForeignPrices(reader: RowReader, saleCurrency: string): void {
+  const { mapping, findCurrencies } = reader.table;
+  const currencyText = reader.getText('purchaseCurrency');
+  if (mapping.purchasePrice !== undefined || currencyText === '') return;
+  if (findCurrencies(currencyText).includes(saleCurrency)) return;
+  const priceField = SELLING_PRICE_FIELDS.find((field) => reader.getText(field) !== '');
+  if (priceField) reader.reject(priceField, 'wrongCurrency');
 }
 
 function readProduct(
@@ -62,6 +77,7 @@ function readProduct(
     [options.purchaseCurrency, options.saleCurrency],
   );
   questions.usesPurchaseCurrency ||= isAssumed;
+  rejectForeignPrices(reader, options.saleCurrency);
   return {
     rowNumber: reader.row.rowNumber,
     name,
@@ -90,7 +106,7 @@ function readContact(reader: RowReader): ContactRecord {
     rowNumber: reader.row.rowNumber,
     kind,
     name,
-    phone: reader.readIdentifier('phone', TEXT_LIMITS.phone),
+    phone: reader.readOptionalIdentifier('phone', TEXT_LIMITS.phone),
     address: reader.readText('address', TEXT_LIMITS.address),
     agentLevel: kind === 'agent' ? agentLevel : null,
     note: reader.readText('note', TEXT_LIMITS.note),

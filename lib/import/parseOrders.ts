@@ -4,6 +4,7 @@ import { calculateOrderTotals } from '../orders/totals';
 import { processInBatches, scaleProgress, type ProgressListener } from '../spreadsheet/progress';
 import { inferDateOrder } from './dates';
 import type { ColumnMapping } from './fields';
+import { checkLineTotals } from './lineTotals';
 import { readOrderDetails } from './orderDetails';
 import { groupOrderRows, type OrderGroup } from './orderGroups';
 import { readLines, readSaleCurrency, type OrderContext } from './orderLines';
@@ -52,6 +53,8 @@ function readOrder(group: OrderGroup, context: OrderContext): OrderRecord | null
   const lines = readLines(readers, saleCurrency, context);
   const { phone, address, ...details } = readOrderDetails(readers, saleCurrency, context);
   const sourceNumber = firstReader.readIdentifier('sourceNumber', TEXT_LIMITS.name) ?? group.number;
+  const orderId = firstReader.getText('orderId');
+  checkLineTotals(readers, { ...details, lines, saleCurrency });
   if (date === null || customerName === null || readers.some(({ rejection }) => rejection)) {
     return null;
   }
@@ -65,6 +68,7 @@ function readOrder(group: OrderGroup, context: OrderContext): OrderRecord | null
     rowNumber,
     sourceKey: buildOrderKey(reference, date, customerName),
     sourceNumber,
+    exportedOrder: orderId && group.number ? { id: orderId, number: group.number } : null,
     orderDate: date,
     customer: { name: customerName, phone, address },
     saleCurrency,
@@ -125,5 +129,5 @@ export async function parseOrders(
     scaleProgress(onProgress, 0.3, 1),
   );
   rejectedRows.sort((left, right) => left.rowNumber - right.rowNumber);
-  return { records, rejectedRows, questions };
+  return { records, rejectedRows, nameOnlyRowNumbers: [], questions };
 }

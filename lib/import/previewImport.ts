@@ -7,14 +7,13 @@ import type { TableLayout } from './headers';
 import { planImport, type ImportPlan, type PlannedOrder } from './importPlan';
 import { parseContacts, parseProducts } from './parseCatalog';
 import { parseOrders } from './parseOrders';
-import type { RejectedRow } from './rejection';
 import { buildTable } from './table';
 import {
   buildRateKey,
   type FlagAnswers,
   type ImportOptions,
-  type ImportQuestions,
   type ImportRecords,
+  type ParsedRows,
 } from './types';
 
 export interface ImportSource extends TableLayout {
@@ -35,7 +34,7 @@ interface OrderSummary {
   totals: CurrencyTotals[];
 }
 
-type ParsedFile = ImportRecords & { rejectedRows: RejectedRow[]; questions: ImportQuestions };
+type ParsedFile = ImportRecords & Omit<ParsedRows<never>, 'records'>;
 
 export type ImportPreview = ParsedFile &
   OrderSummary & {
@@ -48,7 +47,7 @@ async function parseFile(
   options: ImportOptions,
   onProgress?: ProgressListener,
 ): Promise<ParsedFile> {
-  const table = buildTable(sheet, layout);
+  const table = buildTable(kind, sheet, layout);
   if (kind === 'orders') return { kind, ...(await parseOrders(table, options, onProgress)) };
   if (kind === 'products') return { kind, ...(await parseProducts(table, options, onProgress)) };
   return { kind, ...(await parseContacts(table, onProgress)) };

@@ -14,7 +14,10 @@ export type RejectionReason =
   | 'roundedNumber'
   | 'extraCells'
   | 'captionRow'
+  | 'otherColumns'
+  | 'mergedCell'
   | 'indivisibleTotal'
+  | 'totalMismatch'
   | 'rateForSameCurrency'
   | 'conflictingValue'
   | 'tooManyLines'
@@ -28,6 +31,6 @@ export interface RejectedRow {
   field?: Field;
   /** The offending cell, shortened. */
   text?: string;
-  /** For `orderRejected`: the row of the same order that has the problem. */
+  /** For `orderRejected`: the row of the same order that has the problem. For `otherColumns`: the header. */
   causeRowNumber?: number;
 }

@@ -3,7 +3,8 @@ import { parseAmount } from '../money/amount';
 import type { ParseResult } from '../money/parseResult';
 import { parseQuantity } from '../money/quantity';
 import { parseRate } from '../money/rate';
-import type { Cell, SheetRow } from '../spreadsheet/types';
+import type { Cell, RowSpan, SheetRow } from '../spreadsheet/types';
+import { isMergedFromAbove } from '../spreadsheet/xlsxMerges';
 import type { Field } from './fields';
 import { isEmptyMarker, parseFlag } from './keywords';
 import { normalizeNumberCell } from './numberText';
@@ -19,6 +20,19 @@ const SCIENTIFIC_NOTATION = /^\d(?:[.,]\d+)?e\+\d+$/i;
 /** Excel keeps 15 digits of a number and replaces the rest with zeros. */
 const MIN_ROUNDED_NUMBER = 1e15;
 const QUANTITY_UNIT = /^[x×*]\s*|\s*(?:pcs?|x|[件个個盒瓶支包套双袋罐条只])$/i;
+/** A merged cell of these fields belongs to its first row: repeating it could multiply an amount. */
+const UNSHARED_FIELDS = new Set<Field>([
+  'productName',
+  'contactName',
+  'quantity',
+  'unitPrice',
+  'lineTotal',
+  'unitCost',
+  'shippingFee',
+  'discount',
+  'otherFees',
+  'amountPaid',
+]);
 
 /** Reads the cells of one row. A bad cell reads as empty, and the first one sets `rejection`. */
 export class RowReader {
@@ -28,12 +42,31 @@ export class RowReader {
     readonly table: Table,
     readonly row: SheetRow,
   ) {
-    if (table.isShifted(row)) this.rejection = { rowNumber: row.rowNumber, reason: 'extraCells' };
+    const { rowNumber } = row;
+    const causeRowNumber = table.otherHeaderRowNumbers.get(row);
+    if (causeRowNumber) this.rejection = { rowNumber, reason: 'otherColumns', causeRowNumber };
+    else if (table.isShifted(row)) this.rejection = { rowNumber, reason: 'extraCells' };
   }
 
   private getCell(field: Field): Cell | undefined {
     const columnIndex = this.table.mapping[field];
-    return columnIndex === undefined ? undefined : this.row.cells[columnIndex];
+    if (columnIndex === undefined) return undefined;
+    return this.isMergedFromAbove(field) && UNSHARED_FIELDS.has(field)
+      ? ''
+      : this.row.cells[columnIndex];
+  }
+
+  private isMergedFromAbove(field: Field): boolean {
+    return isMergedFromAbove(this.row, this.table.mapping[field]);
+  }
+
+  getMergedSpan(field: Field): RowSpan | undefined {
+    return this.row.mergedSpans?.get(this.table.mapping[field] ?? -1);
+  }
+
+  /** False for an empty cell, and for one whose value is merged from an earlier row. */
+  hasOwnText(field: Field): boolean {
+    return this.getText(field) !== '' && !this.isMergedFromAbove(field);
   }
 
   getText(field: Field): string {
@@ -42,6 +75,8 @@ export class RowReader {
 
   reject(field: Field, reason: RejectionReason): null {
     if (this.rejection) return null;
+    if (reason === 'empty' && this.isMergedFromAbove(field))
+      return this.reject(field, 'mergedCell');
     const text = this.getText(field);
     this.rejection = {
       rowNumber: this.row.rowNumber,
@@ -74,6 +109,12 @@ export class RowReader {
         ? cell >= MIN_ROUNDED_NUMBER
         : SCIENTIFIC_NOTATION.test(this.getText(field));
     return isRounded ? this.reject(field, 'roundedNumber') : this.readText(field, maxLength);
+  }
+
+  /** Like `readIdentifier`, but a marker such as "-" or "无" reads as empty. */
+  readOptionalIdentifier(field: Field, maxLength: number): string | null {
+    const text = this.readIdentifier(field, maxLength);
+    return text === null || isEmptyMarker(text) ? null : text;
   }
 
   /** Reads an optional cell with `parse`, which returns null for text that it does not know. */

@@ -110,6 +110,21 @@ describe('importing again', () => {
     expect((await importFile(database, 'orders', ORDERS)).addedCounts.orders).toBe(0);
   });
 
+  test('adds nothing after a spreadsheet has dropped the leading zeros of order numbers', async () => {
+    await importFile(database, 'orders', [HEADER, '0012,2026-03-14,Lin,Soap,1,5']);
+    const result = await importFile(database, 'orders', [HEADER, '12,2026-03-14,Lin,Soap,1,5']);
+    expect(result.duplicateCount).toBe(1);
+  });
+
+  test.each(['912345678', '+886 912 345 678'])(
+    'recognises the phone 0912345678 written as %s',
+    async (phone) => {
+      await importFile(database, 'contacts', ['Name,Phone', 'Lin,0912345678']);
+      const result = await importFile(database, 'contacts', ['Name,Phone', `Lin,${phone}`]);
+      expect(result.duplicateCount).toBe(1);
+    },
+  );
+
   test('adds nothing from a stale preview', async () => {
     const preview = await previewFile(database, 'orders', ORDERS);
     const request = { fileName: 'test', flagAnswers: ALL_SETTLED };

@@ -1,15 +1,20 @@
 import type { LocalDate } from '../dates/localDate';
 import { buildNameKey } from './text';
 
+const PHONE_KEY_LENGTH = 8;
+
 // These keys are stored in imported_records: changing their form would let old files import again.
 
 export function buildOrderKey(number: string, date: LocalDate, customerName: string): string {
-  return [date, buildNameKey(customerName), buildNameKey(number)].join('\n');
+  // Saving a CSV file from a spreadsheet turns 0012 into 12.
+  const numberKey = buildNameKey(number).replace(/^0+(?=\d+$)/, '');
+  return [date, buildNameKey(customerName), numberKey].join('\n');
 }
 
-/** Keeps the digits only, so that "138 0013 8000" and "138-0013-8000" are equal. */
+/** Keeps the last digits only, so that separators, a country code and a lost zero do not matter. */
 export function buildPhoneKey(phone: string | null): string {
-  return phone?.normalize('NFKC').replace(/\D/g, '') ?? '';
+  const digits = phone?.normalize('NFKC').replace(/\D/g, '') ?? '';
+  return digits.replace(/^0+/, '').slice(-PHONE_KEY_LENGTH);
 }
 
 export function buildContactKey({ name, phone }: { name: string; phone: string | null }): string {

@@ -1,9 +1,10 @@
 import { findCommonWidth } from '../spreadsheet/csvDelimiter';
 import type { Sheet, SheetRow } from '../spreadsheet/types';
 import { findMarkedCurrencies } from './currencyMarks';
-import { AGENT_PRICE_FIELDS, type ColumnMapping, type Field } from './fields';
+import { AGENT_PRICE_FIELDS, type ColumnMapping, type Field, type ImportKind } from './fields';
 import { getHeaderSuffix, type TableLayout } from './headers';
 import { detectDecimalMark, type DecimalMark } from './numberText';
+import { listDataRows, type DataRows } from './tableRows';
 import { buildNameKey, cleanCell, memoizeByText } from './text';
 
 const NUMERIC_FIELDS: Field[] = [
@@ -31,8 +32,7 @@ export interface ColumnSample {
 }
 
 /** The data rows of a sheet, with what must be known about the whole file to read one of them. */
-export interface Table {
-  rows: SheetRow[];
+export interface Table extends DataRows {
   mapping: ColumnMapping;
   decimalMark: DecimalMark;
   /** True if an unquoted delimiter has moved the row's cells into the wrong columns. */
@@ -60,10 +60,6 @@ export function collectTexts(rows: SheetRow[], columnIndexes: (number | undefine
   return texts;
 }
 
-function isRepeatedHeader({ cells }: SheetRow, headers: string[]): boolean {
-  return headers.length > 1 && headers.every((header, index) => cleanCell(cells[index]) === header);
-}
-
 /** Describes each column that has a header or a value near the top, for the seller to map. */
 export function listColumns(sheet: Sheet, headerIndex: number): ColumnSample[] {
   const headers = getHeaders(sheet, headerIndex);
@@ -76,15 +72,20 @@ export function listColumns(sheet: Sheet, headerIndex: number): ColumnSample[] {
   }).filter(({ header, samples }) => header !== '' || samples.length > 0);
 }
 
-export function buildTable(sheet: Sheet, { headerIndex, mapping }: TableLayout): Table {
+export function buildTable(
+  kind: ImportKind,
+  sheet: Sheet,
+  { headerIndex, mapping }: TableLayout,
+): Table {
   const headers = getHeaders(sheet, headerIndex);
-  const rows = sheet.rows.slice(headerIndex + 1).filter((row) => !isRepeatedHeader(row, headers));
+  const { rows, otherHeaderRowNumbers } = listDataRows(kind, sheet, headerIndex);
   const commonWidth = findCommonWidth(rows.map(({ cells }) => cells.length)).width;
   const findCurrencies = memoizeByText(findMarkedCurrencies);
   const headerCurrencies = headers.map((header) => findCurrencies(getHeaderSuffix(header)));
   const numericColumns = NUMERIC_FIELDS.map((field) => mapping[field]);
   return {
     rows,
+    otherHeaderRowNumbers,
     mapping,
     decimalMark: detectDecimalMark(collectTexts(rows, numericColumns)),
     isShifted: ({ cells }) =>

@@ -41,6 +41,8 @@ export interface OrderRecord extends Omit<OrderInput, 'id' | 'contactId' | 'line
   rowNumber: number;
   sourceKey: string;
   sourceNumber: string | null;
+  /** For a row of an export: the order's id and number in the ledger that it came from. */
+  exportedOrder: { id: string; number: string } | null;
   customer: Pick<ContactInput, 'name' | 'phone' | 'address'>;
   lines: LineRecord[];
   paid: boolean;
@@ -58,6 +60,8 @@ export type RecordCounts = Record<ImportKind, number>;
 export interface ParsedRows<Item> {
   records: Item[];
   rejectedRows: RejectedRow[];
+  /** Records that have only a name while others have more, and so may be headings or notes. */
+  nameOnlyRowNumbers: number[];
   questions: ImportQuestions;
 }
 

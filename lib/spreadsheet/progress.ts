@@ -2,6 +2,8 @@
 export type ProgressListener = (fraction: number) => void;
 
 const BATCH_SIZE = 1000;
+/** Three frames at 60 Hz. A timer of 0 ms can fire before React has committed the update. */
+const RENDER_DELAY_MS = 50;
 
 /** Reports progress, then lets the event loop render it and handle input. */
 export function reportProgress(
@@ -11,6 +13,16 @@ export function reportProgress(
   if (!onProgress) return Promise.resolve();
   onProgress(fraction);
   return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
+/** Reports progress and waits until it is drawn, before a call that blocks the thread for seconds. */
+export async function reportProgressBeforeBlocking(
+  onProgress: ProgressListener | undefined,
+  fraction: number,
+): Promise<void> {
+  if (!onProgress) return;
+  onProgress(fraction);
+  await new Promise((resolve) => setTimeout(resolve, RENDER_DELAY_MS));
 }
 
 /** Maps the progress of one stage onto the range `start`..`end` of a longer operation. */

@@ -3,6 +3,7 @@ import { SpreadsheetError } from './errors';
 import { reportProgress, scaleProgress, type ProgressListener } from './progress';
 import type { Cell, Sheet, SheetRow } from './types';
 import { prepareXlsxArchive } from './xlsxArchive';
+import { fillMergedCells } from './xlsxMerges';
 
 /** Excel shows 15 significant digits; the rest is binary noise, as in 72.49999999999999. */
 const SIGNIFICANT_DIGITS = 15;
@@ -30,12 +31,16 @@ function convertRows(data: unknown[][]): SheetRow[] {
 export async function readXlsx(bytes: Uint8Array, onProgress?: ProgressListener): Promise<Sheet[]> {
   let sheets: Sheet[];
   try {
-    const archive = await prepareXlsxArchive(bytes, scaleProgress(onProgress, 0, 0.4));
-    sheets = (await readXlsxFile(archive)).map(({ sheet, data }) => ({
-      name: sheet,
-      format: 'xlsx',
-      rows: convertRows(data),
-    }));
+    const { archive, mergedRanges } = await prepareXlsxArchive(
+      bytes,
+      scaleProgress(onProgress, 0, 0.4),
+    );
+    // The reader lists a chart sheet too, with no data.
+    sheets = (await readXlsxFile(archive)).map(({ sheet, data = [] }, index) => {
+      const rows = convertRows(data);
+      fillMergedCells(rows, mergedRanges[index] ?? []);
+      return { name: sheet, format: 'xlsx', rows };
+    });
   } catch (error) {
     if (error instanceof SpreadsheetError) throw error;
     throw new SpreadsheetError({ code: 'damagedWorkbook' }, { cause: error });

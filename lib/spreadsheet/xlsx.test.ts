@@ -82,6 +82,22 @@ test('a workbook at the row limit is read without a worker thread', async () => 
   expect(createWorker).not.toHaveBeenCalled();
 });
 
+test('progress is reported before the archive is opened', async () => {
+  const onProgress = jest.fn();
+  await expect(readXlsx(new Uint8Array(8), onProgress)).rejects.toThrow();
+  expect(onProgress).toHaveBeenCalledWith(0);
+});
+
+test('a chart sheet does not make the workbook unreadable', async () => {
+  const parts = unzipSync(await writeRows([['a']]));
+  const xml = strFromU8(parts['xl/workbook.xml']).replace(
+    '<sheets>',
+    '<sheets><sheet name="Chart" sheetId="9" r:id="rId99"/>',
+  );
+  const sheets = await readXlsx(zipSync({ ...parts, 'xl/workbook.xml': strToU8(xml) }));
+  expect(sheets.map(({ rows }) => rows.length)).toEqual([0, 2]);
+});
+
 test('empty formatted rows do not count towards the limit', async () => {
   expect(
     (await readXlsx(await buildWorkbook(buildRowsXml(MAX_XLSX_ROWS + 2, ''))))[0].rows,

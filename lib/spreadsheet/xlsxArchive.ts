@@ -6,7 +6,16 @@ import {
   MAX_XLSX_GRID_CELLS,
   MAX_XLSX_ROWS,
 } from './limits';
-import { reportProgress, type ProgressListener } from './progress';
+import { reportProgress, reportProgressBeforeBlocking, type ProgressListener } from './progress';
+import { listMergedRanges, type MergedRange } from './xlsxMerges';
+import { convertFormattedNumbersToText, readNumberFormatters } from './xlsxNumberFormats';
+import { listSheetPaths, parseColumnNumber } from './xlsxXml';
+
+interface PreparedWorkbook {
+  archive: Uint8Array;
+  /** One list per sheet, in tab order. */
+  mergedRanges: MergedRange[][];
+}
 
 const XML_PART = /^xl\/.*\.(xml|rels)$/;
 const WORKSHEET_PART = /^xl\/worksheets\/[^/]+\.xml$/;
@@ -26,14 +35,6 @@ function assertExpandedSize(bytes: Uint8Array): void {
   if (expandedBytes > MAX_EXPANDED_BYTES) {
     throw new SpreadsheetError({ code: 'expandedTooLarge', limit: MAX_EXPANDED_MEGABYTES });
   }
-}
-
-function parseColumnNumber(letters: string): number {
-  let columnNumber = 0;
-  for (let index = 0; index < letters.length; index += 1) {
-    columnNumber = columnNumber * 26 + letters.charCodeAt(index) - 64;
-  }
-  return columnNumber;
 }
 
 /** Returns the size of the grid that the worksheet's values span; throws past the row limit. */
@@ -75,10 +76,14 @@ function convertErrorCellsToText(xml: string): string {
 export async function prepareXlsxArchive(
   bytes: Uint8Array,
   onProgress?: ProgressListener,
-): Promise<Uint8Array> {
+): Promise<PreparedWorkbook> {
+  await reportProgressBeforeBlocking(onProgress, 0);
   assertExpandedSize(bytes);
   const parts = unzipSync(bytes, { filter: ({ name }) => XML_PART.test(name) });
   const worksheets = Object.entries(parts).filter(([name]) => WORKSHEET_PART.test(name));
+  const readPart = (name: string): string => strFromU8(parts[name] ?? new Uint8Array());
+  const formatters = readNumberFormatters(readPart('xl/styles.xml'));
+  const rangesByPath = new Map<string, MergedRange[]>();
   let gridCellCount = 0;
   for (const [index, [name, content]] of worksheets.entries()) {
     await reportProgress(onProgress, (index + 1) / (worksheets.length + 1));
@@ -87,9 +92,17 @@ export async function prepareXlsxArchive(
     if (gridCellCount > MAX_XLSX_GRID_CELLS) {
       throw new SpreadsheetError({ code: 'gridTooLarge', limit: MAX_XLSX_GRID_CELLS });
     }
-    const convertedXml = convertErrorCellsToText(xml);
+    rangesByPath.set(name, listMergedRanges(xml));
+    const convertedXml = convertFormattedNumbersToText(convertErrorCellsToText(xml), formatters);
     if (convertedXml !== xml) parts[name] = strToU8(convertedXml);
   }
-  await reportProgress(onProgress, 1);
-  return zipSync(parts, { level: 0 });
+  await reportProgressBeforeBlocking(onProgress, 1);
+  const sheetPaths = listSheetPaths(
+    readPart('xl/workbook.xml'),
+    readPart('xl/_rels/workbook.xml.rels'),
+  );
+  return {
+    archive: zipSync(parts, { level: 0 }),
+    mergedRanges: sheetPaths.map((path) => rangesByPath.get(path) ?? []),
+  };
 }

@@ -91,6 +91,7 @@ export default {
     heading: 'Columns',
     matched: '{{matchedCount}} of {{columnCount}} used',
     sheet: 'Sheet',
+    otherSheets: 'Only this sheet is imported. Import each other sheet on its own afterwards.',
     headerRow: 'Headings',
     noHeaderRow: 'No headings',
     column: 'Column {{number}}',
@@ -113,6 +114,9 @@ export default {
     duplicateNotice_one: 'Row {{rows}} is already in the ledger or repeated, and is skipped.',
     duplicateNotice_other:
       '{{count, number}} records are already in the ledger or repeated, and are skipped (rows {{rows}}).',
+    nameOnlyNotice_one: 'Row {{rows}} has only a name. Check that it is not a heading or a note.',
+    nameOnlyNotice_other:
+      '{{count, number}} rows have only a name (rows {{rows}}). Check that they are not headings or notes.',
     sample: 'First to be added',
     noPrice: 'No price',
     confirm: 'Import {{records}}',
@@ -168,6 +172,11 @@ export default {
       '{{field}} “{{text}}” lost digits in the spreadsheet. Format the column as text and retype it.',
     extraCells: 'It has more cells than there are headings. Check for a stray separator.',
     captionRow: 'It looks like a title or a total',
+    otherColumns:
+      'Row {{causeRowNumber}} starts a table with other columns. Move that table to its own sheet.',
+    mergedCell: '{{field}} is merged with other rows. Give each row its own value.',
+    totalMismatch:
+      '{{field}} “{{text}}” is not quantity × unit price. Fix it, or leave that column out.',
     indivisibleTotal: '{{field}} “{{text}}” does not divide evenly by the quantity',
     rateForSameCurrency: 'It has the rate {{text}}, but its cost is in the selling currency',
     conflictingValue: '{{field}} “{{text}}” differs from another row of this order',
@@ -225,6 +234,7 @@ export default {
     note: 'Note',
     orderNumber: 'Order no.',
     sourceNumber: 'Original order no.',
+    orderId: 'Tallybox ID',
     orderDate: 'Date',
     customer: 'Customer',
     product: 'Product',

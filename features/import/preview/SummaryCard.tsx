@@ -14,16 +14,17 @@ import { listUnansweredRates, type ImportPreview } from '../../../lib/import/pre
 import { formatMoney } from '../../../lib/money/format';
 import { formatRecordCounts } from '../importText';
 
-const LISTED_DUPLICATE_COUNT = 8;
+const LISTED_ROW_COUNT = 8;
 
 function formatRowNumbers(rowNumbers: number[]): string {
-  const listed = rowNumbers.slice(0, LISTED_DUPLICATE_COUNT).join(', ');
-  return rowNumbers.length > LISTED_DUPLICATE_COUNT ? `${listed}…` : listed;
+  const listed = rowNumbers.slice(0, LISTED_ROW_COUNT).join(', ');
+  return rowNumbers.length > LISTED_ROW_COUNT ? `${listed}…` : listed;
 }
 
 export function SummaryCard({ preview }: { preview: ImportPreview }): ReactElement {
   const { t } = useTranslation();
-  const { kind, plan, rejectedRows, totals, lineCount, missingCostCount } = preview;
+  const { kind, plan, rejectedRows, totals, lineCount, missingCostCount, nameOnlyRowNumbers } =
+    preview;
   const counts = countPlannedRecords(plan);
   const duplicateCount = plan.duplicateRowNumbers.length;
   const otherRecords = formatRecordCounts({ ...counts, [kind]: 0 }, t);
@@ -79,6 +80,15 @@ export function SummaryCard({ preview }: { preview: ImportPreview }): ReactEleme
         <Notice
           tone="warning"
           message={t('import.preview.missingCost', { count: missingCostCount })}
+        />
+      )}
+      {nameOnlyRowNumbers.length > 0 && (
+        <Notice
+          tone="warning"
+          message={t('import.preview.nameOnlyNotice', {
+            count: nameOnlyRowNumbers.length,
+            rows: formatRowNumbers(nameOnlyRowNumbers),
+          })}
         />
       )}
       {duplicateCount > 0 && (
