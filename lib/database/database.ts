@@ -18,10 +18,12 @@ export interface Database {
   read<Result>(operation: Operation<Result>): Promise<Result>;
   /** Runs `operation` in one transaction, which is rolled back if it throws. */
   write<Result>(operation: Operation<Result>, options?: WriteOptions): Promise<Result>;
-  /** Runs `operation` with no transaction open, as ATTACH and file copies require. */
+  /** Runs `operation` with no transaction open, as ATTACH requires. */
   runExclusive<Result>(operation: (connection: SqlConnection) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
 }
+
+const PAGE_CACHE_KIB = 16_000;
 
 /** Configures `connection` and migrates it to the current schema. */
 export async function openDatabase(connection: SqlConnection): Promise<Database> {
@@ -29,6 +31,8 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
   await connection.execAsync(
     'PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;',
   );
+  // The default cache of 2 MB cannot hold the indexes that the totals of a search read repeatedly.
+  await connection.execAsync(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`);
   await applyMigrations(connection);
 
   let queueTail: Promise<unknown> = Promise.resolve();

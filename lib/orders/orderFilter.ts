@@ -75,7 +75,7 @@ function buildOrderConditions(filter: OrderFilter): SqlFragment[] {
   ];
 }
 
-function buildRangeConditions(
+export function buildRangeConditions(
   { filter, cursor }: OrderSelection,
   numberColumn: string,
 ): SqlFragment[] {

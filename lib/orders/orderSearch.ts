@@ -4,6 +4,7 @@ import { getFirstRow, joinFragments, type SqlFragment } from '../database/statem
 import { buildNameSearch, foldSearchText } from '../search/searchText';
 import {
   buildLimitClause,
+  buildRangeConditions,
   selectFilteredOrders,
   selectFromLines,
   selectFromOrders,
@@ -88,29 +89,63 @@ function selectByScan(selection: OrderSelection, candidates: SqlFragment): SqlFr
   };
 }
 
-/** Collects the numbers from covering indexes, so that each matching order is read only once. */
-function buildMatchedNumberCondition(searchText: string): SqlFragment {
-  const name = buildNameSearch(searchText).condition;
+/** Reads covering indexes only. It ignores the other conditions, and may repeat a number. */
+function selectMatchedNumbers(selection: OrderSelection): SqlFragment {
+  const searchText = selection.filter.searchText ?? '';
+  const { sql: nameSql, parameters } = buildNameSearch(searchText).condition;
   const reference = buildReferenceCondition(searchText);
-  return {
-    sql: `number IN (
-      SELECT number FROM orders WHERE contact_id IN (SELECT id FROM contacts WHERE ${name.sql})
-      UNION ALL SELECT order_number FROM order_lines
-        WHERE product_id IN (SELECT id FROM products WHERE ${name.sql})
-      UNION ALL SELECT number FROM orders WHERE ${reference.sql})`,
-    parameters: [...name.parameters, ...name.parameters, ...reference.parameters],
-  };
+  const range = buildRangeConditions(selection, 'number');
+  const branches = [
+    [
+      {
+        sql: `SELECT number FROM orders INDEXED BY orders_by_contact
+          WHERE contact_id IN (SELECT id FROM contacts WHERE ${nameSql})`,
+        parameters,
+      },
+      ...range,
+    ],
+    [
+      {
+        sql: `SELECT order_number FROM order_lines
+          WHERE product_id IN (SELECT id FROM products WHERE ${nameSql})`,
+        parameters,
+      },
+      ...range,
+    ],
+    [{ ...reference, sql: `SELECT number FROM orders WHERE ${reference.sql}` }],
+  ];
+  return joinFragments(
+    branches.map((branch) => joinFragments(branch, ' AND ')),
+    ' UNION ALL ',
+  );
+}
+
+async function hasFewerRows(
+  executor: SqlExecutor,
+  { sql, parameters }: SqlFragment,
+  limit: number,
+): Promise<boolean> {
+  const source = `SELECT 1 FROM (${sql}) LIMIT 1 OFFSET ${limit - 1}`;
+  return (await getFirstRow(executor, source, parameters)) === null;
 }
 
 /** Whether fewer than `limit` orders meet the conditions other than the search. */
-async function hasFewerCandidates(
+function hasFewerCandidates(
   executor: SqlExecutor,
   selection: OrderSelection,
   limit: number,
 ): Promise<boolean> {
-  const { sql, parameters } = selectFilteredOrders({ ...selection, limit: null });
-  const source = `SELECT 1 FROM (${sql}) LIMIT 1 OFFSET ${limit - 1}`;
-  return (await getFirstRow(executor, source, parameters)) === null;
+  return hasFewerRows(executor, selectFilteredOrders({ ...selection, limit: null }), limit);
+}
+
+/** Whether the query of `selectAllMatchingOrders` reads fewer than `FULL_SCAN_ORDER_COUNT` orders. */
+export async function hasFewMatches(executor: SqlExecutor, filter: OrderFilter): Promise<boolean> {
+  const selection = { filter, cursor: null, limit: null };
+  if (await hasFewerCandidates(executor, selection, FULL_SCAN_ORDER_COUNT)) return true;
+  return (
+    hasSearchText(filter) &&
+    hasFewerRows(executor, selectMatchedNumbers(selection), FULL_SCAN_ORDER_COUNT)
+  );
 }
 
 /** Builds a query for the `orderDate` and `number` of every order that matches `filter`, unsorted. */
@@ -123,8 +158,9 @@ export async function selectAllMatchingOrders(
   if (await hasFewerCandidates(executor, selection, FULL_SCAN_ORDER_COUNT)) {
     return selectByScan(selection, selectFilteredOrders(selection));
   }
+  const numbers = selectMatchedNumbers(selection);
   return selectFromOrders(selection, 'NOT INDEXED', [
-    buildMatchedNumberCondition(filter.searchText ?? ''),
+    { ...numbers, sql: `number IN (${numbers.sql})` },
   ]);
 }
 

@@ -3,6 +3,7 @@ import type { Database } from '../database/database';
 import { joinFragments, JSON_LIST, type SqlFragment } from '../database/statements';
 import type { LocalDate } from '../dates/localDate';
 import { buildFlagConditions, type OrderFilter } from './orderFilter';
+import { readPartitions } from './orderPartitions';
 import { hasSearchText, selectAllMatchingOrders } from './orderSearch';
 
 export interface CurrencySummary {
@@ -33,41 +34,56 @@ export interface SelectionTotals extends CurrencySummary {
 const CURRENT_CURRENCY_FIRST =
   'ORDER BY saleCurrency <> (SELECT sale_currency FROM ledger_settings), saleCurrency';
 
-/** Returns rows with `sale_currency`, `order_count` and `amount_due`, from a rollup if one fits. */
-async function selectSummarySource(
-  executor: SqlExecutor,
-  filter: OrderFilter,
-): Promise<SqlFragment> {
+/** `source` has the columns `sale_currency`, `order_count` and `amount_due`. */
+async function readSummary(executor: SqlExecutor, source: SqlFragment): Promise<OrderSummary> {
+  const currencies = await executor.getAllAsync<CurrencySummary>(
+    `SELECT sale_currency AS saleCurrency, sum(order_count) AS orderCount,
+       sum(amount_due) AS amountDue
+     FROM (${source.sql}) GROUP BY sale_currency ${CURRENT_CURRENCY_FIRST}`,
+    source.parameters,
+  );
+  return { orderCount: currencies.reduce((sum, row) => sum + row.orderCount, 0), currencies };
+}
+
+/** Returns null if `filter` has a condition that `order_flag_totals` lacks. */
+function selectRollupSource(filter: OrderFilter): SqlFragment | null {
   const { startDate, endDate, contactId, productId, boxId, missingCost } = filter;
   const fieldsOutsideRollup = [startDate, endDate, contactId, productId, boxId, missingCost];
-  if (hasSearchText(filter) || fieldsOutsideRollup.some(Boolean)) {
-    const matches = await selectAllMatchingOrders(executor, filter);
-    return {
-      sql: `SELECT sale_currency, 1 AS order_count, amount_due
-        FROM (${matches.sql}) AS matched CROSS JOIN orders USING (number)`,
-      parameters: matches.parameters,
-    };
-  }
+  if (hasSearchText(filter) || fieldsOutsideRollup.some(Boolean)) return null;
   const { sql, parameters } = joinFragments(buildFlagConditions(filter), ' AND ');
   const boxCondition = filter.unboxed ? 'AND NOT boxed' : '';
   return { sql: `SELECT * FROM order_flag_totals WHERE ${sql} ${boxCondition}`, parameters };
 }
 
-/** With a search text, dates, a contact, a product or a box, the cost grows with the match count. */
-export function summarizeOrders(
+async function summarizeMatches(executor: SqlExecutor, filter: OrderFilter): Promise<OrderSummary> {
+  const matches = await selectAllMatchingOrders(executor, filter);
+  return readSummary(executor, {
+    sql: `SELECT sale_currency, 1 AS order_count, amount_due
+      FROM (${matches.sql}) AS matched CROSS JOIN orders USING (number)`,
+    parameters: matches.parameters,
+  });
+}
+
+/**
+ * With a search text, dates, a contact, a product or a box, the cost grows with the match count,
+ * so the matches are read in partitions. `signal` stops that between two of them.
+ */
+export async function summarizeOrders(
   database: Database,
   filter: OrderFilter = {},
+  signal?: AbortSignal,
 ): Promise<OrderSummary> {
-  return database.read(async (executor) => {
-    const source = await selectSummarySource(executor, filter);
-    const currencies = await executor.getAllAsync<CurrencySummary>(
-      `SELECT sale_currency AS saleCurrency, sum(order_count) AS orderCount,
-         sum(amount_due) AS amountDue
-       FROM (${source.sql}) GROUP BY sale_currency ${CURRENT_CURRENCY_FIRST}`,
-      source.parameters,
-    );
-    return { orderCount: currencies.reduce((sum, row) => sum + row.orderCount, 0), currencies };
-  });
+  const rollupSource = selectRollupSource(filter);
+  if (rollupSource) return database.read((executor) => readSummary(executor, rollupSource));
+
+  const summaries = await readPartitions(database, filter, summarizeMatches, signal);
+  return database.read((executor) =>
+    readSummary(executor, {
+      sql: `SELECT value ->> 'saleCurrency' AS sale_currency, value ->> 'orderCount' AS order_count,
+        value ->> 'amountDue' AS amount_due FROM json_each(?)`,
+      parameters: [JSON.stringify(summaries.flatMap(({ currencies }) => currencies))],
+    }),
+  );
 }
 
 /** One element per sale currency with orders on `date`, the current sale currency first. */
