@@ -16,7 +16,7 @@ export interface ProductSales {
   missingCostCount: number;
 }
 
-// The IN lists supply the leading key columns, so both statements seek instead of scanning.
+// The IN lists supply the leading key columns, so the totals are found by seeks, not by a scan.
 export function getProductSales(database: Database, productId: string): Promise<ProductSales> {
   return database.read(async (executor) => {
     const totals = await executor.getAllAsync<ProductTotals>(
@@ -32,9 +32,9 @@ export function getProductSales(database: Database, productId: string): Promise<
     const { missingCostCount } = await getRequiredRow<{ missingCostCount: number }>(
       executor,
       `SELECT count(*) AS missingCostCount
-       FROM order_lines CROSS JOIN orders ON orders.number = order_lines.order_number
-       WHERE product_id = ? AND line_cost IS NULL AND deleted_at IS NULL
-         AND order_lines.order_date IN (SELECT order_date FROM missing_cost_day_totals)`,
+       FROM order_lines INDEXED BY order_lines_with_missing_cost
+       CROSS JOIN orders ON orders.number = order_lines.order_number
+       WHERE product_id = ? AND line_cost IS NULL AND deleted_at IS NULL`,
       [productId],
     );
     return { totals, missingCostCount };

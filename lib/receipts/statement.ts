@@ -99,7 +99,7 @@ async function readUnpaidOrders(
        WHERE order_id = unpaid.id) AS omittedLineCount
      FROM (SELECT id, number AS orderNumber, order_date AS orderDate, sale_total AS total,
          paid_total AS paidTotal, amount_due AS amountDue, count(*) OVER () AS unpaidOrderCount
-       FROM orders INDEXED BY orders_by_contact
+       FROM orders INDEXED BY orders_with_amount_due
        WHERE contact_id = ? AND sale_currency = ? AND amount_due > 0 AND deleted_at IS NULL
        ORDER BY order_date DESC, number DESC LIMIT ${MAX_STATEMENT_ORDER_COUNT}) AS unpaid
      ORDER BY orderDate, orderNumber`,

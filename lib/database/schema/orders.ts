@@ -70,6 +70,7 @@ export const ORDERS_SCHEMA: SchemaModule = {
     CREATE INDEX orders_by_contact ON orders (contact_id, order_date);
     CREATE INDEX orders_by_box ON orders (box_id, order_date);
     CREATE INDEX orders_with_missing_cost ON orders (order_date) WHERE missing_cost_count > 0;
+    CREATE INDEX orders_with_amount_due ON orders (contact_id, order_date) WHERE amount_due > 0;
     CREATE INDEX orders_by_deletion ON orders (deleted_at) WHERE deleted_at IS NOT NULL;
     CREATE INDEX orders_by_tracking_key ON orders (${TRACKING_KEY})
       WHERE tracking_number IS NOT NULL;
@@ -99,6 +100,8 @@ export const ORDERS_SCHEMA: SchemaModule = {
       PRIMARY KEY (order_id, position)
     ) STRICT;
     CREATE INDEX order_lines_by_product ON order_lines (product_id, order_date, order_number);
+    CREATE INDEX order_lines_with_missing_cost ON order_lines (product_id, order_number)
+      WHERE line_cost IS NULL;
 
     CREATE TABLE payments (
       id TEXT PRIMARY KEY,
