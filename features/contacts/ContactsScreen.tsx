@@ -5,18 +5,14 @@ import { FloatingButton } from '../../components/FloatingButton';
 import { SearchField } from '../../components/form/SearchField';
 import { Screen } from '../../components/layout/Screen';
 import { Column } from '../../components/layout/Stack';
-import { showMenu, type MenuItem } from '../../components/overlays/menuStore';
 import { PagedList } from '../../components/PagedList';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useLedgerQuery, usePagedLedgerQuery } from '../../hooks/useLedgerQuery';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
-import type { Contact } from '../../lib/contacts/contact';
 import { countContacts, listContacts, type ContactFilter } from '../../lib/contacts/contactQueries';
-import { describeContactKind } from './describeContactKind';
 import { ContactCard } from './list/ContactCard';
 import { ContactFilterBar } from './list/ContactFilterBar';
 import { ContactsEmptyState } from './list/ContactsEmptyState';
-import { useContactActions } from './useContactActions';
 
 const INITIAL_FILTER: Required<ContactFilter> = {
   kind: 'customer',
@@ -28,7 +24,6 @@ const INITIAL_FILTER: Required<ContactFilter> = {
 export function ContactsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { buildMenuItems } = useContactActions();
   const [filter, setFilter] = useState(INITIAL_FILTER);
   const query = usePagedLedgerQuery(['contacts', filter], (database, cursor: number | null) =>
     listContacts(database, filter, cursor),
@@ -37,31 +32,6 @@ export function ContactsScreen(): ReactElement {
 
   function changeFilter(changes: ContactFilter): void {
     setFilter((current) => ({ ...current, ...changes }));
-  }
-
-  function openContactMenu(contact: Contact): void {
-    const contactId = contact.id;
-    const items: MenuItem[] = [
-      {
-        label: t('common.edit'),
-        icon: 'create-outline',
-        tone: 'info',
-        onPress: () => navigation.navigate('ContactEditor', { contactId }),
-      },
-    ];
-    if (!contact.archived) {
-      items.unshift({
-        label: t('contacts.actions.newOrder'),
-        icon: 'add',
-        tone: 'success',
-        onPress: () => navigation.navigate('OrderEditor', { contactId }),
-      });
-    }
-    showMenu({
-      title: contact.name,
-      subtitle: describeContactKind(contact, t),
-      items: [...items, ...buildMenuItems(contact)],
-    });
   }
 
   return (
@@ -105,13 +75,7 @@ export function ContactsScreen(): ReactElement {
         resetKey={filter}
         keyExtractor={(contact) => contact.id}
         empty={<ContactsEmptyState filter={filter} onChange={changeFilter} />}
-        renderItem={({ item: contact }) => (
-          <ContactCard
-            contact={contact}
-            onPress={() => navigation.navigate('ContactDetail', { contactId: contact.id })}
-            onLongPress={() => openContactMenu(contact)}
-          />
-        )}
+        renderItem={({ item: contact }) => <ContactCard contact={contact} />}
       />
       <FloatingButton
         label={t(`contacts.editor.newTitle.${filter.kind}`)}

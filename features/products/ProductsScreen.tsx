@@ -4,29 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { FloatingButton } from '../../components/FloatingButton';
 import { SearchField } from '../../components/form/SearchField';
 import { Screen } from '../../components/layout/Screen';
-import { showMenu, type MenuItem } from '../../components/overlays/menuStore';
 import { PagedList } from '../../components/PagedList';
 import { NoMatchState } from '../../components/states/NoMatchState';
-import { useCopyText } from '../../hooks/useCopyText';
 import { useLedgerQuery, usePagedLedgerQuery } from '../../hooks/useLedgerQuery';
 import { useSettings } from '../../hooks/useSettings';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
-import { formatMoney } from '../../lib/money/format';
-import { getPriceForLevel } from '../../lib/products/pricing';
-import { RETAIL_LEVEL, type PriceLevel, type Product } from '../../lib/products/product';
+import { RETAIL_LEVEL, type PriceLevel } from '../../lib/products/product';
 import { countProducts, listProducts } from '../../lib/products/productQueries';
 import { useDefaultRates } from '../rates/useDefaultRates';
 import { ProductCard } from './list/ProductCard';
 import { ProductFilterBar } from './list/ProductFilterBar';
 import { ProductsEmptyState } from './list/ProductsEmptyState';
-import { useProductActions } from './useProductActions';
 
 export function ProductsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const copyText = useCopyText();
   const { saleCurrency } = useSettings();
-  const { buildMenuItems } = useProductActions();
   const [searchText, setSearchText] = useState('');
   const [archived, setArchived] = useState(false);
   const [level, setLevel] = useState<PriceLevel>(RETAIL_LEVEL);
@@ -37,28 +30,6 @@ export function ProductsScreen(): ReactElement {
     (database, cursor: number | null) => listProducts(database, { searchText, archived }, cursor),
   );
   const { data: counts } = useLedgerQuery(['productCounts'], countProducts);
-
-  function openProductMenu(product: Product): void {
-    const items: MenuItem[] = [
-      {
-        label: t('common.edit'),
-        icon: 'create-outline',
-        onPress: () => navigation.navigate('ProductEditor', { productId: product.id }),
-      },
-    ];
-    const { price } = getPriceForLevel(product, level);
-    if (price !== null) {
-      const quote = `${product.name} ${formatMoney(price, saleCurrency)}`;
-      items.push({
-        label: t('products.actions.copyQuote'),
-        description: quote,
-        icon: 'chatbubble-outline',
-        tone: 'success',
-        onPress: () => copyText(quote),
-      });
-    }
-    showMenu({ title: product.name, items: [...items, ...buildMenuItems(product)] });
-  }
 
   return (
     <Screen
@@ -109,14 +80,7 @@ export function ProductsScreen(): ReactElement {
           )
         }
         renderItem={({ item: product }) => (
-          <ProductCard
-            product={product}
-            level={level}
-            rates={rates}
-            saleCurrency={saleCurrency}
-            onPress={() => navigation.navigate('ProductDetail', { productId: product.id })}
-            onLongPress={() => openProductMenu(product)}
-          />
+          <ProductCard product={product} level={level} rates={rates} saleCurrency={saleCurrency} />
         )}
       />
       <FloatingButton

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -9,13 +9,13 @@ import { Text } from '../../../components/Text';
 import { Avatar } from '../../../components/Tile';
 import { TOUCH_TARGET } from '../../../constants/theme';
 import { useDateFormat } from '../../../hooks/useDateFormat';
+import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import type { ContactTotals, ContactWithTotals } from '../../../lib/contacts/contact';
 import { describeBalance } from '../describeBalance';
+import { useContactMenu } from './useContactMenu';
 
 interface ContactCardProps {
   contact: ContactWithTotals;
-  onPress: () => void;
-  onLongPress: () => void;
 }
 
 function Balances({ totals }: { totals: ContactTotals[] }): ReactElement {
@@ -43,13 +43,18 @@ function Balances({ totals }: { totals: ContactTotals[] }): ReactElement {
   );
 }
 
-export function ContactCard({ contact, ...pressProps }: ContactCardProps): ReactElement {
+export const ContactCard = memo(function ContactCard({ contact }: ContactCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatDay } = useDateFormat();
+  const navigation = useStackNavigation();
+  const openContactMenu = useContactMenu();
   const { name, agentLevel, lastOrderDate, totals } = contact;
   const orderCount = totals.reduce((sum, currencyTotals) => sum + currencyTotals.orderCount, 0);
   return (
-    <PressableCard {...pressProps}>
+    <PressableCard
+      onPress={() => navigation.navigate('ContactDetail', { contactId: contact.id })}
+      onLongPress={() => openContactMenu(contact)}
+    >
       <Row gap={12} align="flex-start">
         <Avatar name={name} />
         <Row grow wrap gap={6} style={styles.details}>
@@ -73,7 +78,7 @@ export function ContactCard({ contact, ...pressProps }: ContactCardProps): React
       </Row>
     </PressableCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   details: { minHeight: TOUCH_TARGET, alignContent: 'center' },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -7,38 +7,42 @@ import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/layout/Stack';
 import { ProductPhoto } from '../../../components/ProductPhoto';
 import { Text } from '../../../components/Text';
+import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { formatMoney } from '../../../lib/money/format';
 import { convertPurchasePrice, getPriceForLevel } from '../../../lib/products/pricing';
 import type { PriceLevel, Product } from '../../../lib/products/product';
 import type { DefaultRate } from '../../../lib/rates/rates';
 import { MarginBadge } from '../MarginBadge';
 import { describePrice, describePriceLevel, describePurchasePrice } from '../productText';
+import { useProductMenu } from './useProductMenu';
 
 interface ProductCardProps {
   product: Product;
   level: PriceLevel;
   rates: readonly DefaultRate[];
   saleCurrency: string;
-  onPress: () => void;
-  onLongPress: () => void;
 }
 
 const PHOTO_SIZE = 68;
 
 /** A product's cost beside its price at `level`. */
-export function ProductCard({
+export const ProductCard = memo(function ProductCard({
   product,
   level,
   rates,
   saleCurrency,
-  ...pressProps
 }: ProductCardProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const openProductMenu = useProductMenu(level, saleCurrency);
   const { price, retailFallback } = getPriceForLevel(product, level);
   const cost = convertPurchasePrice(product, rates, saleCurrency);
   const isConverted = product.purchasePrice !== null && product.purchaseCurrency !== saleCurrency;
   return (
-    <PressableCard {...pressProps}>
+    <PressableCard
+      onPress={() => navigation.navigate('ProductDetail', { productId: product.id })}
+      onLongPress={() => openProductMenu(product)}
+    >
       <Row gap={12} align="flex-start">
         <ProductPhoto name={product.name} photoKey={product.photoKey} size={PHOTO_SIZE} />
         <Column grow gap={4} justify="space-between" style={styles.details}>
@@ -97,7 +101,7 @@ export function ProductCard({
       </Row>
     </PressableCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   details: { minHeight: PHOTO_SIZE },
