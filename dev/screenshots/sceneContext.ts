@@ -20,12 +20,7 @@ export function createSceneContext(page: Page, language: Language): SceneContext
       await findPressable(page, name).click();
       await waitUntilStable(page);
     },
-    fill: (label, text) =>
-      page
-        .getByRole('textbox', { name: label })
-        .or(page.getByRole('searchbox', { name: label }))
-        .last()
-        .fill(text),
+    fill: (label, text) => findField(page, label).fill(text),
     queryLedger: (sql, parameters) => queryLedger(page, sql, parameters),
     setReadFault: (fault) =>
       page.evaluate((value) => tallyboxDev.services.databases.setReadFault(value), fault),
@@ -35,8 +30,15 @@ export function createSceneContext(page: Page, language: Language): SceneContext
   };
 }
 
+export function findField(page: Page, label: string): Locator {
+  return page
+    .getByRole('textbox', { name: label })
+    .or(page.getByRole('searchbox', { name: label }))
+    .last();
+}
+
 /** Sheets and dialogs come last in the document, so the last match is the topmost. */
-function findPressable(page: Page, name: string | RegExp): Locator {
+export function findPressable(page: Page, name: string | RegExp): Locator {
   return PRESSABLE_ROLES.reduce(
     (locator, role) => locator.or(page.getByRole(role, { name })),
     page.getByRole('button', { name }),

@@ -14,11 +14,16 @@ export interface OpenAppOptions {
   beforeStart?: () => Promise<void>;
 }
 
-/** Loads the preview without the dev control, and waits until the app has started. */
-export async function openApp(page: Page, options: OpenAppOptions = {}): Promise<void> {
+/** Loads the preview without the dev control. The app waits for `tallyboxDev.start()`. */
+export async function loadApp(page: Page, path = '/'): Promise<void> {
   const query = new URLSearchParams({ manualStart: '', serverUrl: SERVER_URL });
-  await page.goto(`${PREVIEW_URL}${options.path ?? '/'}?${query}`);
+  await page.goto(`${PREVIEW_URL}${path}?${query}`);
   await page.waitForFunction(() => 'tallyboxDev' in globalThis);
+}
+
+/** Loads the preview and waits until the app has started. */
+export async function openApp(page: Page, options: OpenAppOptions = {}): Promise<void> {
+  await loadApp(page, options.path);
   if (options.ledger) {
     await page.evaluate((ledger) => tallyboxDev.loadLedger(ledger), options.ledger);
   }
