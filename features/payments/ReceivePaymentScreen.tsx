@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
+import { Notice } from '../../components/Notice';
 import { EmptyState } from '../../components/states/EmptyState';
 import { QueryFallback } from '../../components/states/QueryFallback';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -36,9 +37,13 @@ function ReceivePayment({ contact, orders, saleCurrency }: ReceivePaymentProps):
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const writeLedger = useLedgerWrite();
-  const amountDue =
-    contact.totals.find((totals) => totals.saleCurrency === saleCurrency)?.amountDue ?? 0;
-  const { form, typedAmount, submitPayment } = usePaymentForm(saleCurrency, amountDue);
+  const {
+    amountDue = 0,
+    credit = 0,
+    balance = 0,
+  } = contact.totals.find((totals) => totals.saleCurrency === saleCurrency) ?? {};
+  // A statement asks for the balance, which is the amount due less any credit.
+  const { form, typedAmount, submitPayment } = usePaymentForm(saleCurrency, balance);
   const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
 
   function savePayment(): Promise<void> {
@@ -69,6 +74,9 @@ function ReceivePayment({ contact, orders, saleCurrency }: ReceivePaymentProps):
       <Card title={t('payments.payment.name')}>
         <PaymentFields form={form} currency={saleCurrency} />
       </Card>
+      {credit > 0 && amountDue > 0 && (
+        <Notice message={t('payments.creditHint', { amount: formatMoney(credit, saleCurrency) })} />
+      )}
       <SplitPreview allocations={splitPayment(typedAmount, orders)} currency={saleCurrency} />
     </ScrollScreen>
   );

@@ -75,3 +75,39 @@ test('one payment settles the oldest orders as its preview shows', async () => {
   expect(await getOrder(database, olderOrder.id)).toMatchObject({ paid: true });
   expect(await getOrder(database, newerOrder.id)).toMatchObject({ amountDue: 7000 });
 });
+
+/** Opens a contact who overpaid one order by 20.00 and owes 100.00 on another. */
+async function openContactWithCredit() {
+  const { services, database } = await createTestDevice();
+  const { id, contactId } = await addOrder(database, { orderDate: '2026-03-01' });
+  await addPayment(database, { orderId: id, amount: 12_000 });
+  const unpaidOrder = await addOrder(database, { contactId, orderDate: '2026-03-02' });
+  await renderApp(services);
+  await navigate('ContactDetail', { contactId });
+  return { readUnpaidOrder: () => getOrder(database, unpaidOrder.id) };
+}
+
+test('Receive payment suggests the balance that the statement asks for', async () => {
+  await openContactWithCredit();
+  await press('Receive payment');
+  expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('80.00');
+});
+
+test("a contact's credit is applied to the unpaid orders", async () => {
+  const { readUnpaidOrder } = await openContactWithCredit();
+  await press('Use credit');
+  await screen.findByText('¥20.00 of credit used');
+  expect((await readUnpaidOrder()).amountDue).toBe(8000);
+});
+
+test('a contact who owes in two currencies can pay in either', async () => {
+  const { services, database } = await createTestDevice();
+  const { contactId } = await addOrder(database);
+  const dollarOrder = await addOrder(database, { contactId, saleCurrency: 'USD' });
+  await renderApp(services);
+  await navigate('ContactDetail', { contactId });
+  await press('Receive payment');
+  await press(/^USD/);
+  await press('Save payment');
+  await waitFor(async () => expect((await getOrder(database, dollarOrder.id)).paid).toBe(true));
+});

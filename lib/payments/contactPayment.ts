@@ -49,21 +49,22 @@ export function splitPayment(amount: number, orders: readonly PayableOrder[]): P
 }
 
 /** Returns the orders with an amount due, oldest first, or the newest order if nothing is due. */
-async function readPayableOrders(
+export async function readPayableOrders(
   executor: SqlExecutor,
   { contactId, saleCurrency }: Pick<ContactPaymentInput, 'contactId' | 'saleCurrency'>,
 ): Promise<PayableOrder[]> {
-  const source = `SELECT id AS orderId, number AS orderNumber, order_date AS orderDate,
-      amount_due AS amountDue
-    FROM orders INDEXED BY orders_by_contact
-    WHERE contact_id = ? AND sale_currency = ? AND deleted_at IS NULL`;
+  const selection = `SELECT id AS orderId, number AS orderNumber, order_date AS orderDate,
+    amount_due AS amountDue FROM orders`;
+  const condition = 'contact_id = ? AND sale_currency = ? AND deleted_at IS NULL';
   const unpaidOrders = await executor.getAllAsync<PayableOrder>(
-    `${source} AND amount_due > 0 ORDER BY order_date, number`,
+    `${selection} INDEXED BY orders_with_amount_due
+     WHERE ${condition} AND amount_due > 0 ORDER BY order_date, number`,
     [contactId, saleCurrency],
   );
   if (unpaidOrders.length > 0) return unpaidOrders;
   return executor.getAllAsync<PayableOrder>(
-    `${source} ORDER BY order_date DESC, number DESC LIMIT 1`,
+    `${selection} INDEXED BY orders_by_contact
+     WHERE ${condition} ORDER BY order_date DESC, number DESC LIMIT 1`,
     [contactId, saleCurrency],
   );
 }

@@ -7,6 +7,11 @@ export default {
   credit: 'Credit',
   dueAfter: 'Still due after this',
   creditAfter: 'Credit after this',
+  useCredit: 'Use credit',
+  creditUsed: '{{amount}} of credit used',
+  creditNote: 'Credit moved between orders',
+  creditHint:
+    '{{amount}} was overpaid on other orders. “Use credit” on the contact puts it toward what is still due.',
   amount: 'Amount',
   date: 'Date',
   note: 'Note',

@@ -9,12 +9,13 @@ import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { Notice } from '../../../components/Notice';
 import { showMenu } from '../../../components/overlays/menuStore';
 import { EmptyState } from '../../../components/states/EmptyState';
+import { NotFoundState } from '../../../components/states/NotFoundState';
 import { QueryFallback } from '../../../components/states/QueryFallback';
 import { useLedgerQuery } from '../../../hooks/useLedgerQuery';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { getContact } from '../../../lib/contacts/contactQueries';
+import { formatMoney } from '../../../lib/money/format';
 import { OrderList } from '../../orders/list/OrderList';
-import { ContactNotFound } from '../ContactNotFound';
 import { describeContactKind } from '../describeContactKind';
 import { useContactActions } from '../useContactActions';
 import { ContactDetailsCard } from './ContactDetailsCard';
@@ -35,12 +36,27 @@ export function ContactDetailScreen({
   if (!contact || query.isError) {
     return (
       <ScrollScreen title={t('contacts.detail.title')}>
-        {contact === null ? <ContactNotFound /> : <QueryFallback query={query} rowCount={3} />}
+        {contact === null ? (
+          <NotFoundState record="contact" />
+        ) : (
+          <QueryFallback query={query} rowCount={3} />
+        )}
       </ScrollScreen>
     );
   }
 
-  const dueCurrency = contact.totals.find(({ amountDue }) => amountDue > 0)?.saleCurrency;
+  const dueTotals = contact.totals.filter(({ amountDue }) => amountDue > 0);
+
+  function receivePayment(): void {
+    const items = dueTotals.map(({ saleCurrency: currency, amountDue }) => ({
+      label: currency,
+      description: t('orders.detail.amountDue', { amount: formatMoney(amountDue, currency) }),
+      onPress: () => navigation.navigate('ReceivePayment', { contactId, currency }),
+    }));
+    if (items.length > 1) showMenu({ title: t('contacts.detail.receivePayment'), items });
+    else items[0]?.onPress();
+  }
+
   return (
     <Screen
       title={contact.name}
@@ -60,14 +76,12 @@ export function ContactDetailScreen({
       ]}
       footer={
         <>
-          {dueCurrency !== undefined && (
+          {dueTotals.length > 0 && (
             <Button
               grow
               variant="secondary"
               label={t('contacts.detail.receivePayment')}
-              onPress={() =>
-                navigation.navigate('ReceivePayment', { contactId, currency: dueCurrency })
-              }
+              onPress={receivePayment}
             />
           )}
           {contact.archived ? (

@@ -7,9 +7,12 @@ import { ListRow } from '../../../components/ListRow';
 import { MetricRow } from '../../../components/MetricRow';
 import { Notice } from '../../../components/Notice';
 import { getProfitColor } from '../../../components/ProfitText';
+import { useLedgerWrite } from '../../../hooks/useLedgerWrite';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import type { ContactTotals } from '../../../lib/contacts/contact';
 import { formatMoney } from '../../../lib/money/format';
+import { applyContactCredit } from '../../../lib/payments/contactCredit';
+import { revertPaymentChange } from '../../../lib/payments/payments';
 import { describeBalance } from '../describeBalance';
 
 /** A contact's totals in one sale currency, and the way to that currency's statement. */
@@ -23,6 +26,16 @@ export function ContactTotalsCard({
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { saleCurrency: currency, orderCount, sale, profit, paidTotal, amountDue, credit } = totals;
+  const writeLedger = useLedgerWrite();
+
+  function applyCredit(): Promise<unknown> {
+    const input = { contactId, saleCurrency: currency, note: t('payments.creditNote') };
+    return writeLedger((database) => applyContactCredit(database, input), {
+      message: ({ amount }) => t('payments.creditUsed', { amount: formatMoney(amount, currency) }),
+      undo: revertPaymentChange,
+    });
+  }
+
   return (
     <Card>
       <MetricRow
@@ -42,6 +55,7 @@ export function ContactTotalsCard({
             amountDue: formatMoney(amountDue, currency),
             credit: formatMoney(credit, currency),
           })}
+          action={{ label: t('payments.useCredit'), onPress: applyCredit }}
         />
       )}
       <Divider />
