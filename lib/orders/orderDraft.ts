@@ -3,6 +3,7 @@ import { createId } from '../database/id';
 import { getToday, type LocalDate } from '../dates/localDate';
 import { formatAmountInput } from '../money/format';
 import type { PriceLevel } from '../products/product';
+import { findDefaultRate, type DefaultRate } from '../rates/rates';
 import type { PrefilledLine } from './linePrefill';
 import { ORDER_DEFAULTS, type OrderInput, type OrderLineInput } from './order';
 import type { PaidSwitch } from './saveOrder';
@@ -142,25 +143,45 @@ export function buildEmptyDraft(saleCurrency: string, contact: Contact | null): 
   return buildOrderDraft(input, { contact, photoKeys: [], baseUpdatedAt: null });
 }
 
-/** Takes prices, costs and rates from `currentLines`, and keeps typed quantities and variants. */
+/** Fills each blank rate from `defaultRates`. No saved cost depends on a blank rate. */
+export function fillBlankRates(
+  draft: OrderDraft,
+  defaultRates: readonly DefaultRate[],
+): OrderDraft {
+  const rates = { ...draft.rates };
+  for (const { purchaseCurrency } of draft.lines) {
+    rates[purchaseCurrency] ||=
+      findDefaultRate(defaultRates, purchaseCurrency, draft.saleCurrency) ?? '';
+  }
+  return { ...draft, rates };
+}
+
+/**
+ * Takes prices, costs and rates from `currentLines`, and keeps typed quantities and variants. A line
+ * that has been moved to another price level keeps its price, which is already the current one.
+ */
 export function applyCurrentPrices(
   draft: OrderDraft,
   currentLines: readonly OrderLineInput[],
 ): OrderDraft {
   const rates = { ...draft.rates };
   const lines = draft.lines.map((line) => {
-    const candidates = currentLines.filter(
-      (other) => other.productId === line.productId && other.priceLevel === line.priceLevel,
-    );
-    const currentLine = candidates.find((other) => other.variant === line.variant) ?? candidates[0];
+    const candidates = currentLines.filter((other) => other.productId === line.productId);
+    const sameLevelLines = candidates.filter((other) => other.priceLevel === line.priceLevel);
+    const currentLine =
+      sameLevelLines.find((other) => other.variant === line.variant) ??
+      sameLevelLines[0] ??
+      candidates[0];
     if (!currentLine) return line;
     rates[currentLine.purchaseCurrency] =
       currentLine.exchangeRate ?? rates[currentLine.purchaseCurrency] ?? '';
-    return {
-      ...buildDraftLine(currentLine, draft.saleCurrency, line.photoKey),
-      quantity: line.quantity,
-      variant: line.variant,
-    };
+    const { unitSale, retailFallback, unitCost, purchaseCurrency } = buildDraftLine(
+      currentLine,
+      draft.saleCurrency,
+      line.photoKey,
+    );
+    const price = sameLevelLines.length > 0 ? { unitSale, retailFallback } : {};
+    return { ...line, ...price, unitCost, purchaseCurrency, ownRate: null };
   });
   return { ...draft, lines, rates };
 }

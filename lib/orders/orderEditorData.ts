@@ -8,7 +8,13 @@ import { getOrderCopy, type CurrentPricesOffer } from './copyOrder';
 import { getOrder } from './getOrder';
 import type { PrefillContext } from './linePrefill';
 import type { Order } from './order';
-import { buildDraftContact, buildEmptyDraft, buildOrderDraft, type OrderDraft } from './orderDraft';
+import {
+  buildDraftContact,
+  buildEmptyDraft,
+  buildOrderDraft,
+  fillBlankRates,
+  type OrderDraft,
+} from './orderDraft';
 
 /** What the editor opens. With no field set, it is a new order. */
 export interface OrderEditorSource {
@@ -87,6 +93,7 @@ export async function loadOrderEditorData(
   const rates = await listDefaultRates(database);
   return {
     ...origin,
+    draft: fillBlankRates(origin.draft, rates),
     prefillContext: { saleCurrency: origin.draft.saleCurrency, currentSaleCurrency, rates },
   };
 }

@@ -33,6 +33,9 @@ export async function writeOrder(
   await readRequiredContact(executor, input.contactId);
   await assertProductsExist(executor, input);
   const order = { ...input, statusId: await findStatusId(executor, input.statusId) };
+  // The switch was turned off at the saved total. At a higher one the order would no longer be paid,
+  // and its settlement would stay.
+  if (paidSwitch === 'off') await switchOrdersPaid(executor, [input.id], false);
   const savedOrder = await readOrder(executor, input.id);
   if (savedOrder) {
     await updateOrder(executor, order, savedOrder);

@@ -7,7 +7,9 @@ import { getRateError } from '../../../components/form/fieldErrors';
 import { FormAmountField } from '../../../components/form/FormAmountField';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { isRateFarFromLast, parseRate } from '../../../lib/money/rate';
+import { isFeeTooLarge } from '../../../lib/orders/draftLimits';
 import type { PrefillContext } from '../../../lib/orders/linePrefill';
+import type { OrderDraft } from '../../../lib/orders/orderDraft';
 import { parseOrderDraft } from '../../../lib/orders/parseOrderDraft';
 import { calculateOrderTotals } from '../../../lib/orders/totals';
 import { findDefaultRate } from '../../../lib/rates/rates';
@@ -63,12 +65,25 @@ export function FeesCard({ form, prefillContext }: FeesCardProps): ReactElement 
       ),
   });
   const feeProps = { control, currency: saleCurrency, layout: 'inline' } as const;
+
+  function getTotalError(
+    draft: OrderDraft,
+    field: 'shippingFee' | 'otherFees',
+  ): string | undefined {
+    return isFeeTooLarge(draft, field) ? t('errors.ledger.totalTooLarge') : undefined;
+  }
+
   return (
     <Card title={t('orders.editor.feesTitle')} gap={8}>
       {foreignCurrencies.map((currency) => (
         <RateField key={currency} form={form} prefillContext={prefillContext} currency={currency} />
       ))}
-      <FormAmountField {...feeProps} name="shippingFee" label={t('orders.shippingCharged')} />
+      <FormAmountField
+        {...feeProps}
+        name="shippingFee"
+        label={t('orders.shippingCharged')}
+        validateAmount={(_, draft) => getTotalError(draft, 'shippingFee')}
+      />
       <FormAmountField
         {...feeProps}
         name="discount"
@@ -79,7 +94,12 @@ export function FeesCard({ form, prefillContext }: FeesCardProps): ReactElement 
             : undefined
         }
       />
-      <FormAmountField {...feeProps} name="otherFees" label={t('orders.otherFees')} />
+      <FormAmountField
+        {...feeProps}
+        name="otherFees"
+        label={t('orders.otherFees')}
+        validateAmount={(_, draft) => getTotalError(draft, 'otherFees')}
+      />
     </Card>
   );
 }

@@ -15,6 +15,7 @@ import { useLedgerQuery } from '../../../hooks/useLedgerQuery';
 import { useServices } from '../../../hooks/useServices';
 import { useSettings } from '../../../hooks/useSettings';
 import { createId } from '../../../lib/database/id';
+import { isLineSumTooLarge } from '../../../lib/orders/draftLimits';
 import { prefillLine, type PrefillContext } from '../../../lib/orders/linePrefill';
 import { MAX_LINE_COUNT } from '../../../lib/orders/order';
 import { buildDraftLine } from '../../../lib/orders/orderDraft';
@@ -51,6 +52,7 @@ export function ItemsCard({
     rules: {
       required: t('errors.ledger.linesRequired'),
       maxLength: { value: MAX_LINE_COUNT, message: t('errors.ledger.tooManyLines') },
+      validate: (_, draft) => !isLineSumTooLarge(draft) || t('errors.ledger.totalTooLarge'),
     },
   });
   const error = useFormState({ control: form.control, name: 'lines', exact: true }).errors.lines

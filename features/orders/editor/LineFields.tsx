@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -15,6 +15,8 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { TEXT_LIMITS } from '../../../lib/database/validation';
 import { MAX_QUANTITY, parseQuantity } from '../../../lib/money/quantity';
+import { isLineTotalTooLarge } from '../../../lib/orders/draftLimits';
+import type { OrderDraft } from '../../../lib/orders/orderDraft';
 import { describePriceLevel } from '../../products/productText';
 import { formatLineName } from '../orderText';
 import type { OrderForm } from './orderForm';
@@ -64,9 +66,21 @@ export const LineFields = memo(function LineFields({
     name: `lines.${index}.quantity`,
     rules: { validate: (text) => getQuantityError(t, text) },
   });
+  // The decimals that the cost may have depend on its currency.
+  const validatedCurrency = useRef(purchaseCurrency);
+  useEffect(() => {
+    if (validatedCurrency.current === purchaseCurrency) return;
+    validatedCurrency.current = purchaseCurrency;
+    void form.trigger(`lines.${index}.unitCost`);
+  }, [form, index, purchaseCurrency]);
+
   const lineName = formatLineName({ name, variant: variant.field.value });
   const isSingleItem = stepQuantity(quantity, -1) === '0';
   const levelColor = retailFallback ? 'warning' : 'muted';
+
+  function getTotalError(draft: OrderDraft, field: 'unitSale' | 'unitCost'): string | undefined {
+    return isLineTotalTooLarge(draft, index, field) ? t('errors.ledger.totalTooLarge') : undefined;
+  }
 
   return (
     <Column gap={8}>
@@ -115,6 +129,7 @@ export const LineFields = memo(function LineFields({
           label={t('common.cost')}
           aria-label={t('orders.editor.costOf', { name: lineName })}
           currency={purchaseCurrency}
+          validateAmount={(_, draft) => getTotalError(draft, 'unitCost')}
         />
         <FormAmountField
           control={control}
@@ -125,6 +140,7 @@ export const LineFields = memo(function LineFields({
           label={t('common.price')}
           aria-label={t('orders.editor.priceOf', { name: lineName })}
           currency={form.getValues('saleCurrency')}
+          validateAmount={(_, draft) => getTotalError(draft, 'unitSale')}
         />
       </FieldPair>
     </Column>

@@ -9,6 +9,7 @@ import { formatMoney } from '../../../lib/money/format';
 import { calculateMargin, formatPercent } from '../../../lib/money/percent';
 import type { OrderForm } from './orderForm';
 import { useLiveTotals } from './useLiveTotals';
+import { useTotalsValidation } from './useTotalsValidation';
 
 /** The total and profit in the editor's footer. A profit that would be wrong is not shown. */
 export function LiveTotals({
@@ -20,6 +21,7 @@ export function LiveTotals({
 }): ReactElement {
   const { t } = useTranslation();
   const { sale, cost, profit, violation, missingCostCount } = useLiveTotals(form, boxShare);
+  useTotalsValidation(form, violation);
   const currency = form.getValues('saleCurrency');
   const isSaleValid = violation === null || violation === 'rateRequired';
 

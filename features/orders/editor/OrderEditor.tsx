@@ -6,7 +6,7 @@ import { Button } from '../../../components/Button';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { Notice } from '../../../components/Notice';
 import { requestDate } from '../../../components/overlays/dateStore';
-import { requestChoice } from '../../../components/overlays/dialogStore';
+import { requestChoice, requestConfirmation } from '../../../components/overlays/dialogStore';
 import { hideToast, showToast } from '../../../components/overlays/toastStore';
 import { useDateFormat } from '../../../hooks/useDateFormat';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
@@ -18,6 +18,7 @@ import type { OrderEditorData } from '../../../lib/orders/orderEditorData';
 import { saveOrderDraft } from '../../../lib/orders/saveOrderDraft';
 import { CurrentPricesNotice } from './CurrentPricesNotice';
 import { CustomerCard } from './CustomerCard';
+import { DeletedOrderNotice } from './DeletedOrderNotice';
 import { DeliveryCard } from './DeliveryCard';
 import { FeesCard } from './FeesCard';
 import { ItemsCard } from './ItemsCard';
@@ -48,12 +49,13 @@ export function OrderEditor({
   const form = useForm<OrderDraft>({ defaultValues: draft, mode: 'onTouched' });
   const { isDirty } = useFormState({ control: form.control });
   const orderDate = useWatch({ control: form.control, name: 'orderDate' });
-  const { discardDraft } = useDraftPersistence(form);
+  const { discardDraft } = useDraftPersistence(form, isResumed);
   const { allowLeaving } = useDiscardGuard(isDirty || isResumed, confirmLeaving);
   const isOutdated =
     isResumed && savedOrder !== null && savedOrder.updatedAt !== draft.baseUpdatedAt;
 
   async function confirmLeaving(): Promise<boolean> {
+    hideToast();
     const choice = await requestChoice({
       icon: 'create-outline',
       tone: 'highlight',
@@ -93,9 +95,23 @@ export function OrderEditor({
     });
   }
 
-  function startOver(): void {
-    discardDraft();
-    onStartOver();
+  async function confirmDroppingChanges(): Promise<boolean> {
+    hideToast();
+    const isConfirmed = await requestConfirmation({
+      icon: 'create-outline',
+      tone: 'danger',
+      title: t('common.discardTitle'),
+      message: t('common.discardMessage'),
+      confirmLabel: t('common.discard'),
+      cancelLabel: t('common.keepEditing'),
+    });
+    if (isConfirmed) discardDraft();
+    return isConfirmed;
+  }
+
+  /** A saved order has at most one draft, so only the draft of a new order can be kept. */
+  async function startOver(): Promise<void> {
+    if (await (savedOrder ? confirmDroppingChanges() : confirmLeaving())) onStartOver();
   }
 
   return (
@@ -127,6 +143,15 @@ export function OrderEditor({
           icon="create-outline"
           message={t(isOutdated ? 'orders.draft.outdated' : 'orders.draft.resumed')}
           action={{ label: t('orders.draft.startOver'), onPress: startOver }}
+        />
+      )}
+      {savedOrder && savedOrder.deletedAt !== null && (
+        <DeletedOrderNotice orderId={savedOrder.id} />
+      )}
+      {draft.saleCurrency !== prefillContext.currentSaleCurrency && (
+        <Notice
+          icon="swap-horizontal"
+          message={t('orders.editor.formerCurrency', { currency: draft.saleCurrency })}
         />
       )}
       {offer && <CurrentPricesNotice form={form} offer={offer} />}

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { addContact, addOrder, addProduct } from '../../../dev/testing/ledger';
+import { LEVEL_3_PRICES, saveAndRead, startOrder } from '../../../dev/testing/orderEditor';
 import {
   createTestDevice,
   fill,
@@ -14,27 +15,6 @@ import { listOrders } from '../../../lib/orders/listOrders';
 import { saveProduct } from '../../../lib/products/productWrites';
 import { setDefaultRate } from '../../../lib/rates/rates';
 import * as orderText from '../orderText';
-
-const LEVEL_3_PRICES = [null, null, 8000, null, null, null];
-
-/** Opens a new order for Lin Yue with one Lip balm. */
-async function startOrder({ product = {}, contact = {}, prepare = async (database) => {} } = {}) {
-  const { services, database } = await createTestDevice();
-  await addProduct(database, product);
-  await addContact(database, contact);
-  await prepare(database);
-  await renderApp(services);
-  await press('New order');
-  await press('Lin Yue');
-  await press('Add Lip balm');
-  return { services, database };
-}
-
-async function saveAndRead(database) {
-  await press('Save order');
-  await findControl('Receipt');
-  return getOrder(database, (await listOrders(database)).items[0].id);
-}
 
 test('acceptance 2: an agent at level 3 gets the level 3 price', async () => {
   await startOrder({ product: { agentPrices: LEVEL_3_PRICES }, contact: { agentLevel: 3 } });

@@ -29,18 +29,23 @@ function PaidSwitchRow({ form, savedOrder }: ProgressCardProps): ReactElement {
     savedOrder?.payments.length ?? 0,
   );
   const isPaid = paidSwitch === 'unchanged' ? recorded.paid : paidSwitch === 'on';
-  const isPartPaid = !isPaid && recorded.paymentStatus === 'partPaid';
+  const currency = form.getValues('saleCurrency');
+
+  function describeBalance(): string | null {
+    // A touched switch changes the payments on Save, so the recorded ones no longer apply.
+    if (paidSwitch !== 'unchanged') return null;
+    if (recorded.credit > 0)
+      return t('orders.editor.overpaid', { amount: formatMoney(recorded.credit, currency) });
+    return recorded.paymentStatus === 'partPaid'
+      ? t('orders.editor.stillDue', { amount: formatMoney(recorded.amountDue, currency) })
+      : null;
+  }
+
   return (
     <SwitchRow
       {...flagAppearance.paid}
       title={t('orders.flags.paid.on')}
-      subtitle={
-        isPartPaid
-          ? t('orders.editor.stillDue', {
-              amount: formatMoney(recorded.amountDue, form.getValues('saleCurrency')),
-            })
-          : null
-      }
+      subtitle={describeBalance()}
       value={isPaid}
       onChange={(value) => {
         const change = value ? 'on' : 'off';

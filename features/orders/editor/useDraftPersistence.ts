@@ -8,20 +8,27 @@ import type { OrderForm } from './orderForm';
 const TYPING_PAUSE_MS = 300;
 
 /** Stores the form after each pause in typing, and at once when the app leaves the foreground. */
-export function useDraftPersistence(form: OrderForm): { discardDraft: () => void } {
+export function useDraftPersistence(
+  form: OrderForm,
+  isResumed: boolean,
+): { discardDraft: () => void } {
   const { preferences, appState } = useServices();
   const isDiscarded = useRef(false);
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
     let hasChanged = false;
+    const initialText = JSON.stringify(form.getValues());
     function flushDraft(): void {
       if (timer === undefined) return;
       clearTimeout(timer);
       timer = undefined;
       // The form mutates its values in place, so the store gets a copy.
-      const draft = JSON.parse(JSON.stringify(form.getValues())) as OrderDraft;
-      if (!isDiscarded.current) storeDraft(preferences, draft.id, draft);
+      const text = JSON.stringify(form.getValues());
+      const draft = JSON.parse(text) as OrderDraft;
+      // A form that is back at its initial values has nothing to keep, unless those were a draft.
+      const shouldStore = isResumed || text !== initialText;
+      if (!isDiscarded.current) storeDraft(preferences, draft.id, shouldStore ? draft : null);
     }
     const unsubscribeForm = form.subscribe({
       formState: { values: true, isDirty: true },
@@ -39,7 +46,7 @@ export function useDraftPersistence(form: OrderForm): { discardDraft: () => void
       unsubscribeAppState();
       flushDraft();
     };
-  }, [form, preferences, appState]);
+  }, [form, isResumed, preferences, appState]);
 
   return {
     discardDraft: () => {
