@@ -7,9 +7,8 @@ import { QueryFallback } from '../../components/states/QueryFallback';
 import { useInitialLedgerQuery } from '../../hooks/useLedgerQuery';
 import { useLedgerWrite } from '../../hooks/useLedgerWrite';
 import { buildBoxInput } from '../../lib/boxes/box';
-import { revertBoxMove } from '../../lib/boxes/boxMembers';
 import { suggestBoxName } from '../../lib/boxes/boxName';
-import { saveBox } from '../../lib/boxes/boxWrites';
+import { revertBoxCreation, saveBox } from '../../lib/boxes/boxWrites';
 import { createId } from '../../lib/database/id';
 import { summarizeSelection } from '../../lib/orders/orderSummary';
 import { getSettings } from '../../lib/settings/settings';
@@ -50,7 +49,7 @@ export function BoxPickerSheet({ orderIds, onClose, onMoved }: BoxPickerSheetPro
       const input = buildBoxInput(newBoxId, name, selection.saleCurrency, data.feeCurrency);
       const result = await writeLedger((database) => saveBox(database, input, orderIds), {
         message: ({ boxMove }) => describeBoxMove(t, name, boxMove),
-        undo: (database, { boxMove }) => revertBoxMove(database, boxMove),
+        undo: revertBoxCreation,
       });
       finishMove(result.ok);
     };

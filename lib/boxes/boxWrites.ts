@@ -104,6 +104,20 @@ export function saveBox(
   });
 }
 
+/** Undoes a `saveBox` that created a box for some orders. */
+export function revertBoxCreation(
+  database: Database,
+  { box, boxMove }: { box: Box; boxMove: BoxMoveUndo },
+): Promise<void> {
+  return database.write(async (executor) => {
+    await restoreMemberships(executor, boxMove);
+    await executor.runAsync(
+      'DELETE FROM boxes WHERE id = ? AND NOT EXISTS (SELECT 1 FROM orders WHERE box_id = boxes.id)',
+      [box.id],
+    );
+  });
+}
+
 export function setBoxTracking(
   database: Database,
   boxId: string,

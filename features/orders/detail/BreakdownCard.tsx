@@ -8,6 +8,7 @@ import { Column, Row } from '../../../components/layout/Stack';
 import { Text } from '../../../components/Text';
 import { formatMoney } from '../../../lib/money/format';
 import type { Order, OrderLine } from '../../../lib/orders/order';
+import { RETAIL_LEVEL } from '../../../lib/products/product';
 import { PaymentSummary } from '../../payments/PaymentSummary';
 import { formatLineName } from '../orderText';
 
@@ -43,9 +44,14 @@ function useBreakdownRows(order: Order): BreakdownRow[] {
     });
   }
 
+  function describeAgentLevel({ priceLevel: level, retailFallback }: OrderLine): string | null {
+    if (level === RETAIL_LEVEL) return null;
+    return t(retailFallback ? 'orders.editor.retailFallback' : 'common.level', { level });
+  }
+
   const rows: BreakdownRow[] = order.lines.map((line) => ({
     label: `${formatLineName(line)} ×${line.quantity}`,
-    detail: describeUnitAmounts(line),
+    detail: [describeUnitAmounts(line), describeAgentLevel(line)].filter(Boolean).join(' · '),
     cost: line.lineCost === null ? t('orders.detail.missing') : formatSale(line.lineCost),
     price: formatSale(line.lineSale),
     isCostMissing: line.lineCost === null,

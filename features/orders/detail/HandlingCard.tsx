@@ -5,17 +5,17 @@ import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { showMenu } from '../../../components/overlays/menuStore';
 import { useLedgerWrite } from '../../../hooks/useLedgerWrite';
-import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { revertBoxMove, setOrdersBox } from '../../../lib/boxes/boxMembers';
 import type { Order, OrderBox } from '../../../lib/orders/order';
 import { BoxPickerSheet } from '../../boxes/BoxPickerSheet';
 import { useOrderActions } from '../useOrderActions';
 import { useStatusMenu } from '../useStatusMenu';
+import { useOpenRelated } from './useOpenRelated';
 
 /** The order's custom status and box, both changed in place. */
 export function HandlingCard({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useStackNavigation();
+  const { openBox } = useOpenRelated();
   const writeLedger = useLedgerWrite();
   const { changeStatus } = useOrderActions();
   const { showStatusMenu } = useStatusMenu();
@@ -29,7 +29,7 @@ export function HandlingCard({ order }: { order: Order }): ReactElement {
           icon: 'cube-outline',
           tone: 'warning',
           label: t('orders.detail.openBox'),
-          onPress: () => navigation.navigate('BoxDetail', { boxId: box.id }),
+          onPress: () => openBox(box.id),
         },
         {
           icon: 'swap-horizontal',

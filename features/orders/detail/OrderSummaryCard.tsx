@@ -10,6 +10,7 @@ import { getProfitColor } from '../../../components/ProfitText';
 import { Text } from '../../../components/Text';
 import { IconTile } from '../../../components/Tile';
 import { Touchable } from '../../../components/Touchable';
+import { useAsyncPress } from '../../../hooks/useAsyncPress';
 import { formatMoney } from '../../../lib/money/format';
 import type { Order, OrderFlag } from '../../../lib/orders/order';
 import { flagAppearance, ORDER_FLAGS } from '../flagAppearance';
@@ -19,6 +20,8 @@ function FlagSwitch({ order, flag }: { order: Order; flag: OrderFlag }): ReactEl
   const { t } = useTranslation();
   const { changeFlag } = useOrderActions();
   const isSet = order[flag];
+  // A second write would change nothing, and its Undo would replace that of the first.
+  const { handlePress } = useAsyncPress(() => changeFlag([order.id], flag, !isSet));
   const isPartPaid = flag === 'paid' && order.paymentStatus === 'partPaid';
   const { icon, tone } = flagAppearance[flag];
   return (
@@ -27,7 +30,7 @@ function FlagSwitch({ order, flag }: { order: Order; flag: OrderFlag }): ReactEl
       aria-label={t(`orders.flags.${flag}.on`)}
       aria-checked={isSet}
       disabled={order.deletedAt !== null}
-      onPress={() => changeFlag([order.id], flag, !isSet)}
+      onPress={handlePress}
       style={styles.flag}
     >
       {isPartPaid ? (

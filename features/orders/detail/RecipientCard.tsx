@@ -7,12 +7,12 @@ import { Column, Row } from '../../../components/layout/Stack';
 import { ListRow } from '../../../components/ListRow';
 import { Avatar } from '../../../components/Tile';
 import { useCopyText } from '../../../hooks/useCopyText';
-import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { getRecipient, type Order } from '../../../lib/orders/order';
+import { useOpenRelated } from './useOpenRelated';
 
 export function RecipientCard({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useStackNavigation();
+  const { openContact } = useOpenRelated();
   const copyText = useCopyText();
   const { contact } = order;
   const { name, phone, address } = getRecipient(order);
@@ -32,9 +32,9 @@ export function RecipientCard({ order }: { order: Order }): ReactElement {
           <ListRow
             leading={<Avatar name={contact.name} />}
             title={contact.name}
-            subtitle={details.join(' · ') || priceNote}
+            subtitle={details.join('\n') || priceNote}
             trailing={phone || address ? null : undefined}
-            onPress={() => navigation.navigate('ContactDetail', { contactId: contact.id })}
+            onPress={() => openContact(contact.id)}
           />
         </Column>
         {phone || address ? (

@@ -52,11 +52,16 @@ export function useOrderParcels(order: Order): OrderParcels {
     refreshParcels: () => refreshTracking(parcels),
     scanTrackingNumber: () =>
       openScanner((text) =>
-        writeLedger((database) =>
-          setOrderTracking(database, order.id, {
-            trackingNumber: normalizeTrackingNumber(text),
-            carrierCode: null,
-          }),
+        writeLedger(
+          (database) =>
+            setOrderTracking(database, order.id, {
+              trackingNumber: normalizeTrackingNumber(text),
+              carrierCode: null,
+            }),
+          {
+            message: t('orders.detail.numberSaved'),
+            undo: (database) => setOrderTracking(database, order.id, order),
+          },
         ),
       ),
   };
