@@ -1,8 +1,10 @@
 package integration
 
 import (
+	"context"
 	"net/http"
 	"strings"
+	"sync"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -99,6 +101,30 @@ func TestListIsNotModifiedUntilItIsRepublished(t *testing.T) {
 	cachingClient.get("/lists/" + code).requireStatus(http.StatusNotModified)
 	seller.put("/lists/"+code, sample.BuildList(2))
 	cachingClient.get("/lists/" + code).requireStatus(http.StatusOK)
+}
+
+func TestListWithConcurrentReadersIsNeverStale(t *testing.T) {
+	server := startServer(t, func(cfg *config.Config) { cfg.Limits.ListViewRate.PerSecond = 1e9 })
+	seller := server.signIn(sellerEmail)
+	code := seller.publishList(sample.BuildList(1))
+	ctx, cancel := context.WithCancel(t.Context())
+	var readers sync.WaitGroup
+	defer readers.Wait()
+	defer cancel()
+	for range 8 {
+		readers.Go(func() {
+			for ctx.Err() == nil {
+				server.get("/lists/" + code)
+			}
+		})
+	}
+
+	for itemCount := 2; itemCount <= 10; itemCount++ {
+		seller.put("/lists/"+code, sample.BuildList(itemCount)).requireStatus(http.StatusOK)
+		require.Len(t, server.readList(code).Items, itemCount)
+	}
+	seller.delete("/lists/" + code).requireStatus(http.StatusNoContent)
+	server.get("/lists/" + code).requireNotFound()
 }
 
 func TestRevokedAndUnknownCodesGetTheSameAnswer(t *testing.T) {

@@ -12,7 +12,7 @@ const batchQueryTimeout = 10 * time.Second
 // republish. A reader joins only a query that has not started yet. Unlike with a cache or
 // singleflight, it therefore sees every change that was committed before it called read.
 type readBatcher struct {
-	query func(ctx context.Context, code Code) (Document, error)
+	query documentQuery
 
 	mutex sync.Mutex
 	// nextBatches has an entry for each code whose runBatches is running. The value is nil until
@@ -20,13 +20,16 @@ type readBatcher struct {
 	nextBatches map[Code]*readBatch
 }
 
+// documentQuery reads the list with code. It may return previous if that is still current.
+type documentQuery func(ctx context.Context, code Code, previous Document) (Document, error)
+
 type readBatch struct {
 	done     chan struct{}
 	document Document
 	err      error
 }
 
-func newReadBatcher(query func(context.Context, Code) (Document, error)) *readBatcher {
+func newReadBatcher(query documentQuery) *readBatcher {
 	return &readBatcher{query: query, nextBatches: map[Code]*readBatch{}}
 }
 
@@ -56,11 +59,13 @@ func (b *readBatcher) joinNextBatch(code Code) *readBatch {
 
 // runBatches runs one query at a time until no reader of code is waiting.
 func (b *readBatcher) runBatches(code Code) {
+	var previous Document
 	for batch := b.takeNextBatch(code); batch != nil; batch = b.takeNextBatch(code) {
 		// The query is shared, so it does not end with the context of any one reader.
 		ctx, cancel := context.WithTimeout(context.Background(), batchQueryTimeout)
-		batch.document, batch.err = b.query(ctx, code)
+		batch.document, batch.err = b.query(ctx, code, previous)
 		cancel()
+		previous = batch.document
 		close(batch.done)
 	}
 }

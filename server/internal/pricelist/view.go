@@ -12,8 +12,11 @@ import (
 	"tallybox/server/internal/media"
 )
 
-// DocumentQuery is the one statement behind GET /lists/{code}.
-const DocumentQuery = `SELECT document, entity_tag FROM price_lists WHERE code = ? AND revoked_at IS NULL`
+// DocumentQuery is the one statement behind GET /lists/{code}. Its parameters are an entity tag
+// and a code. If the list has that tag, the document is NULL and is neither decompressed nor sent.
+const DocumentQuery = `
+	SELECT CASE WHEN entity_tag <> ? THEN document END, entity_tag
+	FROM price_lists WHERE code = ? AND revoked_at IS NULL`
 
 // Document is a live list, encoded as the PriceList schema.
 type Document struct {
@@ -26,14 +29,17 @@ func (s *Store) ReadDocument(ctx context.Context, code Code) (Document, error) {
 	return s.documents.read(ctx, code)
 }
 
-func (s *Store) queryDocument(ctx context.Context, code Code) (Document, error) {
+func (s *Store) queryDocument(ctx context.Context, code Code, previous Document) (Document, error) {
 	var document Document
-	err := s.db.WithContext(ctx).Raw(DocumentQuery, code).Row().Scan(&document.JSON, &document.EntityTag)
+	err := s.db.WithContext(ctx).Raw(DocumentQuery, previous.EntityTag, code).Row().Scan(&document.JSON, &document.EntityTag)
 	if errors.Is(err, sql.ErrNoRows) {
 		return Document{}, ErrNotFound
 	}
 	if err != nil {
 		return Document{}, fmt.Errorf("read list document: %w", err)
+	}
+	if document.EntityTag == previous.EntityTag {
+		return previous, nil
 	}
 	return document, nil
 }
