@@ -81,7 +81,7 @@ func TestViewerLimitCountsOnlyOpenConnections(t *testing.T) {
 
 	agent.connection.Close()
 
-	waitUntil(t, "the server has room for a viewer", func() bool {
+	waitUntil(t, "the viewer count is below its limit", func() bool {
 		return server.get("/lists/"+code+"/events").status != http.StatusTooManyRequests
 	})
 }

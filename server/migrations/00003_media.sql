@@ -6,7 +6,7 @@ CREATE TABLE media (
     file_name      text NOT NULL,
     content_type   text NOT NULL,
     stored_bytes   bigint NOT NULL,
-    -- Clean-up leaves the photo alone until this time, even if nothing names it.
+    -- Clean-up keeps the photo until this time, even if nothing names it.
     retained_until timestamptz NOT NULL,
     PRIMARY KEY (account_id, key)
 );

@@ -28,7 +28,7 @@ var (
 	}
 )
 
-// enforce returns a rate_limited error if the address has no room for another row.
+// enforce returns a rate_limited error if emailHash already has maxCount rows in the window.
 func (l windowLimit) enforce(tx *gorm.DB, emailHash []byte) error {
 	var agesInSeconds []float64
 	err := tx.Table(l.table).

@@ -41,7 +41,7 @@ type Sender struct {
 	tlsConfig *tls.Config
 }
 
-// NewSender returns a Sender that gives up on a message after timeout.
+// NewSender returns a Sender whose deliveries fail after timeout.
 func NewSender(settings Settings, timeout time.Duration) *Sender {
 	return &Sender{settings: settings, timeout: timeout, tlsConfig: &tls.Config{ServerName: settings.Host, MinVersion: tls.VersionTLS12}}
 }
