@@ -75,6 +75,7 @@ export async function groupOrderRows(
   const groupsByKey = new Map<string, OrderGroup>();
   const latestGroupsByNumber = new Map<string, OrderGroup>();
   let previousGroup: OrderGroup | undefined;
+  let followsHeading = false;
 
   function buildGroupKey({ number, date, customerName }: OrderIdentity): string {
     return [table.getNameKey(number ?? ''), date, table.getNameKey(customerName ?? '')].join('\n');
@@ -110,9 +111,14 @@ export async function groupOrderRows(
     const reader = new RowReader(table, row);
     if (isOrderCaption(table, row)) {
       captionRows.push({ rowNumber: row.rowNumber, reason: 'captionRow' });
-      if (isOrderHeading(reader)) previousGroup = undefined;
+      followsHeading ||= isOrderHeading(reader);
       return;
     }
+    // Such a row may continue the order above or start the heading's, so neither can be imported.
+    if (followsHeading && !IDENTITY_FIELDS.some((field) => reader.getText(field))) {
+      reader.reject('customer', 'empty');
+    }
+    followsHeading = false;
     const identity: OrderIdentity = {
       number: reader.readIdentifier('orderNumber', TEXT_LIMITS.name),
       date: reader.readKeyword('orderDate', parseDateText, 'invalidDate'),

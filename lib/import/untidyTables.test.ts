@@ -30,9 +30,20 @@ describe('captions in an order file', () => {
     expect(preview.totals).toMatchObject([{ sale: 1500 }]);
   });
 
-  test("lines under another customer's heading do not join the order above", async () => {
-    const preview = await parse('orders', [HEADER, ROW, ',,Wang,,,', ',,,Oil,1,70']);
-    expect(preview.totals).toMatchObject([{ sale: 1000 }]);
+  test.each([',,Wang,,,', 'Page 2,,,,,'])(
+    'a line under "%s" may or may not belong to the order above, so both are left out',
+    async (heading) => {
+      expect(listReasons(await parse('orders', [HEADER, ROW, heading, ',,,Oil,1,70']))).toEqual([
+        [2, 'orderRejected'],
+        [3, 'captionRow'],
+        [4, 'empty'],
+      ]);
+    },
+  );
+
+  test('a heading between complete orders spoils neither', async () => {
+    const preview = await parse('orders', [HEADER, ROW, 'April,,,,,', '2,2026-04-01,Lin,Oil,1,7']);
+    expect(preview.records).toHaveLength(2);
   });
 });
 
