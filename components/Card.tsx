@@ -23,11 +23,13 @@ export function Card({ children, title, trailing, gap = 12, style }: CardProps):
   return (
     <View style={[styles.card, { gap }, style]}>
       {title !== undefined && (
-        <Row gap={8}>
-          <View style={styles.accentBar} />
-          <Text role="heading" variant="heading" style={styles.title}>
-            {title}
-          </Text>
+        <Row wrap gap={8}>
+          <Row gap={8} style={styles.heading}>
+            <View style={styles.accentBar} />
+            <Text role="heading" variant="heading" style={styles.title}>
+              {title}
+            </Text>
+          </Row>
           {typeof trailing === 'string' ? (
             <Text variant="caption" color="muted" align="right" style={styles.caption}>
               {trailing}
@@ -94,6 +96,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   selected: { borderColor: colors.primary },
   accentBar: { width: 3, height: 16, borderRadius: 2, backgroundColor: colors.accent },
-  title: { flexGrow: 1, flexShrink: 1 },
+  heading: { flexGrow: 1, flexShrink: 1 },
+  title: { flexShrink: 1 },
   caption: { flexShrink: 1 },
 }));

@@ -83,6 +83,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: 4,
     paddingHorizontal: 13,
+    paddingVertical: 2,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.border,

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ColorName, Tone } from '../constants/colors';
 import { TOUCH_TARGET } from '../constants/theme';
+import { useIsTextLarge } from '../hooks/useIsTextLarge';
 import { CheckMark } from './CheckMark';
 import { Icon, type IconName } from './Icon';
 import { Column } from './layout/Stack';
@@ -40,6 +41,7 @@ export function ListRow({
   onPress,
   isChecked,
 }: ListRowProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   const isOption = isChecked !== undefined;
   const defaultTrailing = isOption ? (
     <CheckMark isChecked={isChecked} />
@@ -50,7 +52,7 @@ export function ListRow({
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} size={38} />)}
       <Column grow>
-        <Text variant="label" color={titleColor} numberOfLines={2}>
+        <Text variant="label" color={titleColor} numberOfLines={isTextLarge ? 4 : 2}>
           {title}
         </Text>
         {subtitle ? (
@@ -58,8 +60,13 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {value && isTextLarge ? (
+          <Text variant="detail" color="muted">
+            {value}
+          </Text>
+        ) : null}
       </Column>
-      {value ? (
+      {value && !isTextLarge ? (
         <Text variant="detail" color="muted" align="right" numberOfLines={2} style={styles.value}>
           {value}
         </Text>

@@ -14,20 +14,24 @@ export interface Metric {
   color?: ColorName;
 }
 
-const AVERAGE_CHARACTER_WIDTH = 9;
+const VALUE_CHARACTER_WIDTH = 9;
+const LABEL_CHARACTER_WIDTH = 7;
 const COLUMN_PADDING = 12;
 
-/** Figures side by side in a summary card; they stack where one would not fit its column. */
+/** Figures side by side in a summary card; they stack where the card is too narrow for them. */
 export function MetricRow({ metrics }: { metrics: Metric[] }): ReactElement {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
-  const columnWidth =
-    (width - 2 * (spacing.gutter + spacing.cardPadding)) / metrics.length - COLUMN_PADDING;
-  const fitsColumns = metrics.every(
-    ({ value }) => value.length * AVERAGE_CHARACTER_WIDTH * fontScale <= columnWidth,
+  const minWidths = metrics.map(
+    ({ label, value }, index) =>
+      Math.max(value.length * VALUE_CHARACTER_WIDTH, label.length * LABEL_CHARACTER_WIDTH) *
+        fontScale +
+      (index > 0 ? COLUMN_PADDING : 0) +
+      (index < metrics.length - 1 ? COLUMN_PADDING : 0),
   );
+  const requiredWidth = minWidths.reduce((sum, minWidth) => sum + minWidth, 0);
 
-  if (!fitsColumns) {
+  if (requiredWidth > width - 2 * (spacing.gutter + spacing.cardPadding)) {
     return (
       <Column gap={4}>
         {metrics.map(({ label, value, color }) => (
@@ -39,7 +43,11 @@ export function MetricRow({ metrics }: { metrics: Metric[] }): ReactElement {
   return (
     <View style={styles.row}>
       {metrics.map(({ label, value, color = 'primary' }, index) => (
-        <View key={label} accessible style={[styles.metric, index > 0 && styles.divided]}>
+        <View
+          key={label}
+          accessible
+          style={[styles.metric, { minWidth: minWidths[index] }, index > 0 && styles.divided]}
+        >
           <Text variant="caption" color="muted">
             {label}
           </Text>

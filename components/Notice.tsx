@@ -4,9 +4,10 @@ import { StyleSheet } from 'react-native';
 import type { Tone } from '../constants/colors';
 import { radii } from '../constants/theme';
 import type { PressHandler } from '../hooks/useAsyncPress';
+import { useIsTextLarge } from '../hooks/useIsTextLarge';
 import { useTheme } from '../hooks/useTheme';
 import { Icon, type IconName } from './Icon';
-import { Row } from './layout/Stack';
+import { Column, Row } from './layout/Stack';
 import { LinkButton } from './LinkButton';
 import { Text } from './Text';
 
@@ -29,6 +30,8 @@ interface NoticeProps {
 /** An inline message on a tint. */
 export function Notice({ message, tone = 'info', icon, action }: NoticeProps): ReactElement {
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
+  const actionButton = action && <LinkButton {...action} color={tone} />;
   return (
     <Row
       gap={8}
@@ -36,15 +39,17 @@ export function Notice({ message, tone = 'info', icon, action }: NoticeProps): R
       style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}
     >
       <Icon name={icon ?? toneIcons[tone]} size={18} color={tone} />
-      <Text variant="caption" weight="medium" color={tone} style={styles.message}>
-        {message}
-      </Text>
-      {action && <LinkButton {...action} color={tone} />}
+      <Column grow gap={12} align="flex-start">
+        <Text variant="caption" weight="medium" color={tone}>
+          {message}
+        </Text>
+        {isTextLarge && actionButton}
+      </Column>
+      {!isTextLarge && actionButton}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   notice: { paddingHorizontal: 12, paddingVertical: 11, borderRadius: radii.button },
-  message: { flex: 1 },
 });

@@ -62,7 +62,7 @@ export function SegmentedControl<Value extends string | number>({
 const useStyles = createThemedStyles(({ colors }) => ({
   track: { flexDirection: 'row', borderRadius: radii.button, backgroundColor: colors.neutralTint },
   headerTrack: { backgroundColor: colors.headerControl },
-  target: { flex: 1, minHeight: TOUCH_TARGET, padding: 3 },
+  target: { flex: 1, minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, padding: 3 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -13,10 +13,10 @@ interface ValueRowProps {
   isTotal?: boolean;
 }
 
-/** A label at the left and its figure at the right. */
+/** A label at the left and its figure at the right, or below it where the figure would be split. */
 export function ValueRow({ label, value, valueColor, isTotal }: ValueRowProps): ReactElement {
   return (
-    <Row accessible align="baseline">
+    <Row accessible wrap gap={0} align="baseline" style={styles.row}>
       <Text
         variant={isTotal ? 'label' : 'detail'}
         color={isTotal ? 'text' : 'muted'}
@@ -38,6 +38,7 @@ export function ValueRow({ label, value, valueColor, isTotal }: ValueRowProps): 
 }
 
 const styles = StyleSheet.create({
-  label: { flex: 1 },
-  value: { maxWidth: '65%' },
+  row: { columnGap: 10 },
+  label: { flexGrow: 1, flexShrink: 1, flexBasis: '35%' },
+  value: { flexShrink: 1, marginLeft: 'auto' },
 });

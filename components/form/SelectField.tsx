@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
@@ -25,7 +26,8 @@ export function SelectField({
   ...fieldProps
 }: SelectFieldProps): ReactElement {
   const inputStyles = useInputStyles();
-  const isInline = layout === 'inline';
+  const isTextLarge = useIsTextLarge();
+  const isInline = layout === 'inline' && !isTextLarge;
   return (
     <Field label={isInline ? undefined : label} {...fieldProps}>
       <Touchable

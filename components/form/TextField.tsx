@@ -9,6 +9,7 @@ import {
 import { Pressable, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { fontFamilies, MAX_FONT_SCALE } from '../../constants/typography';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { Text } from '../Text';
 import { Field, type FieldProps } from './Field';
@@ -16,7 +17,7 @@ import { useInputStyles } from './useInputStyles';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'>, FieldProps {
   label: string;
-  /** `inline` puts the label inside the box and the value at the right, for short figures. */
+  /** `inline` puts the label inside the box, for short figures, except at large text sizes. */
   layout?: 'stacked' | 'inline';
   /** Covers the typed text while the field is not focused, such as a formatted amount. */
   displayValue?: string;
@@ -47,7 +48,8 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const inputRef = useRef<TextInput>(null);
   useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
-  const isInline = layout === 'inline';
+  const isTextLarge = useIsTextLarge();
+  const isInline = layout === 'inline' && !isTextLarge;
   return (
     <Field label={isInline ? undefined : label} {...{ error, warning, hint, grow }}>
       <Pressable

@@ -30,7 +30,7 @@ interface SheetProps {
 }
 
 const DISMISS_DISTANCE = 90;
-const TOP_MARGIN = 24;
+const TOP_MARGIN = 6;
 
 /** A bottom sheet. Mount it to open it. */
 export function Sheet({

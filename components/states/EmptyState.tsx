@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Tone } from '../../constants/colors';
 import type { PressHandler } from '../../hooks/useAsyncPress';
@@ -7,6 +7,7 @@ import { Button } from '../Button';
 import type { IconName } from '../Icon';
 import { Column } from '../layout/Stack';
 import { Text } from '../Text';
+import { IconTile } from '../Tile';
 import { Illustration } from './Illustration';
 
 interface EmptyStateProps {
@@ -19,6 +20,9 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
+/** On a lower window, at normal text size, the illustration pushes the action out of view. */
+const MIN_ILLUSTRATED_HEIGHT = 700;
+
 export function EmptyState({
   icon,
   tone = 'highlight',
@@ -27,9 +31,14 @@ export function EmptyState({
   action,
   children,
 }: EmptyStateProps): ReactElement {
+  const { height, fontScale } = useWindowDimensions();
   return (
     <Column align="center" justify="center" gap={6} style={styles.state}>
-      <Illustration icon={icon} tone={tone} />
+      {height / fontScale < MIN_ILLUSTRATED_HEIGHT ? (
+        <IconTile icon={icon} tone={tone} size={60} />
+      ) : (
+        <Illustration icon={icon} tone={tone} />
+      )}
       <Text role="heading" variant="title" align="center" style={styles.title}>
         {title}
       </Text>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Badge } from '../../components/Badge';
 import { PressableCard } from '../../components/Card';
@@ -20,8 +20,12 @@ interface BoxCardProps {
   onLongPress: () => void;
 }
 
+/** The amount moves under the name when less than this width would be left for it. */
+const MIN_TITLE_WIDTH = 110;
+
 export function BoxCard({ box, onPress, onLongPress }: BoxCardProps): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const { formatDay } = useDateFormat();
   const totalCost = formatMoney(box.totalCost, box.saleCurrency);
   const contents = describeContents(t, box);
@@ -43,7 +47,7 @@ export function BoxCard({ box, onPress, onLongPress }: BoxCardProps): ReactEleme
       <Row>
         <IconTile {...boxAppearance[box.status]} />
         <Row grow wrap gap={4} justify="space-between">
-          <Column style={styles.title}>
+          <Column style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
             <Text variant="label" numberOfLines={1}>
               {box.name}
             </Text>
@@ -55,7 +59,7 @@ export function BoxCard({ box, onPress, onLongPress }: BoxCardProps): ReactEleme
             <Text variant="caption" color="muted">
               {t('boxes.totalCost')}
             </Text>
-            <Text variant="amount" color="primary" maxFontSizeMultiplier={1.3}>
+            <Text variant="amount" color="primary">
               {totalCost}
             </Text>
           </Column>
@@ -84,8 +88,7 @@ export function BoxCard({ box, onPress, onLongPress }: BoxCardProps): ReactEleme
 
 const styles = StyleSheet.create({
   card: { gap: 8, paddingVertical: 11 },
-  // The amount moves under the name when less than this width would be left.
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  title: { flexGrow: 1, flexShrink: 1 },
   date: { paddingLeft: 3 },
   trailing: { marginLeft: 'auto' },
 });

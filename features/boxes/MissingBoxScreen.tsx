@@ -1,9 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
-import { EmptyState } from '../../components/states/EmptyState';
+import { NotFoundState } from '../../components/states/NotFoundState';
 import { QueryFallback } from '../../components/states/QueryFallback';
 
 interface MissingBoxScreenProps {
@@ -14,14 +13,9 @@ interface MissingBoxScreenProps {
 
 /** Stands in for a box screen that is loading, has failed to load, or has no box. */
 export function MissingBoxScreen({ title, query }: MissingBoxScreenProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <ScrollScreen title={title}>
-      {query.data === null ? (
-        <EmptyState icon="cube-outline" tone="neutral" title={t('boxes.detail.notFoundTitle')} />
-      ) : (
-        <QueryFallback query={query} />
-      )}
+      {query.data === null ? <NotFoundState record="box" /> : <QueryFallback query={query} />}
     </ScrollScreen>
   );
 }

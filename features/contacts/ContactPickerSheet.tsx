@@ -31,7 +31,7 @@ function ContactChoices({ onSelect }: ContactChoicesProps): ReactElement {
       onChangeSearchText={setSearchText}
       query={query}
       keyExtractor={(contact) => contact.id}
-      header={typedName === '' ? null : <QuickCreateRow name={typedName} onCreate={onSelect} />}
+      footer={typedName === '' ? null : <QuickCreateRow name={typedName} onCreate={onSelect} />}
       empty={
         typedName === '' ? (
           <EmptyState

@@ -51,4 +51,4 @@ export function QuickCreateRow({ name, onCreate }: QuickCreateRowProps): ReactEl
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingBottom: spacing.cardGap } });
+const styles = StyleSheet.create({ row: { paddingTop: spacing.cardGap } });

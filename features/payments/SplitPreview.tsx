@@ -52,10 +52,19 @@ export function SplitPreview({
             subtitle={formatDay(allocation.orderDate)}
             trailing={
               <Column align="flex-end">
-                <Text variant="amount" color={allocation.amount > 0 ? 'primary' : 'muted'}>
+                <Text
+                  variant="amount"
+                  maxFontSizeMultiplier={1.4}
+                  color={allocation.amount > 0 ? 'primary' : 'muted'}
+                >
                   {formatMoney(allocation.amount, currency)}
                 </Text>
-                <Text variant="caption" weight="medium" color={isSettled ? 'success' : openTone}>
+                <Text
+                  variant="caption"
+                  weight="medium"
+                  maxFontSizeMultiplier={1.4}
+                  color={isSettled ? 'success' : openTone}
+                >
                   {describeOutcome(allocation)}
                 </Text>
               </Column>

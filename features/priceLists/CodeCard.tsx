@@ -28,7 +28,7 @@ export function CodeCard({ list }: { list: PublishedList }): ReactElement {
         </Text>
       </Row>
       <View style={styles.codeBox}>
-        <Text variant="caption" color="muted">
+        <Text variant="caption" color="muted" align="center">
           {t('priceLists.detail.codeLabel')}
         </Text>
         <Text
@@ -73,7 +73,6 @@ export function CodeCard({ list }: { list: PublishedList }): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   codeBox: {
-    alignItems: 'center',
     gap: 4,
     padding: 16,
     borderRadius: radii.button,

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { EmptyState } from '../../components/states/EmptyState';
+import { NotFoundState } from '../../components/states/NotFoundState';
 import { QueryFallback } from '../../components/states/QueryFallback';
 import { useLedgerQuery } from '../../hooks/useLedgerQuery';
 import { useToday } from '../../hooks/useToday';
@@ -48,9 +49,7 @@ export function StatementScreen({ route }: StatementScreenProps): ReactElement {
   return (
     <ScrollScreen title={t('receipts.statement')} subtitle={statement?.customerName}>
       {statement === undefined && <QueryFallback query={query} />}
-      {statement === null && (
-        <EmptyState icon="person-outline" title={t('receipts.contactMissingTitle')} />
-      )}
+      {statement === null && <NotFoundState record="contact" />}
       {statement && (
         <EmptyState
           icon="checkmark-done-outline"

@@ -13,7 +13,7 @@ export function NoOrdersState(): ReactElement {
       icon="calendar-outline"
       title={t('statistics.empty.title')}
       message={t('statistics.empty.otherPeriod')}
-      action={{ label: t('statistics.empty.back'), onPress: () => navigation.goBack() }}
+      action={{ label: t('common.goBack'), onPress: () => navigation.goBack() }}
     />
   );
 }

@@ -32,7 +32,6 @@ export default {
   deleted: 'Box deleted',
   detail: {
     title: 'Box',
-    notFoundTitle: 'This box no longer exists',
     goods: 'Goods',
     shipping: 'Shipping',
     sales: 'Sales',

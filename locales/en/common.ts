@@ -42,8 +42,16 @@ export default {
   today: 'Today',
   yesterday: 'Yesterday',
   chooseDate: 'Choose a date',
+  goBack: 'Go back',
+  notFound: {
+    order: 'Order not found',
+    product: 'Product not found',
+    contact: 'Contact not found',
+    box: 'Box not found',
+    message: 'It is no longer in this ledger.',
+  },
   loadFailedTitle: 'This could not be loaded',
-  loadFailedMessage: 'Your records have not been changed. Try again.',
+  loadFailedMessage: 'Your records are unchanged. Try again.',
   noMatchTitle: 'Nothing matches',
   noMatchMessage: 'Check the spelling or remove a filter.',
   saveFailed:

@@ -27,7 +27,7 @@ export default {
     statusNotFound: 'This status no longer exists.',
     paymentNotFound: 'This payment no longer exists.',
     nameRequired: 'Enter a name.',
-    textTooLong: 'One of the texts is too long.',
+    textTooLong: 'One of the fields is too long.',
     invalidAmount: 'One of the amounts is out of range.',
     invalidQuantity: 'Quantities go from 1 to 9999.',
     invalidRate: 'The rate must be above 0 and at most 10000.',

@@ -116,6 +116,7 @@ export default {
     addItemTitle: 'Add an item',
     createProduct: 'Create “{{name}}”',
     createProductHint: 'A new product, with the prices you enter in this order',
+    archivedName: 'An archived product has this name',
     noProductsMessage: 'Type a name to create your first one.',
     lineOptions: '{{name}}: price level, variant and currency',
     retailFallback: 'No level {{level}} price, using retail',

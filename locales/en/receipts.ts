@@ -37,9 +37,8 @@ export default {
   tooLong: 'This is too long for one picture. Share it as text, which has every line.',
   setUpShop: 'Add your shop name and how customers can pay you.',
   setUp: 'Set up',
-  orderMissingTitle: 'This order is gone',
+  orderMissingTitle: 'This order no longer exists',
   orderMissingMessage: 'A deleted order can be restored from Recently deleted in Settings.',
-  contactMissingTitle: 'This contact is gone',
   settledTitle: 'Nothing to collect',
   settledMessage: '{{name}} has no unpaid orders.',
   shop: {

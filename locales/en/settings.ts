@@ -2,7 +2,7 @@ export default {
   shop: 'Your shop',
   currencies: 'Currencies and rates',
   currencyPair: 'Buy in {{purchaseCurrency}}, sell in {{saleCurrency}}',
-  shopDetails: 'Receipt details',
+  shopDetails: 'Shop details',
   shopDetailsHint: 'Shop name and how to pay you',
   safety: 'Keeping it safe',
   sharing: 'Lists and spreadsheets',

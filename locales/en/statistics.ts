@@ -53,6 +53,5 @@ export default {
     firstMessage: 'Record an order and your sales, profit and best sellers appear here.',
     newOrder: 'New order',
     otherPeriod: 'Go back and choose another period.',
-    back: 'Go back',
   },
 };

@@ -15,7 +15,7 @@ export default {
   benefits: {
     title: '登录后可以',
     backup: { title: '账本不怕丢', detail: '换了手机也能找回订单和图片' },
-    priceLists: { title: '分享价目表', detail: '代理只能看到自己级别的价格' },
+    priceLists: { title: '分享报价单', detail: '代理只能看到自己级别的价格' },
     lock: { title: '重置手势密码', detail: '忘记时用邮箱验证码解锁' },
   },
   code: {
@@ -40,15 +40,15 @@ export default {
     title: '退出登录？',
     message: '账本保留在这部手机上，云端备份也会保留。之后的改动不再备份。',
     unbacked: '最近的改动还没有备份。',
-    liveLists_one: '还有 {{count, number}} 份价目表在分享中。重新登录并撤销之前，代理仍能查看。',
-    liveLists_other: '还有 {{count, number}} 份价目表在分享中。重新登录并撤销之前，代理仍能查看。',
+    liveLists_one: '还有 {{count, number}} 份报价单在分享中。重新登录并撤销之前，代理仍能查看。',
+    liveLists_other: '还有 {{count, number}} 份报价单在分享中。重新登录并撤销之前，代理仍能查看。',
     done: '已退出登录',
   },
   deletion: {
     action: '注销账号',
-    detail: '清除云端备份和价目表',
+    detail: '清除云端备份和报价单',
     title: '注销这个账号？',
-    message: '{{email}} 的全部云端备份、图片和价目表将被永久清除。这部手机上的账本会保留。',
+    message: '{{email}} 的全部云端备份、图片和报价单将被永久清除。这部手机上的账本会保留。',
     confirm: '永久注销',
     done: '账号已注销，账本仍在这部手机上。',
   },

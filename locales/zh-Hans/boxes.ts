@@ -31,7 +31,6 @@ export default {
   deleted: '拼箱已删除',
   detail: {
     title: '拼箱',
-    notFoundTitle: '这个拼箱已不存在',
     goods: '货款',
     shipping: '运费',
     sales: '销售额',

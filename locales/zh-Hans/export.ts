@@ -11,7 +11,7 @@ export default {
   contents: {
     orders: '每件商品一行，含售价、进价、汇率、费用、利润和收款。文件里有成本，请勿发给客户。',
     products: '含进价、零售价和各级代理价，包括已归档的商品，不含图片。',
-    contacts: '含姓名、电话、地址和代理等级，包括已归档的客户。',
+    contacts: '含姓名、电话、地址和代理级别，包括已归档的客户。',
   },
   confirm: '导出 {{records}}',
   nothingToExport: '没有可导出的记录',

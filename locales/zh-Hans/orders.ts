@@ -108,6 +108,7 @@ export default {
     addItemTitle: '添加商品',
     createProduct: '新建“{{name}}”',
     createProductHint: '新商品会记住本单填写的价格',
+    archivedName: '有一个已归档的商品也叫这个名字',
     noProductsMessage: '输入名称即可新建。',
     lineOptions: '{{name}}：价格级别、规格和币种',
     retailFallback: '无 {{level}} 级价，按零售价',

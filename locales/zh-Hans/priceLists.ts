@@ -47,7 +47,7 @@ export default {
     signIn: '登录后发布',
     uploading: '正在上传图片：{{completedCount, number}} / {{photoCount, number}}',
     publishing: '正在发布…',
-    failed: '没有发布。{{reason}}',
+    failed: '未能发布。{{reason}}',
     unconfirmed: '服务器没有确认结果。再次发布前，请先看看报价单列表。',
     tooLarge: '这份报价单太大，请分成两份。',
     overQuota: '账号空间已满。请停用不再使用的报价单，或删除一些图片。',

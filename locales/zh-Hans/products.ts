@@ -6,7 +6,7 @@ export default {
   active: '在售',
   archived: '已归档',
   add: '添加商品',
-  priceLists: '价目表',
+  priceLists: '报价单',
   priceLevel: '价格：{{level}}',
   priceLevelTitle: '显示哪一档价格',
   priceLevelSubtitle: '选好代理级别，就能照着列表报价。',

@@ -39,9 +39,8 @@ export default {
   setUp: '去设置',
   orderMissingTitle: '这个订单已不存在',
   orderMissingMessage: '已删除的订单可以在设置的“最近删除”里恢复。',
-  contactMissingTitle: '这个客户已不存在',
   settledTitle: '没有待收款',
-  settledMessage: '{{name}} 的订单都已结清。',
+  settledMessage: '{{name}}的订单都已结清。',
   shop: {
     title: '店铺信息',
     subtitle: '显示在收据和对账单上',

@@ -40,7 +40,7 @@ export default {
     notice_one: '有 {{count, number}} 单的商品没填进价，利润会偏高。',
     notice_other: '有 {{count, number}} 单的商品没填进价，利润会偏高。',
     review: '去补填',
-    title: '缺少进价',
+    title: '缺进价',
     hint: '点订单即可补填',
     emptyTitle: '进价都已填好',
     emptyMessage: '这段时间的利润已经算全了。',
@@ -53,6 +53,5 @@ export default {
     firstMessage: '记下第一单后，销售额、利润和热销商品都会显示在这里。',
     newOrder: '新建订单',
     otherPeriod: '返回后可以换一个时间段。',
-    back: '返回上一页',
   },
 };

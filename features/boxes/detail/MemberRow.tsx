@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
   row: { marginRight: -14 },
   target: { flex: 1, minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 10 },
   line: { columnGap: 8 },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 90 },
+  name: { flexShrink: 1 },
 });

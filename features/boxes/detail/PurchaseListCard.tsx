@@ -6,7 +6,7 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { CheckMark } from '../../../components/CheckMark';
 import { Divider } from '../../../components/Divider';
-import { Column } from '../../../components/layout/Stack';
+import { Column, Row } from '../../../components/layout/Stack';
 import { showToast } from '../../../components/overlays/toastStore';
 import { ProductPhoto } from '../../../components/ProductPhoto';
 import { ProgressBar } from '../../../components/ProgressBar';
@@ -43,18 +43,20 @@ const PurchaseItem = memo(function PurchaseItem({
     >
       <CheckMark isChecked={row.ticked} color="success" />
       <ProductPhoto name={row.name} photoKey={row.photoKey} size={38} />
-      <Column grow>
-        <Text variant="label">{formatLineName(row)}</Text>
-        <Text variant="caption" color={row.hasMissingCost ? 'warning' : 'muted'}>
-          {describeRowCost(t, row)}
-        </Text>
-        {remainder !== null && (
-          <Text variant="caption" weight="medium" color="warning">
-            {remainder}
+      <Row grow wrap gap={0} style={styles.details}>
+        <Column style={styles.description}>
+          <Text variant="label">{formatLineName(row)}</Text>
+          <Text variant="caption" color={row.hasMissingCost ? 'warning' : 'muted'}>
+            {describeRowCost(t, row)}
           </Text>
-        )}
-      </Column>
-      <Text variant="amount" color="primary">{`×${row.quantity}`}</Text>
+          {remainder !== null && (
+            <Text variant="caption" weight="medium" color="warning">
+              {remainder}
+            </Text>
+          )}
+        </Column>
+        <Text variant="amount" color="primary" style={styles.quantity}>{`×${row.quantity}`}</Text>
+      </Row>
     </Touchable>
   );
 });
@@ -116,5 +118,9 @@ export function PurchaseListCard({ box }: { box: BoxDetail }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  details: { columnGap: 10 },
+  // The quantity moves under a name that needs the whole width.
+  description: { flexShrink: 1 },
+  quantity: { marginLeft: 'auto' },
   share: { marginVertical: -8 },
 });

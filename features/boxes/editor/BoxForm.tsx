@@ -9,7 +9,7 @@ import { getTextError } from '../../../components/form/fieldErrors';
 import { FormAmountField } from '../../../components/form/FormAmountField';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
-import { Row } from '../../../components/layout/Stack';
+import { FieldPair } from '../../../components/layout/FieldPair';
 import { Text } from '../../../components/Text';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useLedgerWrite } from '../../../hooks/useLedgerWrite';
@@ -113,9 +113,8 @@ export function BoxForm(props: BoxFormProps): ReactElement {
         />
       </Card>
       <Card title={t('boxes.editor.shipping')} trailing={t('common.optional')}>
-        <Row align="flex-start">
+        <FieldPair>
           <FormAmountField
-            grow
             control={control}
             name="shippingFee"
             label={t('boxes.editor.fee')}
@@ -125,12 +124,11 @@ export function BoxForm(props: BoxFormProps): ReactElement {
             }
           />
           <CurrencyField
-            grow
             label={t('boxes.editor.feeCurrency')}
             value={feeCurrency}
             onChange={changeCurrency}
           />
-        </Row>
+        </FieldPair>
         <Text variant="caption" color="muted">
           {convertedFee === null || convertedFee > MAX_AMOUNT
             ? t('boxes.editor.feeHint')

@@ -8,6 +8,7 @@ import { Card } from '../../../components/Card';
 import { getTextError } from '../../../components/form/fieldErrors';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
+import { NotFoundState } from '../../../components/states/NotFoundState';
 import { QueryFallback } from '../../../components/states/QueryFallback';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useInitialLedgerQuery } from '../../../hooks/useLedgerQuery';
@@ -22,7 +23,6 @@ import { getContact } from '../../../lib/contacts/contactQueries';
 import { saveContact } from '../../../lib/contacts/contactWrites';
 import { createId } from '../../../lib/database/id';
 import { TEXT_LIMITS } from '../../../lib/database/validation';
-import { ContactNotFound } from '../ContactNotFound';
 import { buildContactFormValues, type ContactFormValues } from './contactForm';
 import { IdentityCard } from './IdentityCard';
 
@@ -110,7 +110,11 @@ export function ContactEditorScreen({
   if (query.data) return <ContactEditorForm contact={query.data} isNew={contactId === undefined} />;
   return (
     <ScrollScreen leading="close" title={t('contacts.detail.title')}>
-      {query.data === null ? <ContactNotFound /> : <QueryFallback query={query} rowCount={3} />}
+      {query.data === null ? (
+        <NotFoundState record="contact" />
+      ) : (
+        <QueryFallback query={query} rowCount={3} />
+      )}
     </ScrollScreen>
   );
 }

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Badge } from '../../../components/Badge';
 import { PressableCard } from '../../../components/Card';
@@ -17,6 +17,9 @@ import { useContactMenu } from './useContactMenu';
 interface ContactCardProps {
   contact: ContactWithTotals;
 }
+
+/** The balances move under the name when less than this width would be left for it. */
+const MIN_IDENTITY_WIDTH = 110;
 
 function Balances({ totals }: { totals: ContactTotals[] }): ReactElement {
   const { t } = useTranslation();
@@ -45,6 +48,7 @@ function Balances({ totals }: { totals: ContactTotals[] }): ReactElement {
 
 export const ContactCard = memo(function ContactCard({ contact }: ContactCardProps): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const { formatDay } = useDateFormat();
   const navigation = useStackNavigation();
   const openContactMenu = useContactMenu();
@@ -58,7 +62,7 @@ export const ContactCard = memo(function ContactCard({ contact }: ContactCardPro
       <Row gap={12} align="flex-start">
         <Avatar name={name} />
         <Row grow wrap gap={6} style={styles.details}>
-          <Column gap={2} style={styles.identity}>
+          <Column gap={2} style={[styles.identity, { flexBasis: MIN_IDENTITY_WIDTH * fontScale }]}>
             <Text variant="label" numberOfLines={2}>
               {name}
               {agentLevel !== null && (
@@ -82,6 +86,6 @@ export const ContactCard = memo(function ContactCard({ contact }: ContactCardPro
 
 const styles = StyleSheet.create({
   details: { minHeight: TOUCH_TARGET, alignContent: 'center' },
-  identity: { flexGrow: 1, flexBasis: 110, minWidth: 0 },
+  identity: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   balances: { flexShrink: 1, marginLeft: 'auto' },
 });

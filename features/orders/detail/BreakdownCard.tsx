@@ -6,6 +6,7 @@ import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
 import { Column, Row } from '../../../components/layout/Stack';
 import { Text } from '../../../components/Text';
+import { MAX_FONT_SCALE } from '../../../constants/typography';
 import { formatMoney } from '../../../lib/money/format';
 import type { Order, OrderLine } from '../../../lib/orders/order';
 import { RETAIL_LEVEL } from '../../../lib/products/product';
@@ -22,8 +23,9 @@ interface BreakdownRow {
 
 const AVERAGE_CHARACTER_WIDTH = 8;
 const MIN_COLUMN_WIDTH = 70;
-/** The card's margins and the narrowest useful label. */
-const RESERVED_WIDTH = 170;
+/** The gutters, the card's padding and the gaps between its columns. */
+const CARD_MARGINS = 72;
+const MIN_LABEL_WIDTH = 98;
 
 function useBreakdownRows(order: Order): BreakdownRow[] {
   const { t } = useTranslation();
@@ -75,19 +77,19 @@ export function BreakdownCard({ order }: { order: Order }): ReactElement {
   const longestAmount = Math.max(
     ...rows.flatMap(({ cost = '', price = '' }) => [cost.length, price.length]),
   );
-  const column = {
-    minWidth:
-      Math.max(longestAmount * AVERAGE_CHARACTER_WIDTH, MIN_COLUMN_WIDTH) *
-      Math.min(fontScale, 1.3),
-  };
+  const baseWidth = Math.max(longestAmount * AVERAGE_CHARACTER_WIDTH, MIN_COLUMN_WIDTH);
+  // The amounts follow the text size only as far as both columns fit the card.
+  const maxScale = Math.min(Math.max((width - CARD_MARGINS) / 2 / baseWidth, 1), MAX_FONT_SCALE);
+  const column = { minWidth: baseWidth * Math.min(fontScale, maxScale) };
   // Where the amounts leave no room for a label, the label takes a line of its own.
-  const labelStyle = 2 * column.minWidth + RESERVED_WIDTH > width ? styles.fullLabel : styles.label;
-  const amountProps = { align: 'right', maxFontSizeMultiplier: 1.3, style: column } as const;
+  const labelWidth = width - CARD_MARGINS - 2 * column.minWidth;
+  const labelStyle = labelWidth < MIN_LABEL_WIDTH * fontScale ? styles.fullLabel : styles.label;
+  const amountProps = { align: 'right', maxFontSizeMultiplier: maxScale, style: column } as const;
 
   return (
     <Card gap={8}>
-      <Row gap={6} align="baseline">
-        <Text role="heading" variant="label" style={styles.label}>
+      <Row wrap gap={0} align="baseline" justify="flex-end" style={styles.amounts}>
+        <Text role="heading" variant="label" style={labelStyle}>
           {t('orders.items')}
         </Text>
         <Text variant="caption" color="muted" {...amountProps}>

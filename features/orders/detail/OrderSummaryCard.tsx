@@ -11,6 +11,7 @@ import { Text } from '../../../components/Text';
 import { IconTile } from '../../../components/Tile';
 import { Touchable } from '../../../components/Touchable';
 import { useAsyncPress } from '../../../hooks/useAsyncPress';
+import { useIsTextLarge } from '../../../hooks/useIsTextLarge';
 import { formatMoney } from '../../../lib/money/format';
 import type { Order, OrderFlag } from '../../../lib/orders/order';
 import { flagAppearance, ORDER_FLAGS } from '../flagAppearance';
@@ -19,6 +20,7 @@ import { useOrderActions } from '../useOrderActions';
 function FlagSwitch({ order, flag }: { order: Order; flag: OrderFlag }): ReactElement {
   const { t } = useTranslation();
   const { changeFlag } = useOrderActions();
+  const isTextLarge = useIsTextLarge();
   const isSet = order[flag];
   // A second write would change nothing, and its Undo would replace that of the first.
   const { handlePress } = useAsyncPress(() => changeFlag([order.id], flag, !isSet));
@@ -31,7 +33,7 @@ function FlagSwitch({ order, flag }: { order: Order; flag: OrderFlag }): ReactEl
       aria-checked={isSet}
       disabled={order.deletedAt !== null}
       onPress={handlePress}
-      style={styles.flag}
+      style={isTextLarge ? styles.flagRow : styles.flag}
     >
       {isPartPaid ? (
         <IconTile icon="time" tone="warning" size={40} />
@@ -42,7 +44,12 @@ function FlagSwitch({ order, flag }: { order: Order; flag: OrderFlag }): ReactEl
           size={40}
         />
       )}
-      <Text variant="caption" weight="medium" align="center">
+      <Text
+        variant="caption"
+        weight="medium"
+        align={isTextLarge ? 'left' : 'center'}
+        style={styles.label}
+      >
         {isPartPaid
           ? t('orders.detail.amountDue', {
               amount: formatMoney(order.amountDue, order.saleCurrency),
@@ -71,7 +78,7 @@ export function OrderSummaryCard({ order }: { order: Order }): ReactElement {
         ]}
       />
       <Divider />
-      <Row gap={0} align="flex-start">
+      <Row wrap gap={0} align="flex-start">
         {ORDER_FLAGS.map((flag) => (
           <FlagSwitch key={flag} order={order} flag={flag} />
         ))}
@@ -80,4 +87,14 @@ export function OrderSummaryCard({ order }: { order: Order }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ flag: { flex: 1, alignItems: 'center', gap: 4 } });
+const styles = StyleSheet.create({
+  flag: { flex: 1, alignItems: 'center', gap: 4 },
+  flagRow: {
+    width: '100%',
+    paddingVertical: 3,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+  },
+  label: { flexShrink: 1 },
+});

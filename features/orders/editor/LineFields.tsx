@@ -1,7 +1,7 @@
 import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Field } from '../../../components/form/Field';
 import { getQuantityError, getTextError } from '../../../components/form/fieldErrors';
@@ -28,6 +28,9 @@ interface LineFieldsProps {
   onRemove: (index: number) => void;
 }
 
+/** The stepper moves under the product when less than this width would be left for it. */
+const MIN_PRODUCT_WIDTH = 170;
+
 /** Returns the quantity text `delta` steps away from `text`. Unreadable text restarts at 1. */
 export function stepQuantity(text: string, delta: number): string {
   const result = parseQuantity(text);
@@ -42,6 +45,7 @@ export const LineFields = memo(function LineFields({
   onRemove,
 }: LineFieldsProps): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const { control } = form;
   const { name, photoKey } = form.getValues(`lines.${index}`);
   const [priceLevel, retailFallback, purchaseCurrency] = useWatch({
@@ -89,7 +93,7 @@ export const LineFields = memo(function LineFields({
           <Touchable
             aria-label={t('orders.editor.lineOptions', { name: lineName })}
             onPress={() => onOpenOptions(index)}
-            style={styles.product}
+            style={[styles.product, { flexBasis: MIN_PRODUCT_WIDTH * fontScale }]}
           >
             <ProductPhoto name={name} photoKey={photoKey} size={40} />
             <Column grow>
@@ -149,8 +153,8 @@ export const LineFields = memo(function LineFields({
 
 const styles = StyleSheet.create({
   product: {
-    flex: 1,
-    minWidth: 170,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: 44,
     flexDirection: 'row',
     alignItems: 'center',

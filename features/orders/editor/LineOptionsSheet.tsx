@@ -8,6 +8,7 @@ import { CurrencyField } from '../../../components/form/CurrencyField';
 import { Field } from '../../../components/form/Field';
 import { getTextError } from '../../../components/form/fieldErrors';
 import { TextField } from '../../../components/form/TextField';
+import { FieldPair } from '../../../components/layout/FieldPair';
 import { Row } from '../../../components/layout/Stack';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { useLedgerQuery } from '../../../hooks/useLedgerQuery';
@@ -56,9 +57,8 @@ function LineOptions({ form, index, prefillContext }: LineOptionsProps): ReactEl
 
   return (
     <>
-      <Row align="flex-start">
+      <FieldPair>
         <TextField
-          grow
           label={t('orders.editor.variant')}
           placeholder={t('orders.editor.variantPlaceholder')}
           value={variant}
@@ -66,12 +66,11 @@ function LineOptions({ form, index, prefillContext }: LineOptionsProps): ReactEl
           onChangeText={(text) => form.setValue(`lines.${index}.variant`, text, USER_CHANGE)}
         />
         <CurrencyField
-          grow
           label={t('orders.editor.purchaseCurrency')}
           value={purchaseCurrency}
           onChange={changePurchaseCurrency}
         />
-      </Row>
+      </FieldPair>
       <Field label={t('orders.editor.priceLevel')}>
         <Row wrap gap={0} style={{ columnGap: 8 }}>
           {PRICE_LEVELS.map((level) => (

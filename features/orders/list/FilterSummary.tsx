@@ -12,7 +12,7 @@ import { summarizeOrders } from '../../../lib/orders/orderSummary';
 /** Totals of a search read every match, so they wait for a pause in typing. */
 const TYPING_PAUSE_MS = 350;
 
-/** "18 orders · ¥2,140.00 to collect". It mounts with the first row, so it never delays the rows. */
+/** "18 orders in all · ¥2,140.00 to collect". It mounts with the first row, so it never delays the rows. */
 export function FilterSummary({ filter }: { filter: OrderFilter }): ReactElement | null {
   const { t } = useTranslation();
   const settledSearchText = useDebouncedValue(filter.searchText, TYPING_PAUSE_MS);
@@ -28,7 +28,7 @@ export function FilterSummary({ filter }: { filter: OrderFilter }): ReactElement
   const amountsDue = summary.currencies
     .filter(({ amountDue }) => amountDue > 0)
     .map(({ amountDue, saleCurrency }) => formatMoney(amountDue, saleCurrency));
-  const orderCount = t('common.orderCount', { count: summary.orderCount });
+  const orderCount = t('orders.orderTotal', { count: summary.orderCount });
   return (
     <Text variant="caption" color="muted" align="right" style={styles.summary}>
       {amountsDue.length === 0

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { PressableCard } from '../../../components/Card';
 import { CheckMark } from '../../../components/CheckMark';
@@ -23,6 +23,9 @@ interface OrderCardProps {
   /** Set only while the list is in selection mode. */
   isSelected?: boolean;
 }
+
+/** The amounts move under the name when less than this width would be left for it. */
+const MIN_IDENTITY_WIDTH = 92;
 
 function formatItemSummary(t: TFunction, { lines, lineCount }: OrderListItem): string {
   const summary = lines
@@ -57,6 +60,7 @@ export const OrderCard = memo(function OrderCard({
   isSelected,
 }: OrderCardProps): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   return (
     <PressableCard
       label={buildAccessibleName(t, order)}
@@ -68,38 +72,36 @@ export const OrderCard = memo(function OrderCard({
       <Row>
         {isSelected !== undefined && <CheckMark isChecked={isSelected} />}
         <ProductPhoto name={order.lines[0]?.name ?? ''} photoKey={order.photoKey} />
-        <Column grow>
-          <Row gap={4}>
-            <Text variant="label" numberOfLines={1} style={styles.name}>
-              {order.contactName}
-              {order.agentLevel !== null && (
-                <Text variant="caption" weight="semibold" color="highlight">
-                  {` · ${t('common.level', { level: order.agentLevel })}`}
-                </Text>
-              )}
+        <Row grow wrap gap={0} style={styles.details}>
+          <Column style={[styles.identity, { flexBasis: MIN_IDENTITY_WIDTH * fontScale }]}>
+            <Row gap={4}>
+              <Text variant="label" numberOfLines={1} style={styles.name}>
+                {order.contactName}
+                {order.agentLevel !== null && (
+                  <Text variant="caption" weight="semibold" color="highlight">
+                    {` · ${t('common.level', { level: order.agentLevel })}`}
+                  </Text>
+                )}
+              </Text>
+              {order.boxId !== null && <Icon name="cube-outline" size={14} color="muted" />}
+            </Row>
+            <Text variant="caption" color="muted" numberOfLines={1}>
+              {formatItemSummary(t, order)}
             </Text>
-            {order.boxId !== null && <Icon name="cube-outline" size={14} color="muted" />}
-          </Row>
-          <Text variant="caption" color="muted" numberOfLines={1}>
-            {formatItemSummary(t, order)}
-          </Text>
-        </Column>
-        <Column align="flex-end">
-          <Text variant="amount" color="primary" maxFontSizeMultiplier={1.3}>
-            {formatMoney(order.sale, order.saleCurrency)}
-          </Text>
-          {order.missingCostCount > 0 ? (
-            <Text variant="caption" weight="medium" color="warning" maxFontSizeMultiplier={1.3}>
-              {t('orders.costMissing')}
+          </Column>
+          <Column align="flex-end" style={styles.amounts}>
+            <Text variant="amount" color="primary">
+              {formatMoney(order.sale, order.saleCurrency)}
             </Text>
-          ) : (
-            <ProfitText
-              profit={order.profit}
-              currency={order.saleCurrency}
-              maxFontSizeMultiplier={1.3}
-            />
-          )}
-        </Column>
+            {order.missingCostCount > 0 ? (
+              <Text variant="caption" weight="medium" color="warning">
+                {t('orders.costMissing')}
+              </Text>
+            ) : (
+              <ProfitText profit={order.profit} currency={order.saleCurrency} />
+            )}
+          </Column>
+        </Row>
       </Row>
       <OrderBadges order={order} />
     </PressableCard>
@@ -108,5 +110,8 @@ export const OrderCard = memo(function OrderCard({
 
 const styles = StyleSheet.create({
   card: { gap: 8, paddingVertical: 11 },
+  details: { columnGap: 10 },
+  identity: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   name: { flexShrink: 1 },
+  amounts: { marginLeft: 'auto' },
 });

@@ -78,7 +78,7 @@ test('acceptance 5: paid, not shipped and customer "Lin" shows only the matching
 test('the summary gives the count and amount due of the filter', async () => {
   await startWithOrders({ shipped: true }, { shipped: true, paid: true }, {});
   await press('Filter: Shipped, any');
-  expect(await screen.findByText('2 orders · ¥100.00 to collect')).toBeOnTheScreen();
+  expect(await screen.findByText('2 orders in all · ¥100.00 to collect')).toBeOnTheScreen();
 });
 
 test('the status filter keeps orders with that status', async () => {

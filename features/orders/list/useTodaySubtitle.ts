@@ -17,8 +17,9 @@ export function useTodaySubtitle(): string {
   const [firstTotals] = totals;
   if (!firstTotals) return formatDate(today);
   const { sale, profit, saleCurrency } = firstTotals;
-  return t('orders.todayTotals', {
+  // A line can break after a minus sign, which would make a loss read as a profit.
+  return t(profit < 0 ? 'orders.todayTotalsAtLoss' : 'orders.todayTotals', {
     sale: formatMoney(sale, saleCurrency),
-    profit: formatMoney(profit, saleCurrency),
+    profit: formatMoney(Math.abs(profit), saleCurrency),
   });
 }

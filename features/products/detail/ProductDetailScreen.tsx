@@ -9,6 +9,7 @@ import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { Notice } from '../../../components/Notice';
 import { showMenu } from '../../../components/overlays/menuStore';
 import { EmptyNote } from '../../../components/states/EmptyNote';
+import { NotFoundState } from '../../../components/states/NotFoundState';
 import { QueryFallback } from '../../../components/states/QueryFallback';
 import { useDateFormat } from '../../../hooks/useDateFormat';
 import { useLedgerQuery } from '../../../hooks/useLedgerQuery';
@@ -18,7 +19,6 @@ import { getProduct } from '../../../lib/products/productQueries';
 import { getProductSales } from '../../../lib/products/productTotals';
 import { listDefaultRates } from '../../../lib/rates/rates';
 import { OrderList } from '../../orders/list/OrderList';
-import { ProductNotFound } from '../ProductNotFound';
 import { useProductActions } from '../useProductActions';
 import { PriceTableCard } from './PriceTableCard';
 import { ProductSummaryCard } from './ProductSummaryCard';
@@ -44,7 +44,11 @@ export function ProductDetailScreen({
   if (!query.data || query.isError) {
     return (
       <ScrollScreen title={t('products.detail.title')}>
-        {query.data === null ? <ProductNotFound /> : <QueryFallback query={query} rowCount={3} />}
+        {query.data === null ? (
+          <NotFoundState record="product" />
+        ) : (
+          <QueryFallback query={query} rowCount={3} />
+        )}
       </ScrollScreen>
     );
   }

@@ -6,7 +6,8 @@ import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
 import { CurrencyField } from '../../../components/form/CurrencyField';
 import { FormAmountField } from '../../../components/form/FormAmountField';
-import { Column, Row } from '../../../components/layout/Stack';
+import { FieldPair } from '../../../components/layout/FieldPair';
+import { Column } from '../../../components/layout/Stack';
 import { getProfitColor } from '../../../components/ProfitText';
 import { ValueRow } from '../../../components/ValueRow';
 import { formatMoney } from '../../../lib/money/format';
@@ -42,16 +43,14 @@ export function CostAndPriceCard({ saleCurrency }: { saleCurrency: string }): Re
         value={purchaseCurrency}
         onChange={(code) => setValue('purchaseCurrency', code, { shouldDirty: true })}
       />
-      <Row align="flex-start">
+      <FieldPair>
         <FormAmountField
-          grow
           control={control}
           name="purchasePrice"
           label={t('products.editor.purchasePrice')}
           currency={purchaseCurrency}
         />
         <FormAmountField
-          grow
           isEmphasized
           control={control}
           name="retailPrice"
@@ -59,7 +58,7 @@ export function CostAndPriceCard({ saleCurrency }: { saleCurrency: string }): Re
           currency={saleCurrency}
           warning={comparison?.isBelowCost ? t('products.belowCost') : undefined}
         />
-      </Row>
+      </FieldPair>
       {isRateMissing && <MissingRateNotice pair={{ purchaseCurrency, saleCurrency }} />}
       {(isConverted || comparison) && (
         <Column gap={6}>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
+import { NotFoundState } from '../../../components/states/NotFoundState';
 import { QueryFallback } from '../../../components/states/QueryFallback';
 import { useInitialLedgerQuery } from '../../../hooks/useLedgerQuery';
 import type { Database } from '../../../lib/database/database';
@@ -10,7 +11,6 @@ import { createId } from '../../../lib/database/id';
 import { buildProductInput, type ProductInput } from '../../../lib/products/product';
 import { getProduct } from '../../../lib/products/productQueries';
 import { getSettings } from '../../../lib/settings/settings';
-import { ProductNotFound } from '../ProductNotFound';
 import { ProductEditorForm } from './ProductEditorForm';
 
 type ProductEditorParameters = { productId?: string; copyFromId?: string } | undefined;
@@ -49,7 +49,11 @@ export function ProductEditorScreen({
   if (query.data) return <ProductEditorForm title={title} isNew={isNew} {...query.data} />;
   return (
     <ScrollScreen leading="close" title={title}>
-      {query.data === null ? <ProductNotFound /> : <QueryFallback query={query} rowCount={3} />}
+      {query.data === null ? (
+        <NotFoundState record="product" />
+      ) : (
+        <QueryFallback query={query} rowCount={3} />
+      )}
     </ScrollScreen>
   );
 }

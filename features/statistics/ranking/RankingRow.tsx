@@ -34,10 +34,13 @@ export function RankingRow({
     profit: formatMoney(entry.profit, currency),
     quantity: t('common.itemCount', { count: entry.quantity }),
   };
+  // A line can break after a minus sign, so a loss is named instead.
+  const profitLabel = t(entry.profit < 0 ? 'statistics.chart.loss' : 'statistics.metrics.profit');
+  const profitText = `${profitLabel} ${formatMoney(Math.abs(entry.profit), currency)}`;
   const otherFigures = [
     metric !== 'quantity' && values.quantity,
     metric !== 'sale' && `${t('statistics.metrics.sale')} ${values.sale}`,
-    metric !== 'profit' && `${t('statistics.metrics.profit')} ${values.profit}`,
+    metric !== 'profit' && profitText,
   ].filter(Boolean);
   return (
     <Row>
@@ -58,7 +61,7 @@ export function RankingRow({
         <Avatar name={entry.name} size={TILE_SIZE} />
       )}
       <Column grow gap={4}>
-        <Row gap={8} align="baseline">
+        <Row wrap gap={0} align="baseline" style={styles.heading}>
           <Text
             variant="detail"
             weight="semibold"
@@ -93,6 +96,7 @@ export function RankingRow({
 
 const styles = StyleSheet.create({
   rank: { minWidth: 18, marginRight: -2 },
-  name: { flex: 1 },
-  value: { maxWidth: '75%' },
+  heading: { columnGap: 8 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
+  value: { flexShrink: 1, marginLeft: 'auto' },
 });
