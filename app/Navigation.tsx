@@ -1,10 +1,5 @@
 import { PortalHost, PortalProvider } from '@gorhom/portal';
-import {
-  DarkTheme,
-  DefaultTheme,
-  NavigationContainer,
-  type LinkingOptions,
-} from '@react-navigation/native';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,17 +10,11 @@ import { useIsOverlayOpen } from '../components/overlays/Overlay';
 import { ToastHost } from '../components/overlays/ToastHost';
 import { LockGate } from '../features/lock/LockGate';
 import { useTheme } from '../hooks/useTheme';
+import { linking } from './linking';
 import { navigationRef } from './navigationRef';
 import { RootStack } from './RootStack';
 
 const RootNavigator = RootStack.getComponent();
-
-/** A shared price list is the only screen that a link can open. */
-const linking: LinkingOptions<ReactNavigation.RootParamList> = {
-  prefixes: ['tallybox://'],
-  filter: (url) => url.includes('/list/'),
-  config: { initialRouteName: 'Tabs', screens: { PriceListViewer: 'list/:code' } },
-};
 
 /** Not collapsable: flattening the view when an overlay closes would re-attach every screen. */
 function Screens({ children }: { children: ReactElement }): ReactElement {

@@ -12,6 +12,7 @@ jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => bytes.fill(10) }))
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'zh-Hans-CN' }] }));
 jest.mock('expo-screen-capture', () => ({
+  allowScreenCaptureAsync: jest.fn(),
   enableAppSwitcherProtectionAsync: jest.fn(),
   preventScreenCaptureAsync: jest.fn(),
 }));

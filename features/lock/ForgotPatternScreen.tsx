@@ -16,6 +16,7 @@ import { describeApiError } from '../account/describeApiError';
 import { useSession } from '../account/useSession';
 import { cancelTask } from '../backup/backupStore';
 import { PatternResetStatus } from './PatternResetStatus';
+import { useBackgroundTimeout } from './useBackgroundTimeout';
 import { usePatternReset } from './usePatternReset';
 
 /** Drawn in the lock's layer, above the dialogs and toasts, so it shows every message itself. */
@@ -40,19 +41,29 @@ export function ForgotPatternScreen({ onBack }: { onBack: () => void }): ReactEl
           action={{ label: t('lock.forgot.backToLock'), onPress: onBack }}
         />
       ) : (
-        <EmailRecovery email={email} />
+        <EmailRecovery email={email} onExpired={handleBack} />
       )}
     </ScrollScreen>
   );
 }
 
 /** A stored session proves nothing here: only a new code sent to `email` starts the reset. */
-function EmailRecovery({ email }: { email: string }): ReactElement {
+function EmailRecovery({
+  email,
+  onExpired,
+}: {
+  email: string;
+  onExpired: () => void;
+}): ReactElement {
   const { t } = useTranslation();
   const { backup } = useServices();
   const language = useLanguage();
   const reset = usePatternReset();
   const codeRequest = useMutation({ mutationFn: () => backup.requestCode(email, language) });
+  // A verified code opens the ledger as the pattern does, so it expires in the background too.
+  useBackgroundTimeout(() => {
+    if (!reset.isIdle) onExpired();
+  });
 
   if (!reset.isIdle) return <PatternResetStatus reset={reset} />;
   if (codeRequest.isSuccess) {

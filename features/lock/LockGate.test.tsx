@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, Linking, Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 
@@ -189,6 +189,16 @@ test('a link that launches the app opens only after the unlock', async () => {
   expect(navigationRef.isReady()).toBe(false);
   await drawPattern(PATTERN);
   expect(navigationRef.getCurrentRoute().name).toBe('PriceListViewer');
+});
+
+test('a link that arrives before the first unlock opens after it', async () => {
+  const addListener = jest.spyOn(Linking, 'addEventListener');
+  await launchLocked();
+  const [, handleLink] = addListener.mock.lastCall;
+  await act(async () => handleLink({ url: 'tallybox://list/ABCD2345' }));
+  expectLocked();
+  await drawPattern(PATTERN);
+  await waitFor(() => expect(navigationRef.getCurrentRoute().name).toBe('PriceListViewer'));
 });
 
 test('the app switcher shows a cover instead of the ledger', async () => {

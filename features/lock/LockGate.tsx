@@ -21,7 +21,8 @@ export function LockGate({ children }: { children: ReactNode }): ReactElement {
     queryKey: ['lock'],
     queryFn: () => loadLock(services).then(() => null),
     staleTime: 'static',
-    gcTime: Infinity,
+    // Nothing times the background while the crash screen is up, so a remount locks again.
+    gcTime: 0,
   });
 
   if (isSuccess) return <LockLayers>{children}</LockLayers>;

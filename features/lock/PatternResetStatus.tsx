@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/states/EmptyState';
-import { SnapshotError } from '../../lib/backup/snapshotError';
 import { BackupProgress } from '../backup/BackupProgress';
 import { describeBackupError } from '../backup/describeBackupError';
 import type { PatternReset } from './usePatternReset';
@@ -32,14 +31,12 @@ export function PatternResetStatus({ reset }: { reset: PatternReset }): ReactEle
         onPress: () => reset.mutate('restoreBackup'),
       }}
     >
-      {/* No retry can read a damaged backup, which must not keep a verified owner out. */}
-      {reset.error instanceof SnapshotError && (
-        <Button
-          variant="plain"
-          label={t('lock.forgot.keepLedger')}
-          onPress={() => reset.mutate('keepLedger')}
-        />
-      )}
+      {/* A damaged backup or a full disk fails every retry, and must not keep the owner out. */}
+      <Button
+        variant="plain"
+        label={t('lock.forgot.keepLedger')}
+        onPress={() => reset.mutate('keepLedger')}
+      />
     </EmptyState>
   );
 }

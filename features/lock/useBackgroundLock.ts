@@ -1,35 +1,17 @@
-import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useDateStore } from '../../components/overlays/dateStore';
 import { useDialogStore } from '../../components/overlays/dialogStore';
 import { hideMenu } from '../../components/overlays/menuStore';
-import { useServices } from '../../hooks/useServices';
-import {
-  type ClockReading,
-  hasBackgroundTimedOut,
-  readClocks,
-} from '../../lib/lock/backgroundTimeout';
+import { useAppStatus } from '../../hooks/useAppStatus';
 import { useLockStore } from './lockStore';
+import { useBackgroundTimeout } from './useBackgroundTimeout';
 
 /** Locks the app when it returns from a long stay in the background. Returns whether it is active. */
 export function useBackgroundLock(): boolean {
-  const { appState } = useServices();
-  const [isActive, setIsActive] = useState(() => appState.getState() === 'active');
-
-  useEffect(() => {
-    let backgroundStart: ClockReading | null = null;
-    return appState.subscribe((state) => {
-      if (state === 'background') backgroundStart ??= readClocks();
-      if (state === 'active' && backgroundStart) {
-        if (hasBackgroundTimedOut(backgroundStart, readClocks())) lockApp();
-        backgroundStart = null;
-      }
-      setIsActive(state === 'active');
-    });
-  }, [appState]);
-
-  return isActive;
+  // It subscribes first, so the lock is set before the privacy cover is removed.
+  useBackgroundTimeout(lockApp);
+  return useAppStatus() === 'active';
 }
 
 function lockApp(): void {

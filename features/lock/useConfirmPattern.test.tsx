@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { drawPattern, PATTERN, storePattern } from '../../dev/testing/lock';
+import { drawPattern, OTHER_PATTERN, PATTERN, storePattern } from '../../dev/testing/lock';
 import { createTestDevice, fill, navigate, press, renderApp } from '../../dev/testing/renderApp';
 import { storeSession } from '../../dev/testing/session';
 
@@ -19,4 +19,23 @@ test('signing in to another account needs the current pattern', async () => {
   await drawPattern(PATTERN);
   await screen.findByText('We sent a code to this address');
   expect([...services.backup.server.mailedAddresses]).toEqual(['other@example.com']);
+});
+
+test.each([
+  ['signing out', /^Sign out/, 'Sign out'],
+  ['deleting the account', /^Delete account/, 'Delete for good'],
+])('%s needs the current pattern', async (_name, rowLabel, confirmLabel) => {
+  const { services } = await createTestDevice();
+  await storeSession(services);
+  await storePattern(services);
+  await renderApp(services);
+  await drawPattern(PATTERN);
+  await navigate('Backup');
+  await press(rowLabel);
+  await press(confirmLabel);
+
+  await drawPattern(OTHER_PATTERN);
+  expect(services.backup.server.sessions.size).toBe(1);
+  await drawPattern(PATTERN);
+  await waitFor(() => expect(services.backup.server.sessions.size).toBe(0));
 });
