@@ -28,3 +28,14 @@ test('the HTML error page of a proxy has no code', async () => {
   const response = new Response('<h1>Bad gateway</h1>', { status: 502 });
   await expect(verifyCode(response)).rejects.toMatchObject({ status: 502, code: null });
 });
+
+test('a body that is cut short by the timeout is reported as a timeout', async () => {
+  jest.useFakeTimers();
+  async function readPartialText() {
+    jest.advanceTimersByTime(15_000);
+    return '{"tok';
+  }
+  const response = { status: 200, headers: new Headers(), text: readPartialText };
+  await expect(verifyCode(response)).rejects.toMatchObject({ kind: 'timeout' });
+  jest.useRealTimers();
+});

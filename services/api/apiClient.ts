@@ -30,6 +30,8 @@ async function fetchBufferedResponse(request: Request, signal: AbortSignal): Pro
   const response = await fetch(request, { signal });
   const { status, headers } = response;
   const body = await response.text();
+  // On Android, an abort resolves `text` with the part of the body that has arrived.
+  if (signal.aborted) throw new Error('request aborted while its body was being read');
   if (status >= 400) throw createServerError(status, body, headers.get('Retry-After'));
   return new Response(body === '' ? null : body, { status, headers });
 }

@@ -49,3 +49,19 @@ test('a transfer that makes progress outlasts the timeout', async () => {
   });
   expect(response.status).toBe(200);
 });
+
+test.each([
+  [2000, 15_000],
+  [200_000, 40_000],
+  [9_000_000, 51_200],
+])('an upload that has buffered %i bytes times out after %i ms', async (sizeBytes, timeoutMs) => {
+  const onError = jest.fn();
+  sendTransfer(createFakeNetwork(), { isUpload: true }, ({ signal, onProgress }) => {
+    onProgress({ transferredBytes: sizeBytes, totalBytes: sizeBytes });
+    return waitForAbort(signal);
+  }).catch(onError);
+  await jest.advanceTimersByTimeAsync(timeoutMs - 1);
+  expect(onError).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(1);
+  expect(onError.mock.lastCall[0]).toMatchObject({ kind: 'timeout' });
+});

@@ -1,8 +1,12 @@
-import type { TransferOptions, TransferResponse } from '../files/files';
+import type { TransferOptions, TransferProgress, TransferResponse } from '../files/files';
 import type { Network } from '../network/network';
 import { ApiError, createServerError } from './apiError';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
+
+// Together these stay below the 60 s after which the native uploaders give up.
+const SEND_BUFFER_BYTES = 256_000;
+const MIN_UPLOAD_BYTES_PER_MS = 5;
 
 /**
  * Runs `send` and converts each failure to an `ApiError`. The request is aborted after
@@ -11,7 +15,7 @@ export const REQUEST_TIMEOUT_MS = 15_000;
 export async function sendRequest<Result>(
   network: Network,
   signal: AbortSignal | undefined,
-  send: (signal: AbortSignal, resetTimeout: () => void) => Promise<Result>,
+  send: (signal: AbortSignal, resetTimeout: (timeoutMs: number) => void) => Promise<Result>,
 ): Promise<Result> {
   if (!(await network.isOnline())) throw new ApiError('offline');
   if (signal?.aborted) throw new ApiError('cancelled');
@@ -19,9 +23,9 @@ export async function sendRequest<Result>(
   const controller = new AbortController();
   const abort = (): void => controller.abort();
   let timer = setTimeout(abort, REQUEST_TIMEOUT_MS);
-  const resetTimeout = (): void => {
+  const resetTimeout = (timeoutMs: number): void => {
     clearTimeout(timer);
-    timer = setTimeout(abort, REQUEST_TIMEOUT_MS);
+    timer = setTimeout(abort, timeoutMs);
   };
   signal?.addEventListener('abort', abort);
 
@@ -39,12 +43,21 @@ export async function sendRequest<Result>(
 }
 
 /**
+ * The system reports bytes as sent once they are in its socket buffer. On a slow link that buffer
+ * drains with no progress event, which is not a stall.
+ */
+function getUploadTimeout({ transferredBytes }: TransferProgress): number {
+  const drainMs = Math.min(transferredBytes, SEND_BUFFER_BYTES) / MIN_UPLOAD_BYTES_PER_MS;
+  return Math.max(REQUEST_TIMEOUT_MS, drainMs);
+}
+
+/**
  * Runs `files.upload` or `files.download` with the errors of `sendRequest`. Progress resets the
  * timeout, so a large transfer on a slow link completes.
  */
 export function sendTransfer(
   network: Network,
-  options: TransferOptions,
+  options: TransferOptions & { isUpload?: boolean },
   transfer: (options: TransferOptions) => Promise<TransferResponse>,
 ): Promise<TransferResponse> {
   return sendRequest(network, options.signal, async (signal, resetTimeout) => {
@@ -52,7 +65,7 @@ export function sendTransfer(
       headers: options.headers,
       signal,
       onProgress: (progress) => {
-        resetTimeout();
+        resetTimeout(options.isUpload ? getUploadTimeout(progress) : REQUEST_TIMEOUT_MS);
         options.onProgress?.(progress);
       },
     });

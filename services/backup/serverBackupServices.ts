@@ -80,7 +80,7 @@ export function createServerBackupServices(base: GeneralServices): BackupService
       };
       const { status, body } = await sendTransfer(
         network,
-        { ...options, headers },
+        { ...options, headers, isUpload: true },
         (transferOptions) => files.upload(path, `${serverUrl}/backup`, transferOptions),
       );
       return parseReceipt(status, body);
@@ -108,7 +108,7 @@ export function createServerBackupServices(base: GeneralServices): BackupService
         ...buildAuthorization(token),
         'Content-Type': key.endsWith('.png') ? 'image/png' : 'image/jpeg',
       };
-      await sendTransfer(network, { ...options, headers }, (transferOptions) =>
+      await sendTransfer(network, { ...options, headers, isUpload: true }, (transferOptions) =>
         files.upload(photos.getPath(key), `${serverUrl}/media/${key}`, transferOptions),
       );
     },

@@ -50,3 +50,9 @@ test('a broken connection leaves the old file and no partial one', async () => {
   expect(await readValues()).toEqual([7]);
   expect(await deviceFiles.list('cache/downloads')).toEqual(['backup.json']);
 });
+
+test('a body that ends before its Content-Length leaves the old file', async () => {
+  mockResponse(200, [[1, 2]], { 'content-length': '3' });
+  await expect(deviceFiles.download(URL, PATH)).rejects.toThrow('2 of 3 bytes');
+  expect(await readValues()).toEqual([7]);
+});

@@ -25,6 +25,10 @@ export async function downloadFile(
       transferredBytes += chunk.value.length;
       onProgress?.({ transferredBytes, totalBytes });
     }
+    // On Android, a connection that breaks before the first read ends the body without an error.
+    if (totalBytes !== null && transferredBytes < totalBytes) {
+      throw new Error(`response body ended after ${transferredBytes} of ${totalBytes} bytes`);
+    }
     await store.move(partialPath, path);
   } catch (error) {
     await Promise.allSettled([reader?.cancel(), store.delete(partialPath)]);
