@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { usePhotoRevision } from '../hooks/usePhotoRevision';
 import { useServices } from '../hooks/useServices';
 import { Thumbnail } from './Tile';
 
@@ -12,5 +13,13 @@ interface ProductPhotoProps {
 /** The thumbnail of a photo that is stored on this phone. */
 export function ProductPhoto({ name, photoKey, size }: ProductPhotoProps): ReactElement {
   const { photos } = useServices();
-  return <Thumbnail name={name} uri={photoKey ? photos.getUri(photoKey) : null} size={size} />;
+  const revision = usePhotoRevision(photoKey);
+  return (
+    <Thumbnail
+      key={revision}
+      name={name}
+      uri={photoKey ? photos.getUri(photoKey) : null}
+      size={size}
+    />
+  );
 }

@@ -22,6 +22,7 @@ import { createFakeSharing, type FakeSharing, type SharedFile } from '../fakes/s
 import { type BrowserFiles, createBrowserFiles } from './browserFiles';
 import { browserDocuments, pickBrowserPhoto, readUriBytes } from './browserPickers';
 import { createDatabaseFaults, type FaultyDatabases } from './databaseFaults';
+import { serializeCopies } from './serializedCopies';
 
 export interface BrowserServices extends Services {
   appState: FakeAppState;
@@ -44,7 +45,7 @@ export async function createBrowserServices(
       paste: () => navigator.clipboard.readText(),
     },
     crypto: deviceCrypto,
-    databases: createDatabaseFaults(deviceDatabases),
+    databases: createDatabaseFaults(serializeCopies(deviceDatabases)),
     datePicker: fakeDatePicker,
     deviceLanguage: navigator.language,
     documents: browserDocuments,

@@ -65,7 +65,8 @@ export function useAccountActions({ email, token }: Credentials): AccountActions
     await runAuthorized(secureStore, () => backup.deleteAccount(token));
     await saveSession(secureStore, { status: 'signedOut', email, token: null });
     await deleteAccountPriceLists(database, email);
-    if ((await readBackupState(database)).base?.email === email) await clearBackupBase(database);
+    if ((await readBackupState(database)).base?.email === email)
+      await clearBackupBase(database, email);
     await invalidateLedger(queryClient);
     showToast({ message: t('account.deletion.done') });
   }

@@ -1,6 +1,11 @@
 import { QueryClient } from '@tanstack/react-query';
 
-import { createPhone, listBackedUpOrderCounts, restoreLatest } from '../../dev/testing/backupPhone';
+import {
+  createPhone,
+  getAccount,
+  listBackedUpOrderCounts,
+  restoreLatest,
+} from '../../dev/testing/backupPhone';
 import { addOrder, addProduct } from '../../dev/testing/ledger';
 import { resetStores } from '../../dev/testing/zustand';
 import { AUTOMATIC_INTERVAL_MS } from '../../lib/backup/backupPolicy';
@@ -11,6 +16,7 @@ import { COPY_DIRECTORY, getCopyPath } from '../../services/backup/snapshotFiles
 import { loadSession } from '../account/useSession';
 import { createSchedule, RETRY_DELAY_MS, runBackgroundWork } from './backgroundWork';
 import { runTask, useBackupStore } from './backupStore';
+import { runRestore } from './backupTasks';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -74,6 +80,16 @@ test('a failed backup is retried after a delay', async () => {
   expect(listBackedUpOrderCounts(phone)).toEqual([1]);
 });
 
+test('setting the clock back does not suspend automatic backups', async () => {
+  const phone = await createPhone({ orderCount: 1 });
+  const runWork = await launchApp(phone);
+  await runWork();
+  await addOrder(phone.database);
+  jest.setSystemTime(Date.now() - 24 * AUTOMATIC_INTERVAL_MS);
+  await runWork(AUTOMATIC_INTERVAL_MS);
+  expect(listBackedUpOrderCounts(phone)).toEqual([2, 1]);
+});
+
 test("another phone's backup pauses automatic backups with a question", async () => {
   const first = await createPhone({ orderCount: 3 });
   await backUpLedger(first);
@@ -105,6 +121,30 @@ test('photos that a restore left missing are downloaded', async () => {
   await (
     await launchApp(phone)
   )();
+  expect(await listMissingPhotos(phone)).toEqual([]);
+});
+
+test('the photo directory is not listed again while no photo is missing', async () => {
+  const phone = await createPhone();
+  const runWork = await launchApp(phone);
+  await runWork();
+  const list = jest.spyOn(phone.services.files, 'list');
+  await runWork(RETRY_DELAY_MS);
+  expect(list).not.toHaveBeenCalled();
+});
+
+test('a restore resumes the photo retries', async () => {
+  const first = await createPhone();
+  const photoKey = await first.services.photos.save(new Uint8Array([1]), 'jpg');
+  await addProduct(first.database, { photoKey });
+  await backUpLedger(first);
+  const phone = await createPhone({ sharesServerWith: first });
+  const runWork = await launchApp(phone);
+  await runWork();
+  jest.spyOn(phone.services.backup, 'downloadPhoto').mockRejectedValueOnce(new ApiError('timeout'));
+  const [backup] = getAccount(phone).backups;
+  await runRestore({ ...phone, queryClient: new QueryClient() }, { backup });
+  await runWork(RETRY_DELAY_MS);
   expect(await listMissingPhotos(phone)).toEqual([]);
 });
 

@@ -21,6 +21,12 @@ function isIdle(): boolean {
   return useBackupStore.getState().task === null;
 }
 
+/** A `nextRunAt` beyond the longest delay means that the clock has been set back. */
+function isDeferred(nextRunAt: number): boolean {
+  const remainingMs = nextRunAt - Date.now();
+  return remainingMs > 0 && remainingMs <= AUTOMATIC_INTERVAL_MS;
+}
+
 /** Runs the jobs that are due and updates `schedule`. A failed job waits for its next turn. */
 export async function runBackgroundWork(
   environment: BackupEnvironment,
@@ -35,7 +41,7 @@ export async function runBackgroundWork(
 async function backUpChanges(environment: BackupEnvironment, schedule: Schedule): Promise<void> {
   const { network, preferences } = environment.services;
   const { status, email } = useSession.getState();
-  if (status !== 'signedIn' || Date.now() < schedule.backup) return;
+  if (status !== 'signedIn' || isDeferred(schedule.backup)) return;
   if (!(await isAutomaticBackupEnabled(preferences)) || !(await network.isOnline())) return;
   if (
     !isAutomaticBackupDue(await readBackupState(environment.database), email, Date.now()) ||
@@ -48,11 +54,15 @@ async function backUpChanges(environment: BackupEnvironment, schedule: Schedule)
 }
 
 async function retryPhotos(environment: BackupEnvironment, schedule: Schedule): Promise<void> {
-  if (useSession.getState().status !== 'signedIn' || Date.now() < schedule.photoDownload) return;
+  if (useSession.getState().status !== 'signedIn' || isDeferred(schedule.photoDownload)) return;
+  // Listing thousands of files blocks the JavaScript thread, so it is not repeated without cause.
+  if (!useBackupStore.getState().mayLackPhotos) return;
   if (!(await environment.services.network.isOnline())) return;
   schedule.photoDownload = Date.now() + RETRY_DELAY_MS;
-  if ((await listMissingPhotos(environment)).length > 0 && isIdle())
-    await runPhotoDownload(environment, 'maintenance');
+  const mayLackPhotos = (await listMissingPhotos(environment)).length > 0;
+  if (!isIdle()) return;
+  useBackupStore.setState({ mayLackPhotos });
+  if (mayLackPhotos) await runPhotoDownload(environment, 'maintenance');
 }
 
 async function cleanUpFiles(environment: BackupEnvironment, schedule: Schedule): Promise<void> {

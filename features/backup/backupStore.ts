@@ -20,6 +20,8 @@ interface BackupStore {
   failure: { kind: TaskKind; error: unknown } | null;
   /** What holds up the next upload, as of the last contact with the server. */
   question: UploadQuestion | null;
+  /** False from a check that found every photo until the next restore. */
+  mayLackPhotos: boolean;
 }
 
 export type TaskControls = Required<Pick<BackupContext, 'signal' | 'onProgress'>>;
@@ -28,6 +30,7 @@ export const useBackupStore = create<BackupStore>(() => ({
   task: null,
   failure: null,
   question: null,
+  mayLackPhotos: true,
 }));
 
 /** Cancels the running task and waits for it. A restore that is being committed completes. */

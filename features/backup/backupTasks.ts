@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import { invalidateLedger } from '../../hooks/useLedgerQuery';
+import { notifyPhotoDownloaded } from '../../hooks/usePhotoRevision';
 import type { RestoreCopy } from '../../lib/backup/restoreCopies';
 import type { Database } from '../../lib/database/database';
 import { ApiError } from '../../services/api/apiError';
@@ -59,6 +60,10 @@ function runSignedIn<Result>(
   return runAuthorized(services.secureStore, (credentials) => run({ ...context, ...credentials }));
 }
 
+function downloadAndShowPhotos(context: CloudContext): Promise<void> {
+  return downloadMissingPhotos(context, notifyPhotoDownloaded);
+}
+
 export function runCloudCheck(environment: BackupEnvironment): Promise<CloudState> {
   return runLedgerTask(environment, 'maintenance', async (context) => {
     const cloud = await runSignedIn(environment, context, checkCloudState);
@@ -92,7 +97,7 @@ export function runPhotoDownload(
   kind: 'photos' | 'maintenance',
 ): Promise<void> {
   return runLedgerTask(environment, kind, (context) =>
-    runSignedIn(environment, context, downloadMissingPhotos),
+    runSignedIn(environment, context, downloadAndShowPhotos),
   );
 }
 
@@ -104,8 +109,8 @@ export function runRestore(environment: BackupEnvironment, source: RestoreSource
       await runSignedIn(environment, context, (cloudContext) =>
         restoreBackup(cloudContext, source.backup),
       );
-    useBackupStore.setState({ question: null });
+    useBackupStore.setState({ question: null, mayLackPhotos: true });
     // The Backup screen reports the photos that remain missing, and they are retried later.
-    await runSignedIn(environment, context, downloadMissingPhotos).catch(() => undefined);
+    await runSignedIn(environment, context, downloadAndShowPhotos).catch(() => undefined);
   });
 }

@@ -20,13 +20,13 @@ export function useBackUpNow(): (consent?: BackupOptions['consent']) => Promise<
   const { t } = useTranslation();
 
   async function confirmAccount(): Promise<boolean> {
-    const { base } = await readBackupState(environment.database);
+    const { accountEmail } = await readBackupState(environment.database);
     return requestConfirmation({
       icon: 'swap-horizontal-outline',
       tone: 'warning',
       title: t('backup.differentAccount.title'),
       message: t('backup.differentAccount.message', {
-        previousEmail: base?.email,
+        previousEmail: accountEmail,
         email: useSession.getState().email,
       }),
       confirmLabel: t('backup.differentAccount.confirm'),

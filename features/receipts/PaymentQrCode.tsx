@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { usePhotoRevision } from '../../hooks/usePhotoRevision';
 import { useServices } from '../../hooks/useServices';
 
 const MIN_ASPECT_RATIO = 0.45;
@@ -17,8 +18,10 @@ export function PaymentQrCode({ photoKey, width, onError }: PaymentQrCodeProps):
   const { t } = useTranslation();
   const { photos } = useServices();
   const [aspectRatio, setAspectRatio] = useState(1);
+  const revision = usePhotoRevision(photoKey);
   return (
     <Image
+      key={revision}
       accessibilityLabel={t('receipts.shop.qrCode')}
       source={{ uri: photos.getUri(photoKey) }}
       contentFit="contain"

@@ -17,13 +17,12 @@ export function isSameRevision(left: Revision, right: Revision): boolean {
 
 /** `latest` is the newest revision of the account `email`, or null if it has none. */
 export function findUploadQuestion(
-  { base }: Pick<BackupState, 'base'>,
+  { base, accountEmail }: Pick<BackupState, 'base' | 'accountEmail'>,
   email: string,
   latest: Revision | null,
 ): UploadQuestion | null {
-  const isSameAccount = base?.email === email;
-  if (latest) return isSameAccount && isSameRevision(base, latest) ? null : 'conflict';
-  return base === null || isSameAccount ? null : 'differentAccount';
+  if (latest) return base?.email === email && isSameRevision(base, latest) ? null : 'conflict';
+  return accountEmail === null || accountEmail === email ? null : 'differentAccount';
 }
 
 /** Returns the time of the ledger's last backup, unless that belongs to another account. */

@@ -20,6 +20,9 @@ export interface BackupBase extends Revision {
   email: string;
 }
 
+/** A ledger that continues from no current revision of its account stores only the address. */
+export type StoredBase = BackupBase | Pick<BackupBase, 'email'>;
+
 /** An upload that the server may have stored, although no response arrived. */
 export interface PendingUpload {
   snapshotId: string;
@@ -30,6 +33,8 @@ export interface PendingUpload {
 
 export interface BackupState extends ChangeState {
   base: BackupBase | null;
+  /** The account that the ledger was last uploaded to or restored from, even without a base. */
+  accountEmail: string | null;
   pendingUpload: PendingUpload | null;
   recordCounts: RecordCounts;
 }
@@ -46,9 +51,11 @@ export function readBackupState(database: Database): Promise<BackupState> {
       executor,
       'SELECT base_json AS base, pending_upload_json AS pendingUpload FROM backup_state',
     );
+    const storedBase = parseOptionalJson<StoredBase>(row.base);
     return {
       ...(await readChangeState(executor)),
-      base: parseOptionalJson<BackupBase>(row.base),
+      base: storedBase && 'revision' in storedBase ? storedBase : null,
+      accountEmail: storedBase?.email ?? null,
       pendingUpload: parseOptionalJson<PendingUpload>(row.pendingUpload),
       recordCounts: await countRecords(executor),
     };
@@ -92,17 +99,17 @@ export function recordCompletedUpload(
   }, LOCAL_WRITE);
 }
 
-/** Records that the base revision no longer exists, so that the whole ledger is unbacked. */
-export function clearBackupBase(database: Database): Promise<void> {
+/** Records that the account `email` no longer has the base, so that the whole ledger is unbacked. */
+export function clearBackupBase(database: Database, email: string): Promise<void> {
   return database.write(async (executor) => {
-    await setBackupBase(executor, null);
+    await setBackupBase(executor, { email });
     await recordChange(executor);
   }, LOCAL_WRITE);
 }
 
 export async function setBackupBase(
   executor: SqlExecutor,
-  base: BackupBase | null,
+  base: StoredBase | null,
   storedMediaKeys: string[] = [],
 ): Promise<void> {
   await executor.runAsync(

@@ -4,7 +4,7 @@ import type { Database } from '../database/database';
 import { runWithoutTriggers } from '../database/derivedTables';
 import { getRequiredRow } from '../database/statements';
 import { runTransaction } from '../database/transaction';
-import { setBackupBase, type BackupBase } from './backupState';
+import { setBackupBase, type StoredBase } from './backupState';
 import { insertRestoreCopy } from './restoreCopies';
 import type { SnapshotHeader } from './snapshotFormat';
 import { readSourceTables } from './tableColumns';
@@ -13,7 +13,7 @@ export interface LedgerReplacement {
   /** The path of the closed database that `stageSnapshot` filled. */
   stagingPath: string;
   /** The backup base of the new ledger. */
-  base: BackupBase | null;
+  base: StoredBase | null;
   /** Whether the new ledger has exactly the content of `base`. */
   isBackedUp: boolean;
   /** Saves the outgoing ledger as a snapshot file. */

@@ -1,5 +1,5 @@
 import type { SqlExecutor } from '../database/connection';
-import { parseOptionalJson, type BackupBase } from './backupState';
+import { parseOptionalJson, type StoredBase } from './backupState';
 import type { RecordCounts } from './ledgerContents';
 import type { SnapshotHeader } from './snapshotFormat';
 
@@ -9,7 +9,7 @@ export const KEPT_COPY_COUNT = 3;
 export interface RestoreCopy {
   id: string;
   createdAt: number;
-  base: BackupBase | null;
+  base: StoredBase | null;
   recordCounts: RecordCounts;
 }
 
@@ -29,7 +29,7 @@ export async function listRestoreCopies(executor: SqlExecutor): Promise<RestoreC
   );
   return rows.map((row) => ({
     ...row,
-    base: parseOptionalJson<BackupBase>(row.base),
+    base: parseOptionalJson<StoredBase>(row.base),
     recordCounts: JSON.parse(row.recordCounts) as RecordCounts,
   }));
 }

@@ -5,10 +5,12 @@ import {
   restoreLatest,
 } from '../../dev/testing/backupPhone';
 import { addOrder, addProduct } from '../../dev/testing/ledger';
-import { readBackupState } from '../../lib/backup/backupState';
+import { SELLER_EMAIL } from '../../dev/testing/session';
+import { clearBackupBase, readBackupState } from '../../lib/backup/backupState';
 import { ApiError } from '../api/apiError';
 import { backUpLedger } from './backUpLedger';
 import { checkCloudState } from './cloudState';
+import { restoreBackup } from './restoreLedger';
 
 async function addPhoto({ services, database }) {
   const photoKey = await services.photos.save(new Uint8Array([1, 2, 3]), 'jpg');
@@ -47,6 +49,16 @@ describe('one phone', () => {
     const { id } = await savedOrder;
     expect(getAccount(phone).backups[0].snapshot).not.toContain(id);
     expect((await readBackupState(phone.database)).firstUnbackedChangeAt).not.toBeNull();
+  });
+
+  test('an order can be saved while the database is being copied', async () => {
+    const phone = await createPhone({ orderCount: 1 });
+    const { copy } = phone.services.databases;
+    jest.spyOn(phone.services.databases, 'copy').mockImplementation(async (...names) => {
+      await copy(...names);
+      await addOrder(phone.database);
+    });
+    expect(await backUpLedger(phone)).toMatchObject({ outcome: 'uploaded' });
   });
 
   test.each(['offline', 'timeout', 'unreachable', 'server'] as const)(
@@ -164,6 +176,24 @@ describe('a change of account', () => {
     const phone = await createSwitchedPhone();
     await backUpLedger(phone, { consent: { latest: null } });
     expect(await backUpLedger(phone)).toMatchObject({ outcome: 'uploaded' });
+  });
+
+  test('the first upload needs consent after the previous account was deleted', async () => {
+    const phone = await createSwitchedPhone();
+    await clearBackupBase(phone.database, SELLER_EMAIL);
+    expect(await backUpLedger(phone)).toEqual({ outcome: 'differentAccount' });
+  });
+
+  test('the first upload of an older revision that a new phone restored needs consent', async () => {
+    const oldPhone = await createPhone({ orderCount: 2 });
+    await backUpLedger(oldPhone);
+    await backUpLedger(oldPhone);
+    const phone = await createPhone({ sharesServerWith: oldPhone });
+    await restoreBackup(phone, getAccount(phone).backups[1]);
+    const token = phone.services.backup.createSession('other@example.com');
+    expect(await backUpLedger({ ...phone, email: 'other@example.com', token })).toEqual({
+      outcome: 'differentAccount',
+    });
   });
 
   test('an account that was deleted elsewhere leaves the ledger unbacked', async () => {

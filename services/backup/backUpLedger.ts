@@ -73,9 +73,7 @@ async function prepareSnapshot(context: CloudContext): Promise<PreparedSnapshot>
   const snapshotAt = Date.now();
   try {
     await databases.delete(SOURCE_DATABASE_NAME);
-    await context.database.runExclusive(() =>
-      databases.copy(LEDGER_DATABASE_NAME, SOURCE_DATABASE_NAME),
-    );
+    await databases.copy(LEDGER_DATABASE_NAME, SOURCE_DATABASE_NAME);
     const source = await databases.open(SOURCE_DATABASE_NAME);
     try {
       const { changeCount } = await readChangeState(source);

@@ -28,10 +28,10 @@ export function buildBackupBase(email: string, { revision, updatedAt }: BackupRe
 export async function checkCloudState(context: CloudContext): Promise<CloudState> {
   const { services, database, email, token, signal } = context;
   const [latest = null] = await services.backup.listBackups(token, { signal });
-  const { base, pendingUpload } = await readBackupState(database);
-  const question = findUploadQuestion({ base }, email, latest);
+  const { base, accountEmail, pendingUpload } = await readBackupState(database);
+  const question = findUploadQuestion({ base, accountEmail }, email, latest);
 
-  if (!latest && base?.email === email) await clearBackupBase(database);
+  if (!latest && base?.email === email) await clearBackupBase(database, email);
   if (
     latest &&
     question &&

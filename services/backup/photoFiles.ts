@@ -16,13 +16,17 @@ export async function listMissingPhotos({ services, database }: BackupContext): 
   return mediaKeys.filter((key) => !storedKeys.has(key));
 }
 
-export async function downloadMissingPhotos(context: CloudContext): Promise<void> {
+export async function downloadMissingPhotos(
+  context: CloudContext,
+  onDownloaded?: (key: string) => void,
+): Promise<void> {
   const { services, token, signal, onProgress } = context;
   const missingKeys = await listMissingPhotos(context);
   if (missingKeys.length === 0) return;
   onProgress?.('downloadingPhotos', 0);
   await downloadPhotos(services, token, missingKeys, {
     signal,
+    onDownloaded,
     onProgress: (fraction) => onProgress?.('downloadingPhotos', fraction),
   });
 }

@@ -12,6 +12,11 @@ export interface PhotoTransferOptions {
   onProgress?: (fraction: number) => void;
 }
 
+export interface PhotoDownloadOptions extends PhotoTransferOptions {
+  /** Receives the key of each photo that has been stored. */
+  onDownloaded?: (key: string) => void;
+}
+
 /** Runs `transfer` for each key. The first rejection is thrown once the running calls have ended. */
 async function transferPhotos(
   keys: readonly string[],
@@ -68,11 +73,12 @@ export function downloadPhotos(
   { backup }: PhotoServices,
   token: string,
   keys: readonly string[],
-  { signal, onProgress }: PhotoTransferOptions = {},
+  { signal, onProgress, onDownloaded }: PhotoDownloadOptions = {},
 ): Promise<void> {
   return transferPhotos(keys, onProgress, async (key) => {
     try {
       await backup.downloadPhoto(token, key, { signal });
+      onDownloaded?.(key);
     } catch (error) {
       const affectsOnePhoto =
         error instanceof ApiError &&

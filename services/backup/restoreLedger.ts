@@ -17,7 +17,9 @@ export async function restoreBackup(context: CloudContext, backup: BackupSummary
   const { latest } = await checkCloudState(context);
   const isLatest = latest !== null && isSameRevision(latest, backup);
   // An older revision keeps the base, so it replaces an unseen newer one only after a question.
-  const base = isLatest ? buildBackupBase(email, backup) : (await readBackupState(database)).base;
+  const base = isLatest
+    ? buildBackupBase(email, backup)
+    : ((await readBackupState(database)).base ?? { email });
   try {
     await services.backup.downloadBackup(token, backup.revision, DOWNLOAD_PATH, {
       signal,

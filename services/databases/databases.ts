@@ -6,7 +6,7 @@ export interface Databases {
   open(name: string): Promise<SqlConnection>;
   /**
    * Overwrites the closed database `destinationName` with a consistent copy of the open database
-   * `sourceName`. The source must not be inside a write transaction.
+   * `sourceName`. It holds the last committed state, and writes to the source go on meanwhile.
    */
   copy(sourceName: string, destinationName: string): Promise<void>;
   /** Deletes a closed database. A missing database is not an error. */
