@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useId, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { create } from 'zustand';
@@ -7,10 +7,11 @@ import { create } from 'zustand';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useTheme } from '../../hooks/useTheme';
 
-const useOverlayStore = create(() => ({ openCount: 0 }));
+/** `openIds` ends with the topmost overlay. */
+const useOverlayStore = create<{ openIds: string[] }>(() => ({ openIds: [] }));
 
 export function useIsOverlayOpen(): boolean {
-  return useOverlayStore((state) => state.openCount > 0);
+  return useOverlayStore((state) => state.openIds.length > 0);
 }
 
 interface OverlayProps {
@@ -24,17 +25,24 @@ interface OverlayProps {
  */
 export function Overlay({ children, onClose }: OverlayProps): ReactElement {
   const { colors } = useTheme();
+  const id = useId();
+  // Two modal siblings would hide each other from a screen reader.
+  const isCovered = useOverlayStore(({ openIds }) => openIds.slice(0, -1).includes(id));
   useAndroidBack(onClose);
   useEffect(() => {
     Keyboard.dismiss();
-    useOverlayStore.setState(({ openCount }) => ({ openCount: openCount + 1 }));
-    return () => useOverlayStore.setState(({ openCount }) => ({ openCount: openCount - 1 }));
-  }, []);
+    useOverlayStore.setState(({ openIds }) => ({ openIds: [...openIds, id] }));
+    return () =>
+      useOverlayStore.setState(({ openIds }) => ({
+        openIds: openIds.filter((other) => other !== id),
+      }));
+  }, [id]);
   return (
     <Portal>
       <View
         role="dialog"
-        aria-modal
+        aria-modal={!isCovered}
+        aria-hidden={isCovered}
         onAccessibilityEscape={onClose}
         style={StyleSheet.absoluteFill}
       >

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { setClock } from '../../dev/testing/clock';
 import { addContact, addOrder } from '../../dev/testing/ledger';
 import {
   createTestDevice,
@@ -28,6 +29,19 @@ test('a deposit shows the remaining amount due', async () => {
   await fill('Amount', '30');
   await press('Save payment');
   expect(await screen.findByText('¥70.00 due')).toBeOnTheScreen();
+});
+
+test('a payment date picked over the payment sheet in Los Angeles is saved as picked', async () => {
+  setClock('2026-03-11T05:00:00Z', 'America/Los_Angeles');
+  const { readOrder } = await openOrder('OrderDetail');
+  await press('Record payment');
+  await fill('Amount', '30');
+  await press(/^Date, /);
+  await press('2026-03-08');
+  await press('Done');
+  await press('Save payment');
+  await screen.findByText('¥70.00 due');
+  expect((await readOrder()).payments).toMatchObject([{ paymentDate: '2026-03-08' }]);
 });
 
 test('switching Paid on records the amount due', async () => {
