@@ -3,6 +3,7 @@ import {
   useInfiniteQuery,
   useQuery,
   type QueryClient,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useId, useMemo } from 'react';
@@ -26,21 +27,38 @@ interface LedgerQueryOptions {
   keepsPrevious?: boolean;
 }
 
+function useLedgerQueryOptions<Data>(
+  key: readonly unknown[],
+  { enabled = true, keepsPrevious }: LedgerQueryOptions,
+): UseQueryOptions<Data> {
+  const isActive = useIsScreenActive();
+  return {
+    queryKey: [LEDGER_KEY, ...key],
+    enabled: enabled && isActive,
+    staleTime: Infinity,
+    placeholderData: keepsPrevious ? keepPreviousData : undefined,
+  };
+}
+
 /** Reads from the ledger, and again after each write. `key` lists every argument of `read`. */
 export function useLedgerQuery<Data>(
   key: readonly unknown[],
   read: (database: Database) => Promise<Data>,
-  { enabled = true, keepsPrevious }: LedgerQueryOptions = {},
+  options: LedgerQueryOptions = {},
 ): UseQueryResult<Data> {
   const database = useDatabase();
-  const isActive = useIsScreenActive();
-  return useQuery({
-    queryKey: [LEDGER_KEY, ...key],
-    queryFn: () => read(database),
-    enabled: enabled && isActive,
-    staleTime: Infinity,
-    placeholderData: keepsPrevious ? keepPreviousData : undefined,
-  });
+  return useQuery({ ...useLedgerQueryOptions<Data>(key, options), queryFn: () => read(database) });
+}
+
+/** For a long read: `signal` aborts when `key` changes or the component unmounts. */
+export function useAbortableLedgerQuery<Data>(
+  key: readonly unknown[],
+  read: (database: Database, signal: AbortSignal) => Promise<Data>,
+  options: LedgerQueryOptions = {},
+): UseQueryResult<Data> {
+  const database = useDatabase();
+  const queryOptions = useLedgerQueryOptions<Data>(key, options);
+  return useQuery({ ...queryOptions, queryFn: ({ signal }) => read(database, signal) });
 }
 
 /** Reads once per mount and never from the cache, so that a form cannot start from stale values. */

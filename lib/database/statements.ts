@@ -103,3 +103,17 @@ export function groupRows<Row, Key>(
   }
   return groups;
 }
+
+/** `source` follows FROM. The ids cross the bridge as one JSON text, which is faster than rows. */
+export async function getSortedIds(
+  executor: SqlExecutor,
+  source: SqlFragment,
+  sortTerms: string,
+): Promise<string[]> {
+  const { ids } = await getRequiredRow<{ ids: string }>(
+    executor,
+    `SELECT json_group_array(id ORDER BY ${sortTerms}) AS ids FROM ${source.sql}`,
+    source.parameters,
+  );
+  return JSON.parse(ids) as string[];
+}

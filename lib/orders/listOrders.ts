@@ -1,7 +1,7 @@
 import type { SqlExecutor } from '../database/connection';
 import type { Database } from '../database/database';
 import { buildOffsetPage, PAGE_SIZE, type Page } from '../database/page';
-import { JSON_LIST } from '../database/statements';
+import { getSortedIds, JSON_LIST } from '../database/statements';
 import type { OrderListItem } from './order';
 import type { OrderCursor, OrderFilter } from './orderFilter';
 import { selectOrderListItems } from './orderListItems';
@@ -29,12 +29,8 @@ export function listOrders(
 /** Returns the id of every matching order, newest first. */
 export async function readOrderIds(executor: SqlExecutor, filter: OrderFilter): Promise<string[]> {
   const matches = await selectAllMatchingOrders(executor, filter);
-  const rows = await executor.getAllAsync<{ id: string }>(
-    `SELECT id FROM (${matches.sql}) AS matched CROSS JOIN orders USING (number)
-     ORDER BY order_date DESC, number DESC`,
-    matches.parameters,
-  );
-  return rows.map((row) => row.id);
+  const sql = `(${matches.sql}) AS matched CROSS JOIN orders USING (number)`;
+  return getSortedIds(executor, { ...matches, sql }, 'order_date DESC, number DESC');
 }
 
 export function listOrderIds(database: Database, filter: OrderFilter): Promise<string[]> {

@@ -1,5 +1,5 @@
 import type { Database } from '../database/database';
-import { JSON_LIST } from '../database/statements';
+import { getSortedIds, JSON_LIST } from '../database/statements';
 import { getPriceForLevel } from '../products/pricing';
 import type { AgentLevel, Product } from '../products/product';
 import { readProducts } from '../products/productRows';
@@ -37,18 +37,10 @@ export function buildDraftItems(products: readonly Product[], level: AgentLevel)
 }
 
 /** Returns the ids of the active products that match `searchText`, sorted by name. */
-export async function listSelectableProductIds(
-  database: Database,
-  searchText = '',
-): Promise<string[]> {
+export function listSelectableProductIds(database: Database, searchText = ''): Promise<string[]> {
   const { condition } = buildNameSearch(searchText);
-  const rows = await database.read((executor) =>
-    executor.getAllAsync<{ id: string }>(
-      `SELECT id FROM products WHERE archived = 0 AND ${condition.sql} ORDER BY sort_name, id`,
-      condition.parameters,
-    ),
-  );
-  return rows.map((row) => row.id);
+  const source = { ...condition, sql: `products WHERE archived = 0 AND ${condition.sql}` };
+  return database.read((executor) => getSortedIds(executor, source, 'sort_name, id'));
 }
 
 /** Drops the ids of archived and deleted products, and sorts the others by name. */

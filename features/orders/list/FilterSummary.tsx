@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Text } from '../../../components/Text';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
-import { useLedgerQuery } from '../../../hooks/useLedgerQuery';
+import { useAbortableLedgerQuery } from '../../../hooks/useLedgerQuery';
 import { formatMoney } from '../../../lib/money/format';
 import type { OrderFilter } from '../../../lib/orders/orderFilter';
 import { summarizeOrders } from '../../../lib/orders/orderSummary';
@@ -12,16 +12,14 @@ import { summarizeOrders } from '../../../lib/orders/orderSummary';
 /** Totals of a search read every match, so they wait for a pause in typing. */
 const TYPING_PAUSE_MS = 350;
 
-/** "18 orders in all · ¥2,140.00 to collect". It mounts with the first row, so it never delays the rows. */
+/** "18 orders in all · ¥2,140.00 to collect". It mounts with the first row, so it delays no row. */
 export function FilterSummary({ filter }: { filter: OrderFilter }): ReactElement | null {
   const { t } = useTranslation();
   const settledSearchText = useDebouncedValue(filter.searchText, TYPING_PAUSE_MS);
-  const { data: summary } = useLedgerQuery(
+  const { data: summary } = useAbortableLedgerQuery(
     ['orderSummary', filter],
-    (database) => summarizeOrders(database, filter),
-    {
-      enabled: settledSearchText === filter.searchText,
-    },
+    (database, signal) => summarizeOrders(database, filter, signal),
+    { enabled: settledSearchText === filter.searchText },
   );
   if (!summary) return null;
 
