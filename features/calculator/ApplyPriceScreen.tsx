@@ -10,6 +10,7 @@ import { TextField } from '../../components/form/TextField';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { Notice } from '../../components/Notice';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useLedgerQuery } from '../../hooks/useLedgerQuery';
 import { useLedgerWrite } from '../../hooks/useLedgerWrite';
 import { useSettings } from '../../hooks/useSettings';
@@ -44,6 +45,7 @@ export function ApplyPriceScreen({ route: { params } }: ApplyPriceScreenProps): 
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [isSubmitted, setIsSubmitted] = useState(false);
 
+  const { allowLeaving } = useDiscardGuard(target === 'create' && name.trim() !== '');
   const existingId = target === 'existing' ? productId : undefined;
   const product =
     useLedgerQuery(['calculatorProduct', existingId], async (database) =>
@@ -78,7 +80,9 @@ export function ApplyPriceScreen({ route: { params } }: ApplyPriceScreenProps): 
       undo: (database) =>
         product ? saveProduct(database, product) : deleteProduct(database, input.id),
     });
-    if (result.ok) navigation.goBack();
+    if (!result.ok) return;
+    allowLeaving();
+    navigation.goBack();
   }
 
   return (

@@ -113,6 +113,16 @@ describe('applied to an existing product', () => {
   });
 });
 
+test("a new product's typed name is not dropped without a question", async () => {
+  await openCalculator();
+  await fill('Purchase price', '1400');
+  await press('Apply to product');
+  await fill('Product name', 'Eye mask');
+  await press('Back');
+  await press('Keep editing');
+  expect(screen.getByLabelText('Product name')).toHaveDisplayValue('Eye mask');
+});
+
 test('the price can be saved into a new product', async () => {
   await openCalculator();
   await fill('Purchase price', '1400');

@@ -11,12 +11,13 @@ import { SearchableList } from '../../components/SearchableList';
 import { EmptyState } from '../../components/states/EmptyState';
 import { NoMatchState } from '../../components/states/NoMatchState';
 import { spacing } from '../../constants/theme';
-import { usePagedLedgerQuery } from '../../hooks/useLedgerQuery';
+import { useLedgerQuery, usePagedLedgerQuery } from '../../hooks/useLedgerQuery';
 import { useSettings } from '../../hooks/useSettings';
 import { TEXT_LIMITS } from '../../lib/database/validation';
 import { getPriceForLevel } from '../../lib/products/pricing';
 import { RETAIL_LEVEL, type PriceLevel, type Product } from '../../lib/products/product';
 import { listProductChoices } from '../../lib/products/productChoices';
+import { findDuplicateProduct } from '../../lib/products/productQueries';
 import { foldSearchText } from '../../lib/search/searchText';
 import { describePrice, describePurchasePrice } from './productText';
 
@@ -31,9 +32,15 @@ interface ProductChoicesProps {
 function CreateProductRow({ name, onPress }: { name: string; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
   const error = getTextError(t, name, TEXT_LIMITS.name);
+  const { data: duplicate } = useLedgerQuery(['duplicateProduct', name, null], (database) =>
+    findDuplicateProduct(database, name),
+  );
   return (
     <View style={styles.createRow}>
-      <Field error={error}>
+      <Field
+        error={error}
+        warning={duplicate?.archived ? t('orders.editor.archivedName') : undefined}
+      >
         <ListRow
           icon="add"
           tone="warning"

@@ -26,6 +26,7 @@ import {
   type ProductInput,
 } from '../../../lib/products/product';
 import { listRecentProducts } from '../../../lib/products/productQueries';
+import { foldSearchText } from '../../../lib/search/searchText';
 import { ProductPickerSheet } from '../../products/ProductPickerSheet';
 import { LineFields, stepQuantity } from './LineFields';
 import { LineOptionsSheet } from './LineOptionsSheet';
@@ -83,10 +84,15 @@ export function ItemsCard({
     });
   }
 
+  /** A product that this order creates is in no picker yet, so its name finds its line. */
   function addNewProduct(name: string): void {
-    const productId =
-      form.getValues('lines').find((line) => line.name === name)?.productId ?? createId();
-    addProduct(buildProductInput(productId, name, purchaseCurrency));
+    const sameNameLines = form
+      .getValues('lines')
+      .filter((line) => foldSearchText(line.name) === foldSearchText(name));
+    const [line] = sameNameLines;
+    if (line && sameNameLines.every(({ variant }) => variant !== ''))
+      append({ ...line, variant: '', quantity: '1' }, { shouldFocus: false });
+    else addProduct(buildProductInput(line?.productId ?? createId(), name, purchaseCurrency));
   }
 
   const removeLine = useCallback(

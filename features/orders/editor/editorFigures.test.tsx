@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { setClock } from '../../../dev/testing/clock';
 import { addContact, addOrder, addProduct } from '../../../dev/testing/ledger';
@@ -13,6 +13,7 @@ import {
 } from '../../../dev/testing/renderApp';
 import { listOrders } from '../../../lib/orders/listOrders';
 import { addPayment } from '../../../lib/payments/payments';
+import { setProductArchived } from '../../../lib/products/productWrites';
 import { setDefaultRate } from '../../../lib/rates/rates';
 
 const YEN_PRODUCT = { purchasePrice: 1000, purchaseCurrency: 'JPY' };
@@ -28,6 +29,12 @@ async function editOrder(overrides, prepare = async (database): Promise<unknown>
   await renderApp(services);
   await navigate('OrderEditor', { orderId: id });
   return database;
+}
+
+async function createProduct(name) {
+  await press('Add by name or initials');
+  await fill(/^Name or initials/, name);
+  await press(`Create “${name}”`);
 }
 
 describe('order date', () => {
@@ -89,13 +96,35 @@ describe('lines', () => {
     ]);
   });
 
+  test('a second variant of a product created in this order starts from its typed prices', async () => {
+    const { database } = await startOrder();
+    await createProduct('Tea');
+    await fill('Cost of Tea', '100');
+    await fill('1 JPY =', '0.048');
+    await fill('Price of Tea', '8');
+    await press(/^Tea: price level/);
+    await fill('Variant', 'Green');
+    await press('Done');
+    await createProduct('tea');
+    const [, firstLine, secondLine] = (await saveAndRead(database)).lines;
+    expect(secondLine).toEqual({ ...firstLine, variant: '' });
+  });
+
+  test('creating a product with the name of an archived one gets a warning', async () => {
+    await startOrder({
+      prepare: async (ledger) =>
+        setProductArchived(ledger, (await addProduct(ledger, { name: 'Tea' })).id, true),
+    });
+    await press('Add by name or initials');
+    await fill(/^Name or initials/, 'tea');
+    expect(await screen.findByText('An archived product has this name')).toBeOnTheScreen();
+  });
+
   test('a cost with decimals gets a message once its currency changes to JPY', async () => {
     await startOrder({ product: { purchasePrice: 1050 } });
     await press(/^Lip balm: price level/);
     await press(/^Bought in/);
-    await act(async () =>
-      fireEvent.press(screen.getByText('Japanese Yen', { includeHiddenElements: true })),
-    );
+    await press('Japanese Yen');
     await press('Done');
     expect(await screen.findByRole('alert', { name: /JPY/ })).toBeOnTheScreen();
   });
