@@ -82,12 +82,13 @@ export function PressableCard({
 
 const SELECTION_BORDER_WIDTH = 1.5;
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, scheme }) => ({
   card: {
     padding: spacing.cardPadding,
     borderRadius: radii.card,
     backgroundColor: colors.card,
-    boxShadow: shadows.card,
+    // A dark card is nearly the header's colour, and a shadow does not show on either.
+    boxShadow: scheme === 'dark' ? `inset 0px 0px 0px 1px ${colors.neutralTint}` : shadows.card,
   },
   selectable: {
     padding: spacing.cardPadding - SELECTION_BORDER_WIDTH,

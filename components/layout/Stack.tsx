@@ -23,7 +23,8 @@ export function Column({
     <View
       {...viewProps}
       style={[
-        { gap, alignItems: align, justifyContent: justify },
+        // Separate properties, so that `style` can override one of them on every platform.
+        { rowGap: gap, columnGap: gap, alignItems: align, justifyContent: justify },
         grow && styles.grow,
         wrap && styles.wrap,
         style,

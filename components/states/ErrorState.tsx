@@ -7,16 +7,19 @@ import { EmptyState } from './EmptyState';
 export function ErrorState({
   onRetry,
   message,
+  isOffline,
 }: {
   onRetry: PressHandler;
   message?: string;
+  /** A missing connection is expected in an offline-first app, so it is not drawn as a fault. */
+  isOffline?: boolean;
 }): ReactElement {
   const { t } = useTranslation();
   return (
     <EmptyState
-      icon="alert-circle-outline"
-      tone="danger"
-      title={t('common.loadFailedTitle')}
+      icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
+      tone={isOffline ? 'info' : 'danger'}
+      title={t(isOffline ? 'common.needsNetwork' : 'common.loadFailedTitle')}
       message={message ?? t('common.loadFailedMessage')}
       action={{ label: t('common.retry'), icon: 'refresh', onPress: onRetry }}
     />

@@ -13,6 +13,10 @@ function describeRateLimit(retryAfterSeconds: number | null, t: TFunction): stri
     : t('account.errors.rateLimitedMinutes', { count: minuteCount });
 }
 
+export function isOfflineError(error: unknown): boolean {
+  return error instanceof ApiError && error.kind === 'offline';
+}
+
 /** Any failure other than an `ApiError` comes from this phone's storage. */
 export function describeApiError(error: unknown, t: TFunction): string {
   if (!(error instanceof ApiError)) return t('account.errors.storage');

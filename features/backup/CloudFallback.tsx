@@ -6,6 +6,7 @@ import { EmptyState } from '../../components/states/EmptyState';
 import { ErrorState } from '../../components/states/ErrorState';
 import { Skeleton } from '../../components/states/Skeleton';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
+import { isOfflineError } from '../account/describeApiError';
 import { useSession } from '../account/useSession';
 import { describeBackupError } from './describeBackupError';
 
@@ -28,7 +29,11 @@ export function CloudFallback({ query }: { query: UseQueryResult<unknown> }): Re
   }
   if (query.isError)
     return (
-      <ErrorState message={describeBackupError(query.error, t)} onRetry={() => query.refetch()} />
+      <ErrorState
+        isOffline={isOfflineError(query.error)}
+        message={describeBackupError(query.error, t)}
+        onRetry={() => query.refetch()}
+      />
     );
   if (query.isPending) return <Skeleton rowCount={4} />;
   return (

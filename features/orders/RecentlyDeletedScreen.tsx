@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '../../components/layout/Screen';
 import { Column, Row } from '../../components/layout/Stack';
@@ -27,6 +27,7 @@ export function RecentlyDeletedScreen(): ReactElement {
     <Screen title={t('orders.trash.title')} subtitle={t('orders.trash.subtitle')}>
       <PagedList
         query={query}
+        header={<View style={styles.spacer} />}
         keyExtractor={(order) => order.id}
         empty={
           <EmptyState
@@ -67,6 +68,7 @@ export function RecentlyDeletedScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  spacer: { height: 6 },
   heading: { paddingHorizontal: 2, paddingVertical: 11 },
   caption: { flexShrink: 1 },
 });

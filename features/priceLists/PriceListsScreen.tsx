@@ -13,7 +13,7 @@ import { spacing } from '../../constants/theme';
 import { useLedgerQuery } from '../../hooks/useLedgerQuery';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { listPublishedLists } from '../../lib/priceLists/publishedLists';
-import { describeApiError } from '../account/describeApiError';
+import { describeApiError, isOfflineError } from '../account/describeApiError';
 import { useSession } from '../account/useSession';
 import { PriceListCard } from './PriceListCard';
 import { useListSync } from './useListSync';
@@ -50,7 +50,11 @@ export function PriceListsScreen(): ReactElement {
     if (sync.isLoading) return <Skeleton rowCount={3} />;
     if (sync.isError)
       return (
-        <ErrorState message={describeApiError(sync.error, t)} onRetry={() => sync.refetch()} />
+        <ErrorState
+          isOffline={isOfflineError(sync.error)}
+          message={describeApiError(sync.error, t)}
+          onRetry={() => sync.refetch()}
+        />
       );
     return (
       <EmptyState

@@ -41,7 +41,7 @@ function SharedList({ code }: { code: string }): ReactElement {
         <EmptyState
           icon="cloud-offline-outline"
           tone="info"
-          title={t('priceLists.viewer.needsNetworkTitle')}
+          title={t('common.needsNetwork')}
           message={t(`priceLists.viewer.needsNetwork.${checkResult}`)}
           action={{ label: t('common.retry'), icon: 'refresh', onPress: checkAgain }}
         />

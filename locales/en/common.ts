@@ -50,8 +50,9 @@ export default {
     box: 'Box not found',
     message: 'It is no longer in this ledger.',
   },
+  needsNetwork: 'Needs network',
   loadFailedTitle: 'This could not be loaded',
-  loadFailedMessage: 'Your records are unchanged. Try again.',
+  loadFailedMessage: 'Nothing was changed. Try again.',
   noMatchTitle: 'Nothing matches',
   noMatchMessage: 'Check the spelling or remove a filter.',
   saveFailed:

@@ -3,7 +3,7 @@ export default {
   on: 'On',
   off: 'Off',
   unlockMessage: 'Draw your pattern to unlock',
-  confirmTitle: 'Confirm it is you',
+  confirmTitle: 'Confirm it’s you',
   confirmMessage: 'Draw your current pattern',
   tooShort: 'Join at least {{minimum}} dots',
   wrongPattern_one: 'Wrong pattern. {{count}} try left.',

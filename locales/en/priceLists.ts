@@ -116,7 +116,6 @@ export default {
     unavailableTitle: 'List no longer available',
     unavailableMessage: 'Check the code, or ask your seller for a new link.',
     enterAnother: 'Enter another code',
-    needsNetworkTitle: 'Needs network',
     needsNetwork: {
       offline: 'Connect once to open this list. After that it works offline.',
       failed: 'The server could not be reached, and this phone has no copy of the list yet.',

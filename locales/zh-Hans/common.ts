@@ -50,6 +50,7 @@ export default {
     box: '找不到拼箱',
     message: '这条记录已不在账本里。',
   },
+  needsNetwork: '需要联网',
   loadFailedTitle: '加载失败',
   loadFailedMessage: '你的记录没有被改动，请重试。',
   noMatchTitle: '没有匹配的结果',

@@ -111,7 +111,6 @@ export default {
     unavailableTitle: '报价单已失效',
     unavailableMessage: '请核对查看码，或向卖家索取新的链接。',
     enterAnother: '输入其他查看码',
-    needsNetworkTitle: '需要联网',
     needsNetwork: {
       offline: '第一次打开需要联网，之后没网也能看。',
       failed: '连不上服务器，这部手机上也还没有这份报价单。',

@@ -16,8 +16,8 @@ export default {
   useCamera: '用相机扫码',
   useNumber: '使用这个单号',
   deniedTitle: '没有相机权限',
-  deniedMessage: '请在系统设置中允许使用相机，或在上方输入单号。',
+  deniedMessage: '请在设置中允许使用相机，或手动输入。',
   openSettings: '打开系统设置',
   failedTitle: '相机没能启动',
-  failedMessage: '相机可能被其他应用占用，可以在上方输入单号。',
+  failedMessage: '相机可能被占用，可以在上方输入单号。',
 };
