@@ -79,7 +79,8 @@ function CalendarGrid({ value, language, colorScheme, onChange }: DatePickerProp
 const CELL_WIDTH_PERCENT = 14.28;
 
 const styles = StyleSheet.create({
-  grid: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  // Seven days of 44 need more than a 320-wide sheet leaves between its gutters.
+  grid: { marginHorizontal: -11, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   title: {
     width: `${5 * CELL_WIDTH_PERCENT}%`,
     textAlign: 'center',

@@ -8,7 +8,7 @@ import { type Browser, type ConsoleMessage, expect, type Page, test } from '@pla
 import { openApp } from '../../e2e/support/preview';
 import { PHONE_VIEWPORT, PROJECT_ROOT } from '../../e2e/support/sharedConfig';
 import { writeContactSheets } from './contactSheet';
-import { findUnlabelledControls, waitUntilStable } from './inspectPage';
+import { findSmallControls, findUnlabelledControls, waitUntilStable } from './inspectPage';
 import type { Scene } from './scene';
 import { createSceneContext } from './sceneContext';
 import { VARIANT_GROUPS, VARIANT_NAMES, type VariantGroup } from './variants';
@@ -20,6 +20,7 @@ const NARROW_INSETS = { top: 20, bottom: 0 };
 
 const scenePattern = new RegExp(process.env.SCREENSHOT_SCENES ?? '');
 const selectedVariants = process.env.SCREENSHOT_VARIANTS?.split(',') ?? VARIANT_NAMES;
+const pixelRatio = Number(process.env.SCREENSHOT_SCALE ?? 2);
 const picturePaths: string[] = [];
 
 test('screenshots', async ({ browser }) => {
@@ -34,13 +35,16 @@ test('screenshots', async ({ browser }) => {
     for (const scene of scenes) {
       const sceneProblems = await captureScene(page, scene, { ...group, variants });
       console.log(`${sceneProblems.length > 0 ? '✘' : '✓'} ${scene.name} (${group.name})`);
+      sceneProblems.forEach((text) => console.log(`    ${text}`));
       problems.push(...sceneProblems.map((text) => `${scene.name} (${group.name}): ${text}`));
     }
     await page.context().close();
   }
 
   const sheetName = process.env.SCREENSHOT_SHEET;
-  if (sheetName) await writeContactSheets(browser, picturePaths, join(OUTPUT_DIRECTORY, sheetName));
+  if (sheetName) {
+    await writeContactSheets(browser, picturePaths, join(OUTPUT_DIRECTORY, sheetName), pixelRatio);
+  }
   if (problems.length > 0) throw new Error(problems.join('\n'));
 });
 
@@ -56,7 +60,7 @@ function loadScenes(): Scene[] {
 async function openPhonePage(browser: Browser, group: VariantGroup): Promise<Page> {
   const context = await browser.newContext({
     locale: group.language === 'en' ? 'en-US' : 'zh-CN',
-    deviceScaleFactor: 2,
+    deviceScaleFactor: pixelRatio,
     reducedMotion: 'reduce',
   });
   const page = await context.newPage();
@@ -90,6 +94,7 @@ async function captureScene(page: Page, scene: Scene, group: VariantGroup): Prom
       await savePicture(page, `${scene.name}.${name}`);
     }
     (await findUnlabelledControls(page)).forEach((problem) => problems.add(problem));
+    (await findSmallControls(page)).forEach((problem) => problems.add(problem));
   } catch (error) {
     problems.add(stripVTControlCharacters(String(error)).slice(0, 600));
     await savePicture(page, `${scene.name}.${group.name}.failed`);

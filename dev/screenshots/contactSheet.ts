@@ -10,11 +10,12 @@ export async function writeContactSheets(
   browser: Browser,
   picturePaths: string[],
   pathPrefix: string,
+  pixelRatio: number,
 ): Promise<void> {
   const page = await browser.newPage({ viewport: { width: 2100, height: 900 } });
   for (let index = 0; index < picturePaths.length; index += PICTURES_PER_SHEET) {
     const figures = picturePaths.slice(index, index + PICTURES_PER_SHEET).map(
-      (path) => `<div>${basename(path, '.png')}<img style="display:block;zoom:0.5"
+      (path) => `<div>${basename(path, '.png')}<img style="display:block;zoom:${1 / pixelRatio}"
         src="data:image/png;base64,${readFileSync(path, 'base64')}"></div>`,
     );
     await page.setContent(`<main style="display:inline-flex;gap:12px;padding:12px;

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 const STABLE_DURATION_MS = 300;
 const STABILITY_TIMEOUT_MS = 5000;
+const MINIMUM_TARGET_SIZE = 44;
 
 /** Waits until queries, images and DOM changes have stopped, or an animation proves endless. */
 export async function waitUntilStable(page: Page): Promise<void> {
@@ -42,4 +43,20 @@ export function findUnlabelledControls(page: Page): Promise<string[]> {
       return [`control without a ${hasRole ? 'name' : 'role'} at ${position} ${name.slice(0, 40)}`];
     });
   });
+}
+
+/** Describes each visible control that is narrower or lower than a thumb needs. */
+export function findSmallControls(page: Page): Promise<string[]> {
+  return page.evaluate((minimumSize) => {
+    const controls = document.querySelectorAll<HTMLElement>('button,[tabindex="0"]');
+    return Array.from(controls).flatMap((control) => {
+      if (!control.checkVisibility() || control.closest('[aria-hidden="true"]')) return [];
+      const { offsetWidth: width, offsetHeight: height } = control;
+      // A month's 31 chart bars cannot each be 44 wide; together they cover the whole plot.
+      const isChartBar = height >= 3 * minimumSize;
+      if (isChartBar || (width >= minimumSize && height >= minimumSize)) return [];
+      const name = control.getAttribute('aria-label') ?? control.innerText;
+      return [`control of ${width}×${height}, under ${minimumSize}: ${name.slice(0, 40)}`];
+    });
+  }, MINIMUM_TARGET_SIZE);
 }

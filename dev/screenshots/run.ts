@@ -1,4 +1,5 @@
 // Usage: npm run screenshots -- [scene pattern] [--variants light-en,dark-zh,narrow] [--sheet NAME]
+//   [--scale PIXEL_RATIO]
 import { spawnSync } from 'node:child_process';
 import { parseArgs } from 'node:util';
 
@@ -9,6 +10,7 @@ const { values, positionals } = parseArgs({
   options: {
     variants: { type: 'string', default: VARIANT_NAMES.join(',') },
     sheet: { type: 'string', default: '' },
+    scale: { type: 'string', default: '2' },
   },
 });
 
@@ -28,6 +30,7 @@ const { status } = spawnSync(
       SCREENSHOT_SCENES: positionals[0] ?? '',
       SCREENSHOT_VARIANTS: values.variants,
       SCREENSHOT_SHEET: values.sheet,
+      SCREENSHOT_SCALE: values.scale,
     },
   },
 );

@@ -59,6 +59,11 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'boxes-detail-missing',
+    ledger: 'empty',
+    run: ({ navigate }) => navigate('BoxDetail', { boxId: 'unknown' }),
+  },
+  {
     name: 'boxes-delete',
     ledger: 'demo',
     run: async (context) => {

@@ -33,10 +33,11 @@ async function selectTwoOrders(context: SceneContext): Promise<void> {
   await context.page.getByRole('checkbox').nth(2).click();
 }
 
-function openDeletedWithFault(fault: 'pending' | 'error'): Scene['run'] {
-  return async ({ setReadFault, navigate }) => {
-    await setReadFault(fault);
-    await navigate('RecentlyDeleted');
+function openWithFault(route: string, fault: 'pending' | 'error'): Scene['run'] {
+  return async (context) => {
+    const order = await findOrder(context);
+    await context.setReadFault(fault);
+    await context.navigate(route, order);
   };
 }
 
@@ -154,7 +155,28 @@ export const scenes: Scene[] = [
     ledger: 'empty',
     run: ({ navigate }) => navigate('RecentlyDeleted'),
   },
-  { name: 'orders-deleted-loading', ledger: 'empty', run: openDeletedWithFault('pending') },
+  {
+    name: 'orders-deleted-loading',
+    ledger: 'demo',
+    run: openWithFault('RecentlyDeleted', 'pending'),
+  },
+  { name: 'order-detail-loading', ledger: 'demo', run: openWithFault('OrderDetail', 'pending') },
+  { name: 'order-editor-failed', ledger: 'demo', run: openWithFault('OrderEditor', 'error') },
+  {
+    name: 'orders-draft',
+    ledger: 'demo',
+    run: async ({ navigate, fill, press, t }) => {
+      await navigate('OrderEditor');
+      await fill(t('orders.shippingCharged'), '12');
+      await press(t('common.close'));
+      await press(t('orders.draft.keep'));
+    },
+  },
+  {
+    name: 'payments-receive-failed',
+    ledger: 'demo',
+    run: openWithFault('ReceivePayment', 'error'),
+  },
   {
     name: 'payments-history',
     ledger: 'demo',

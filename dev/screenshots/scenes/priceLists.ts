@@ -73,7 +73,7 @@ export const scenes: Scene[] = [
   {
     name: 'lists-uploading',
     ledger: 'demo',
-    run: (context) => startPublishing(context, () => stallRequests(context, '/media/*', 16)),
+    run: (context) => startPublishing(context, () => stallRequests(context, '/media/*', 6)),
   },
   {
     name: 'lists-publish-offline',

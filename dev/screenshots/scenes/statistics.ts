@@ -46,6 +46,15 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'statistics-earlier-month',
+    ledger: 'demo',
+    run: async ({ navigate, press, t }) => {
+      await navigate('Statistics');
+      await press(t('statistics.previous.month'));
+      await press(t('statistics.previous.month'));
+    },
+  },
+  {
     name: 'statistics-day',
     ledger: 'demo',
     height: FULL_HEIGHT,
