@@ -9,6 +9,7 @@ import { MenuHost } from '../components/overlays/MenuHost';
 import { useIsOverlayOpen } from '../components/overlays/Overlay';
 import { ToastHost } from '../components/overlays/ToastHost';
 import { LockGate } from '../features/lock/LockGate';
+import { useLockStore } from '../features/lock/lockStore';
 import { useTheme } from '../hooks/useTheme';
 import { linking } from './linking';
 import { navigationRef } from './navigationRef';
@@ -28,6 +29,8 @@ function Screens({ children }: { children: ReactElement }): ReactElement {
 /** The screens, with sheets, dialogs and toasts above them and the lock above everything. */
 export function Navigation(): ReactElement {
   const { scheme, colors } = useTheme();
+  // A hidden toast would still be announced by a screen reader.
+  const isLocked = useLockStore((state) => state.isLocked);
   const navigationTheme = useMemo(() => {
     const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
     return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
@@ -43,7 +46,7 @@ export function Navigation(): ReactElement {
           <DateHost />
           <DialogHost />
           <PortalHost name="root" />
-          <ToastHost />
+          {!isLocked && <ToastHost />}
         </PortalProvider>
       </LockGate>
     </NavigationContainer>

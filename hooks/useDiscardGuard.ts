@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { requestConfirmation } from '../components/overlays/dialogStore';
+import { confirmDiscarding } from '../components/overlays/confirmDiscarding';
 
 /**
  * Asks before a screen with unsaved input is left by any means; `confirmLeaving` replaces the
@@ -16,19 +16,8 @@ export function useDiscardGuard(
   const { t } = useTranslation();
   const isLeavingAllowed = useRef(false);
 
-  function confirmDiscarding(): Promise<boolean> {
-    return requestConfirmation({
-      icon: 'create-outline',
-      tone: 'danger',
-      title: t('common.discardTitle'),
-      message: t('common.discardMessage'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('common.keepEditing'),
-    });
-  }
-
   usePreventRemove(isDirty, async ({ data }) => {
-    if (isLeavingAllowed.current || (await (confirmLeaving ?? confirmDiscarding)())) {
+    if (isLeavingAllowed.current || (await (confirmLeaving?.() ?? confirmDiscarding(t)))) {
       navigation.dispatch(data.action);
     }
   });

@@ -54,7 +54,8 @@ export function Overlay({ children, onClose }: OverlayProps): ReactElement {
             aria-hidden
             accessible={false}
             tabIndex={-1}
-            onPress={onClose}
+            // A number pad has no key that hides it, so the first tap outside only does that.
+            onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose())}
             style={StyleSheet.absoluteFill}
           />
         </Animated.View>

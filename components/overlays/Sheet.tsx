@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -17,7 +17,9 @@ import { createThemedStyles } from '../../hooks/useTheme';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../layout/Stack';
 import { Text } from '../Text';
+import { confirmDiscarding } from './confirmDiscarding';
 import { Overlay } from './Overlay';
+import { SheetDirtyContext } from './useSheetDiscardGuard';
 
 interface SheetProps {
   title: string;
@@ -44,19 +46,23 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { t } = useTranslation();
+  const [isDirty, setIsDirty] = useState(false);
+  const dismissSheet = async (): Promise<void> => {
+    if (!isDirty || (await confirmDiscarding(t))) onClose();
+  };
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
   const dragGesture = Gesture.Pan()
     .activeOffsetY(8)
     .onUpdate((event) => dragOffset.set(Math.max(event.translationY, 0)))
     .onEnd((event) => {
-      if (event.translationY > DISMISS_DISTANCE) scheduleOnRN(onClose);
+      if (event.translationY > DISMISS_DISTANCE) scheduleOnRN(dismissSheet);
       dragOffset.set(withTiming(0));
     });
   const heightStyle = isTall ? styles.tall : styles.fitted;
 
   return (
-    <Overlay onClose={onClose}>
+    <Overlay onClose={dismissSheet}>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
@@ -84,7 +90,7 @@ export function Sheet({
                     icon="close"
                     color="muted"
                     label={t('common.close')}
-                    onPress={onClose}
+                    onPress={dismissSheet}
                   />
                 </Row>
               </View>
@@ -96,7 +102,7 @@ export function Sheet({
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.content}
               >
-                {children}
+                <SheetDirtyContext value={setIsDirty}>{children}</SheetDirtyContext>
               </ScrollView>
             )}
             {footer ? <Row style={styles.footer}>{footer}</Row> : null}

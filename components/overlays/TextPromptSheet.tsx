@@ -5,6 +5,7 @@ import { useAsyncPress } from '../../hooks/useAsyncPress';
 import { Button } from '../Button';
 import { TextField } from '../form/TextField';
 import { Sheet } from './Sheet';
+import { useSheetDiscardGuard } from './useSheetDiscardGuard';
 
 interface TextPromptFormProps {
   label: string;
@@ -26,6 +27,7 @@ function TextPromptForm({
   const { t } = useTranslation();
   const [text, setText] = useState(initialText);
   const [isSubmitted, setIsSubmitted] = useState(false);
+  useSheetDiscardGuard(text !== initialText);
   const error = validate(text.trim());
   const { handlePress: submit } = useAsyncPress(() => {
     setIsSubmitted(true);

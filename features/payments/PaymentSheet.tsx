@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/overlays/Sheet';
+import { useSheetDiscardGuard } from '../../components/overlays/useSheetDiscardGuard';
 import { SwitchRow } from '../../components/SwitchRow';
 import { ValueRow } from '../../components/ValueRow';
 import { useLedgerWrite } from '../../hooks/useLedgerWrite';
@@ -28,6 +29,7 @@ function PaymentEntry({ order, kind, onClose }: PaymentSheetProps): ReactElement
     currency,
     isRefund ? order.credit : order.amountDue,
   );
+  useSheetDiscardGuard(form.formState.isDirty);
   const [raisesDiscount, setRaisesDiscount] = useState(true);
   const refundDiscount = isRefund ? calculateRefundDiscount(typedAmount, order.credit) : 0;
   const outcome = calculatePaymentState(

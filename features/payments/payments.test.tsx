@@ -125,3 +125,12 @@ test('a contact who owes in two currencies can pay in either', async () => {
   await press('Save payment');
   await waitFor(async () => expect((await getOrder(database, dollarOrder.id)).paid).toBe(true));
 });
+
+test('closing the payment sheet asks before it drops a typed amount', async () => {
+  await openOrder('OrderDetail');
+  await press('Record payment');
+  await fill('Amount', '30');
+  await press('Close');
+  await press('Keep editing');
+  expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('30');
+});

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/overlays/Sheet';
+import { useSheetDiscardGuard } from '../../components/overlays/useSheetDiscardGuard';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useLedgerWrite } from '../../hooks/useLedgerWrite';
 import { getCurrency } from '../../lib/money/currencies';
@@ -26,7 +27,8 @@ interface RateSheetProps {
 function RateSheetForm({ pair, rate, onClose }: RateSheetProps): ReactElement {
   const { t } = useTranslation();
   const writeLedger = useLedgerWrite();
-  const { field, submitRate } = useRateForm(pair, rate?.exchangeRate ?? null);
+  const { field, isDirty, submitRate } = useRateForm(pair, rate?.exchangeRate ?? null);
+  useSheetDiscardGuard(isDirty);
   const currency = pair.purchaseCurrency;
 
   async function saveRate(): Promise<void> {
