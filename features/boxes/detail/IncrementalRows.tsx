@@ -1,9 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 
 const ROWS_PER_STEP = 40;
+/** Enough to fill the screen. The other rows of the first step mount after the first paint. */
+const FIRST_PAINT_ROW_COUNT = 10;
 
 interface IncrementalRowsProps<Row> {
   rows: readonly Row[];
@@ -15,10 +17,11 @@ interface IncrementalRowsProps<Row> {
 export function IncrementalRows<Row>({ rows, renderRow }: IncrementalRowsProps<Row>): ReactElement {
   const { t } = useTranslation();
   const [visibleCount, setVisibleCount] = useState(ROWS_PER_STEP);
+  const mountedCount = useDeferredValue(visibleCount, FIRST_PAINT_ROW_COUNT);
   const hiddenCount = rows.length - visibleCount;
   return (
     <>
-      {rows.slice(0, visibleCount).map(renderRow)}
+      {rows.slice(0, mountedCount).map(renderRow)}
       {hiddenCount > 0 && (
         <Button
           variant="plain"
