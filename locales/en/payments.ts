@@ -36,7 +36,7 @@ export default {
     save: 'Save refund',
     recorded: '{{amount}} refunded',
     asDiscount: 'Count it as a discount',
-    lowersProfit: 'Profit falls by {{amount}} and nothing more is owed',
+    lowersProfit: 'Profit falls by {{amount}}; the refund adds no debt',
     becomesDue: '{{amount}} becomes due again',
     discountAdded: 'discount raised by {{amount}}',
   },

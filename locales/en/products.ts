@@ -71,7 +71,7 @@ export default {
     margin: '{{percent}} margin',
     agentPricesHint: 'A level left empty uses the retail price.',
     stockNote: 'Stock note',
-    stockNotePlaceholder: '3 in stock, more due in March',
+    stockNotePlaceholder: 'Such as “3 in stock, more due in March”',
     save: 'Save product',
     saved: 'Product saved',
   },

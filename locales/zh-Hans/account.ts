@@ -40,8 +40,8 @@ export default {
     title: '退出登录？',
     message: '账本保留在这部手机上，云端备份也会保留。之后的改动不再备份。',
     unbacked: '最近的改动还没有备份。',
-    liveLists_one: '还有 {{count, number}} 份报价单在分享中。重新登录并撤销之前，代理仍能查看。',
-    liveLists_other: '还有 {{count, number}} 份报价单在分享中。重新登录并撤销之前，代理仍能查看。',
+    liveLists_one: '还有 {{count, number}} 份报价单在生效中。重新登录并停用之前，代理仍能查看。',
+    liveLists_other: '还有 {{count, number}} 份报价单在生效中。重新登录并停用之前，代理仍能查看。',
     done: '已退出登录',
   },
   deletion: {

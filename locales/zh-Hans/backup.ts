@@ -53,7 +53,7 @@ export default {
   },
   conflict: {
     title: '保留哪份账本？',
-    message: '云端有一份本机账本没有包含的备份，可能来自另一部手机。两份账本无法合并。',
+    message: '云端有一份与本机不同的备份，可能来自另一部手机。两份账本无法合并。',
     backedUpAt: '备份时间：{{time}}',
     editedAt: '最后修改：{{time}}',
     emptyLedger: '还没有记录',

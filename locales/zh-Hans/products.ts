@@ -70,7 +70,7 @@ export default {
     margin: '利润率 {{percent}}',
     agentPricesHint: '留空的级别按零售价算。',
     stockNote: '库存备注',
-    stockNotePlaceholder: '现货 3 件，三月补货',
+    stockNotePlaceholder: '如“现货 3 件，三月补货”',
     save: '保存商品',
     saved: '商品已保存',
   },
