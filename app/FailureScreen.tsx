@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState } from '../components/states/EmptyState';
@@ -19,13 +19,15 @@ export function FailureScreen({ messageKey, onRetry }: FailureScreenProps): Reac
   return (
     <View style={{ flex: 1, backgroundColor: colors.background }}>
       <View style={{ height: insets.top, backgroundColor: colors.header }} />
-      <EmptyState
-        icon="alert-circle-outline"
-        tone="danger"
-        title={t('common.crashTitle')}
-        message={t(messageKey)}
-        action={{ label: t('common.retry'), icon: 'refresh', onPress: onRetry }}
-      />
+      <ScrollView contentContainerStyle={{ flexGrow: 1, paddingBottom: insets.bottom }}>
+        <EmptyState
+          icon="alert-circle-outline"
+          tone="danger"
+          title={t('common.crashTitle')}
+          message={t(messageKey)}
+          action={{ label: t('common.retry'), icon: 'refresh', onPress: onRetry }}
+        />
+      </ScrollView>
     </View>
   );
 }
