@@ -27,6 +27,9 @@ export interface PagedListProps<Row> extends Pick<
   resetKey?: unknown;
 }
 
+/** How far beyond the viewport rows are mounted. Each search keystroke redraws all of them. */
+const DRAW_DISTANCE = 200;
+
 function Separator(): ReactElement {
   return <View style={styles.separator} />;
 }
@@ -71,6 +74,7 @@ export function PagedList<Row>({
       ListFooterComponent={footer}
       ItemSeparatorComponent={Separator}
       contentContainerStyle={contentStyle}
+      drawDistance={DRAW_DISTANCE}
       onEndReached={query.loadMore}
       onEndReachedThreshold={1.5}
       // Anchoring to the first visible row would hide a row that is saved above it.
