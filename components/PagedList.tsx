@@ -59,7 +59,8 @@ export function PagedList<Row>({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[contentStyle, styles.stateContent]}
       >
-        {header}
+        {/* While the first page loads, the header would be mounted here and again in the list. */}
+        {(query.rows || query.isError) && header}
         {query.rows && !query.isError ? empty : <QueryFallback query={query} />}
         {footer}
       </ScrollView>
