@@ -7,14 +7,17 @@ import { useLedgerWrite } from '../../hooks/useLedgerWrite';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { formatMoney } from '../../lib/money/format';
 import type { OrderFlag } from '../../lib/orders/order';
-import { deleteOrders, revertOrderDeletion } from '../../lib/orders/orderDeletion';
+import {
+  deleteOrders,
+  revertOrderDeletion,
+  sumDeletedPayments,
+} from '../../lib/orders/orderDeletion';
 import {
   revertOrderFlag,
   revertOrderStatus,
   setOrderFlag,
   setOrderStatus,
 } from '../../lib/orders/orderFlags';
-import { summarizeSelection } from '../../lib/orders/orderSummary';
 
 /** Each action shows its result with Undo, and resolves to whether it was carried out. */
 interface OrderActions {
@@ -57,9 +60,9 @@ export function useOrderActions(): OrderActions {
 
   /** Asks only when money has been received, and names the amount. */
   async function confirmDeletion(orderIds: string[]): Promise<boolean> {
-    const paidAmounts = (await summarizeSelection(database, orderIds))
-      .filter(({ paidTotal }) => paidTotal > 0)
-      .map(({ paidTotal, saleCurrency }) => formatMoney(paidTotal, saleCurrency));
+    const paidAmounts = (await sumDeletedPayments(database, orderIds)).map(
+      ({ amount, saleCurrency }) => formatMoney(amount, saleCurrency),
+    );
     if (paidAmounts.length === 0) return true;
     return requestConfirmation({
       icon: 'trash-outline',
@@ -77,7 +80,11 @@ export function useOrderActions(): OrderActions {
     });
     if (!isConfirmed) return false;
     const result = await writeLedger((ledger) => deleteOrders(ledger, orderIds), {
-      message: (deletion) => t('orders.deleted', { count: deletion.orderIds.length }),
+      message: (deletion) => {
+        const message = t('orders.deleted', { count: deletion.orderIds.length });
+        if (deletion.payments.removed.length === 0) return message;
+        return `${message} · ${t('payments.transfer.returned')}`;
+      },
       undo: revertOrderDeletion,
     });
     return result.ok;

@@ -4,27 +4,38 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import type { IconName } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
 import { ListRow } from '../../components/ListRow';
 import { MetricRow } from '../../components/MetricRow';
 import { EmptyState } from '../../components/states/EmptyState';
+import type { Tone } from '../../constants/colors';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useLedgerWrite } from '../../hooks/useLedgerWrite';
 import { formatMoney } from '../../lib/money/format';
 import type { Order } from '../../lib/orders/order';
-import type { Payment } from '../../lib/payments/payment';
+import type { Payment, PaymentKind } from '../../lib/payments/payment';
 import { removePayment, revertPaymentChange } from '../../lib/payments/payments';
 import { OrderLoader } from '../orders/OrderLoader';
 import { PaymentSheet } from './PaymentSheet';
 import { describePaymentKind } from './paymentText';
 
+const KIND_TILES: Record<PaymentKind, { icon: IconName; tone: Tone }> = {
+  payment: { icon: 'arrow-down', tone: 'success' },
+  settlement: { icon: 'arrow-down', tone: 'success' },
+  refund: { icon: 'arrow-up', tone: 'danger' },
+  transfer: { icon: 'swap-horizontal', tone: 'info' },
+};
+
 function PaymentRow({ payment, order }: { payment: Payment; order: Order }): ReactElement {
   const { t } = useTranslation();
   const writeLedger = useLedgerWrite();
   const { formatDay } = useDateFormat();
-  const isRefund = payment.kind === 'refund';
-  const title = `${describePaymentKind(t, payment, order)} ${formatMoney(Math.abs(payment.amount), order.saleCurrency)}`;
+  const isTransfer = payment.kind === 'transfer';
+  const kindText = describePaymentKind(t, payment, order);
+  const amountText = formatMoney(Math.abs(payment.amount), order.saleCurrency);
+  const title = [kindText, amountText].join(isTransfer ? ' · ' : ' ');
   const discountNote =
     payment.discountIncrease > 0 &&
     t('payments.refund.discountAdded', {
@@ -32,8 +43,7 @@ function PaymentRow({ payment, order }: { payment: Payment; order: Order }): Rea
     });
   return (
     <ListRow
-      icon={isRefund ? 'arrow-up' : 'arrow-down'}
-      tone={isRefund ? 'danger' : 'success'}
+      {...KIND_TILES[payment.kind]}
       title={title}
       subtitle={[formatDay(payment.paymentDate), discountNote, payment.note]
         .filter(Boolean)
@@ -45,7 +55,7 @@ function PaymentRow({ payment, order }: { payment: Payment; order: Order }): Rea
           label={t('payments.remove', { name: title })}
           onPress={() =>
             writeLedger((database) => removePayment(database, payment), {
-              message: t('payments.removed'),
+              message: t(isTransfer ? 'payments.transfer.removed' : 'payments.removed'),
               undo: revertPaymentChange,
             })
           }

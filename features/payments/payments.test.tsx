@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { setClock } from '../../dev/testing/clock';
+import { addCreditTransfer } from '../../dev/testing/credit';
 import { addContact, addOrder } from '../../dev/testing/ledger';
 import {
   createTestDevice,
@@ -112,6 +113,25 @@ test("a contact's credit is applied to the unpaid orders", async () => {
   await press('Use credit');
   await screen.findByText('¥20.00 of credit used');
   expect((await readUnpaidOrder()).amountDue).toBe(8000);
+});
+
+async function openTransferOrder(route, orderKey) {
+  const { services, database } = await createTestDevice();
+  const orderIds = await addCreditTransfer(database);
+  await renderApp(services);
+  await navigate(route, { orderId: orderIds[orderKey] });
+}
+
+test('the payment list names the order that credit moved to', async () => {
+  await openTransferOrder('OrderPayments', 'sourceId');
+  expect(await screen.findByText('Credit moved to order 2 · ¥20.00')).toBeOnTheScreen();
+});
+
+test('deleting an order that holds only moved credit says that the credit went back', async () => {
+  await openTransferOrder('OrderDetail', 'destinationId');
+  await press(/^More/);
+  await press('Delete');
+  expect(await screen.findByText('Order deleted · Credit moved back')).toBeOnTheScreen();
 });
 
 test('a contact who owes in two currencies can pay in either', async () => {

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { createDateFormat } from '../../hooks/useDateFormat';
 import { formatMoney } from '../../lib/money/format';
-import type { Receipt } from '../../lib/receipts/receipt';
+import type { Receipt, ReceiptPayment } from '../../lib/receipts/receipt';
 import { formatLineName } from '../orders/orderText';
 import type { CustomerDocument } from './customerDocument';
 
@@ -12,6 +12,16 @@ export function buildReceiptDocument(receipt: Receipt, t: TFunction): CustomerDo
 
   function buildAmountField(label: string, amount: number): { label: string; value: string } {
     return { label, value: formatMoney(amount, currency) };
+  }
+
+  function describePayment({
+    date,
+    amount,
+    counterpartOrderNumber: number,
+  }: ReceiptPayment): string {
+    if (number !== null)
+      return t(amount < 0 ? 'receipts.creditTo' : 'receipts.creditFrom', { number });
+    return t(amount < 0 ? 'receipts.refund' : 'receipts.payment', { date: formatDate(date) });
   }
 
   const adjustments = [
@@ -39,11 +49,8 @@ export function buildReceiptDocument(receipt: Receipt, t: TFunction): CustomerDo
         ? [buildAmountField(t('receipts.subtotal'), receipt.subtotal), ...adjustments]
         : []),
       { ...buildAmountField(t('receipts.total'), receipt.total), isEmphasized: true },
-      ...receipt.payments.map(({ date, amount }) =>
-        buildAmountField(
-          t(amount < 0 ? 'receipts.refund' : 'receipts.payment', { date: formatDate(date) }),
-          -amount,
-        ),
+      ...receipt.payments.map((payment) =>
+        buildAmountField(describePayment(payment), -payment.amount),
       ),
       ...(credit > 0 ? [buildAmountField(t('receipts.credit'), credit)] : []),
     ],

@@ -2,7 +2,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 
 import { colorsByScheme } from '../../constants/colors';
+import { addCreditTransfer } from '../../dev/testing/credit';
 import { addContact, addOrder, addProduct } from '../../dev/testing/ledger';
+import { addReceiptOrder } from '../../dev/testing/receipts';
 import { createTestDevice, fill, navigate, press, renderApp } from '../../dev/testing/renderApp';
 import { savePreferences } from '../../hooks/usePreferences';
 import { addPayment } from '../../lib/payments/payments';
@@ -21,36 +23,6 @@ async function openReceipt(order) {
   await screen.findByText('Amount due');
 }
 
-/** Its cost is 113.37 and its profit 56.63. */
-async function addSampleOrder() {
-  await updateSettings(database, { shopName: 'Momo', paymentInstructions: 'Alipay: momo' });
-  const order = await addOrder(database, {
-    orderDate: '2026-03-10',
-    shippingFee: 1200,
-    discount: 200,
-    otherFees: 777,
-    note: 'Private note',
-    lines: [
-      {
-        variant: 'Rose',
-        quantity: 2,
-        priceLevel: 3,
-        unitSale: 8000,
-        unitCost: 1100,
-        purchaseCurrency: 'JPY',
-        exchangeRate: '0.048',
-      },
-    ],
-  });
-  await addPayment(database, {
-    orderId: order.id,
-    amount: 5000,
-    paymentDate: '2026-03-11',
-    note: 'Private note',
-  });
-  return order;
-}
-
 async function addLongOrder(lineCount) {
   const product = await addProduct(database);
   return addOrder(database, {
@@ -62,7 +34,7 @@ async function addLongOrder(lineCount) {
 }
 
 test('acceptance 8: a receipt shows no cost or profit', async () => {
-  await openReceipt(await addSampleOrder());
+  await openReceipt(await addReceiptOrder(database));
   expect(screen.getByText('2 × ¥80.00')).toBeOnTheScreen();
   expect(
     screen.queryByText(/cost|profit|level|private|1,100|0\.048|105\.60|7\.77|113\.37|56\.63/i),
@@ -70,7 +42,7 @@ test('acceptance 8: a receipt shows no cost or profit', async () => {
 });
 
 test('acceptance 8: the share sheet opens with the receipt as text', async () => {
-  await openReceipt(await addSampleOrder());
+  await openReceipt(await addReceiptOrder(database));
   await press('Share text');
   expect(services.sharing.sharedTexts.map((text) => text.split('\n'))).toEqual([
     [
@@ -96,6 +68,15 @@ test('acceptance 8: the share sheet opens with the receipt as text', async () =>
       'Thank you for your order',
     ],
   ]);
+});
+
+test.each([
+  ['sourceId', 'Credit moved to order 2: ¥20.00'],
+  ['destinationId', 'Credit from order 1: −¥20.00'],
+])('the receipt of the transfer %s reads "%s"', async (orderKey, expectedLine) => {
+  await openReceipt({ id: (await addCreditTransfer(database))[orderKey] });
+  await press('Share text');
+  expect(services.sharing.sharedTexts[0]).toContain(expectedLine);
 });
 
 test('a receipt of 100 lines is shared as one image', async () => {

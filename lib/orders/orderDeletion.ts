@@ -2,13 +2,39 @@ import { moveOrders, restoreMemberships, type BoxMoveUndo } from '../boxes/boxMe
 import type { SqlExecutor } from '../database/connection';
 import type { Database } from '../database/database';
 import { JSON_LIST } from '../database/statements';
+import type { PaymentChange } from '../payments/payment';
+import { applyPaymentChange } from '../payments/paymentRows';
+import { invertPaymentChange } from '../payments/payments';
+import { findReversibleTransfers, includeCounterparts } from '../payments/transfers';
 
 export interface OrderDeletionUndo {
   orderIds: string[];
   boxMove: BoxMoveUndo;
+  /** The transfers that were reversed. */
+  payments: PaymentChange;
 }
 
-/** Soft deletion: the orders leave their boxes and every total, and keep their lines and payments. */
+/** Sums, per sale currency, the received money that deleting `orderIds` removes from the totals. */
+export function sumDeletedPayments(
+  database: Database,
+  orderIds: readonly string[],
+): Promise<{ saleCurrency: string; amount: number }[]> {
+  return database.read(async (executor) => {
+    const transfers = await findReversibleTransfers(executor, orderIds);
+    return executor.getAllAsync(
+      `SELECT sale_currency AS saleCurrency, sum(amount) AS amount
+       FROM orders JOIN payments ON order_id = orders.id
+       WHERE orders.id IN ${JSON_LIST} AND +deleted_at IS NULL AND payments.id NOT IN ${JSON_LIST}
+       GROUP BY sale_currency HAVING sum(amount) > 0`,
+      [JSON.stringify(orderIds), JSON.stringify(transfers.map(({ id }) => id))],
+    );
+  });
+}
+
+/**
+ * Soft deletion: the orders leave their boxes and every total, and keep their lines and payments.
+ * Credit that they received returns to its source orders, so that the contact does not lose it.
+ */
 export function deleteOrders(
   database: Database,
   orderIds: readonly string[],
@@ -20,12 +46,15 @@ export function deleteOrders(
     );
     const deletedIds = rows.map((row) => row.id);
     const boxMove = await moveOrders(executor, deletedIds, null);
+    const transfers = await findReversibleTransfers(executor, deletedIds);
+    const payments = { added: [], removed: await includeCounterparts(executor, transfers) };
+    await applyPaymentChange(executor, payments);
     const now = Date.now();
     await executor.runAsync(
       `UPDATE orders SET deleted_at = ?, updated_at = ? WHERE id IN ${JSON_LIST}`,
       [now, now, JSON.stringify(deletedIds)],
     );
-    return { orderIds: deletedIds, boxMove };
+    return { orderIds: deletedIds, boxMove, payments };
   });
 }
 
@@ -37,15 +66,16 @@ async function clearDeletion(executor: SqlExecutor, orderIds: readonly string[])
   );
 }
 
-/** Undo returns each order to its box. */
+/** Undo returns each order to its box, with the credit that it had received. */
 export function revertOrderDeletion(database: Database, undo: OrderDeletionUndo): Promise<void> {
   return database.write(async (executor) => {
     await clearDeletion(executor, undo.orderIds);
     await restoreMemberships(executor, undo.boxMove);
+    await applyPaymentChange(executor, invertPaymentChange(undo.payments));
   });
 }
 
-/** Restores orders from "Recently deleted", without a box. */
+/** Restores orders from "Recently deleted", without a box or returned credit. */
 export function restoreOrders(database: Database, orderIds: readonly string[]): Promise<void> {
   return database.write((executor) => clearDeletion(executor, orderIds));
 }

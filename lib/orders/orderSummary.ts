@@ -26,7 +26,6 @@ export interface DayTotals {
 }
 
 export interface SelectionTotals extends CurrencySummary {
-  paidTotal: number;
   /** Selected orders that are in a box. */
   boxedCount: number;
 }
@@ -106,7 +105,7 @@ export function summarizeSelection(
   return database.read((executor) =>
     executor.getAllAsync<SelectionTotals>(
       `SELECT sale_currency AS saleCurrency, count(*) AS orderCount, sum(amount_due) AS amountDue,
-         sum(paid_total) AS paidTotal, count(box_id) AS boxedCount
+         count(box_id) AS boxedCount
        FROM orders WHERE id IN ${JSON_LIST} AND +deleted_at IS NULL
        GROUP BY sale_currency ${CURRENT_CURRENCY_FIRST}`,
       [JSON.stringify(orderIds)],

@@ -1,19 +1,25 @@
 import type { LocalDate } from '../dates/localDate';
 
-/** A `settlement` is the payment that the Paid switch records. It is 0 for an order with no sale. */
-export type PaymentKind = 'payment' | 'settlement' | 'refund';
+/**
+ * A `settlement` is the payment that the Paid switch records. It is 0 for an order with no sale.
+ * A `transfer` is one of the two rows that move credit between orders.
+ */
+export type PaymentKind = 'payment' | 'settlement' | 'refund' | 'transfer';
 
 export interface Payment {
   id: string;
   orderId: string;
   kind: PaymentKind;
-  /** In the order's sale currency; negative for a refund. */
+  /** In the order's sale currency; negative for a refund and for an outgoing transfer. */
   amount: number;
   /** How much this refund raised the order's discount. */
   discountIncrease: number;
   paymentDate: LocalDate;
   note: string | null;
   createdAt: number;
+  /** The other row of a transfer, and the number of its order. Null for every other kind. */
+  counterpartId: string | null;
+  counterpartOrderNumber: number | null;
 }
 
 /** The payments that a write added and removed. Pass it to `revertPaymentChange` to undo. */
@@ -27,7 +33,7 @@ export type PaymentStatus = 'unpaid' | 'partPaid' | 'paid';
 export interface PaymentState {
   paid: boolean;
   paymentStatus: PaymentStatus;
-  /** Payments less refunds. */
+  /** Payments and incoming credit, less refunds and outgoing credit. */
   paidTotal: number;
   amountDue: number;
   /** The overpayment. */

@@ -12,15 +12,22 @@ interface OrderAmountsRow {
   sale: number;
 }
 
+/** An SQL expression for `Payment.counterpartOrderNumber` in a query on `payments`. */
+export const COUNTERPART_ORDER_NUMBER = `(SELECT number FROM payments AS counterpart
+  JOIN orders ON orders.id = counterpart.order_id WHERE counterpart.id = payments.counterpart_id)`;
+
+export const PAYMENT_COLUMNS = `id, order_id AS orderId, kind, amount,
+  discount_increase AS discountIncrease, payment_date AS paymentDate, note, created_at AS createdAt,
+  counterpart_id AS counterpartId, ${COUNTERPART_ORDER_NUMBER} AS counterpartOrderNumber`;
+
 /** Returns the payments of `orderIds` by date, then in the order of entry. */
 export function readPayments(
   executor: SqlExecutor,
   orderIds: readonly string[],
 ): Promise<Payment[]> {
   return executor.getAllAsync<Payment>(
-    `SELECT id, order_id AS orderId, kind, amount, discount_increase AS discountIncrease,
-       payment_date AS paymentDate, note, created_at AS createdAt
-     FROM payments WHERE order_id IN ${JSON_LIST} ORDER BY payment_date, created_at, id`,
+    `SELECT ${PAYMENT_COLUMNS} FROM payments
+     WHERE order_id IN ${JSON_LIST} ORDER BY payment_date, created_at, id`,
     [JSON.stringify(orderIds)],
   );
 }
@@ -35,19 +42,35 @@ export function buildPayment({
   paymentDate = getToday(),
   note = null,
   createdAt = Date.now(),
+  counterpartId = null,
+  counterpartOrderNumber = null,
 }: Pick<Payment, 'orderId' | 'kind' | 'amount'> & Partial<Payment>): Payment {
-  assertAmount(kind === 'refund' ? -amount : amount, 'amount');
+  const isOutgoing = kind === 'refund' || (kind === 'transfer' && amount < 0);
+  assertAmount(isOutgoing ? -amount : amount, 'amount');
   if (amount === 0 && kind !== 'settlement') throw new LedgerError('invalidAmount', 'amount is 0');
   assertDate(paymentDate, 'paymentDate');
-  const cleanedNote = cleanOptionalText(note, 'note', TEXT_LIMITS.note);
-  return { id, orderId, kind, amount, discountIncrease, paymentDate, note: cleanedNote, createdAt };
+  return {
+    id,
+    orderId,
+    kind,
+    amount,
+    discountIncrease,
+    paymentDate,
+    note: cleanOptionalText(note, 'note', TEXT_LIMITS.note),
+    createdAt,
+    counterpartId,
+    counterpartOrderNumber,
+  };
 }
 
 /** Returns the stored payment columns of an order. */
 export function buildPaymentColumns(sale: number, payments: readonly Payment[]): SqlRow {
   const paidTotal = sumPayments(payments);
   if (paidTotal < 0) {
-    throw new LedgerError('refundExceedsPayments', `refunds exceed payments by ${-paidTotal}`);
+    throw new LedgerError(
+      'refundExceedsPayments',
+      `refunds and outgoing transfers exceed payments by ${-paidTotal}`,
+    );
   }
   const { paid, amountDue } = calculatePaymentState(sale, paidTotal, payments.length);
   return {
@@ -71,6 +94,7 @@ export function insertPaymentRows(
     payment_date: payment.paymentDate,
     note: payment.note,
     created_at: payment.createdAt,
+    counterpart_id: payment.counterpartId,
   }));
   return insertRows(executor, 'payments', rows);
 }

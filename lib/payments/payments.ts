@@ -5,6 +5,7 @@ import { getFirstRow } from '../database/statements';
 import type { LocalDate } from '../dates/localDate';
 import { calculateRefundDiscount, type Payment, type PaymentChange } from './payment';
 import { applyPaymentChange, buildPayment, readPayments } from './paymentRows';
+import { includeCounterparts } from './transfers';
 
 export interface PaymentInput {
   /** Supply one id per form, so that a double tap records one payment. */
@@ -64,8 +65,8 @@ export function addRefund(
 }
 
 /**
- * Removing a refund also takes back the discount that it added. Throws `refundExceedsPayments` if
- * the remaining refunds would exceed the remaining payments.
+ * Removing a refund also takes back the discount that it added, and a transfer is removed from both
+ * of its orders. Throws `refundExceedsPayments` if an order's remaining rows would sum below 0.
  */
 export function removePayment(
   database: Database,
@@ -77,7 +78,8 @@ export function removePayment(
     if (!payment) throw new LedgerError('paymentNotFound', `no payment with id ${id}`);
     // Undo must add back only the discount that the removal takes away.
     const discountIncrease = Math.min(payment.discountIncrease, discount);
-    const change = { added: [], removed: [{ ...payment, discountIncrease }] };
+    const removed = await includeCounterparts(executor, [{ ...payment, discountIncrease }]);
+    const change = { added: [], removed };
     await applyPaymentChange(executor, change);
     return change;
   });

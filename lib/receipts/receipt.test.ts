@@ -1,7 +1,7 @@
 import { addOrder, createTestDatabase } from '../../dev/testing/ledger';
+import { addReceiptOrder } from '../../dev/testing/receipts';
 import { deleteOrders } from '../orders/orderDeletion';
 import { addPayment } from '../payments/payments';
-import { updateSettings } from '../settings/settings';
 import { getReceipt } from './receipt';
 
 let database;
@@ -13,33 +13,9 @@ beforeEach(async () => {
 afterEach(() => database.close());
 
 test('a receipt holds exactly the fields that a customer may see', async () => {
-  await updateSettings(database, { shopName: 'Momo', paymentInstructions: 'Alipay' });
-  const order = await addOrder(database, {
-    orderDate: '2026-03-10',
-    shippingFee: 1200,
-    discount: 200,
-    otherFees: 777,
-    note: 'Private note',
-    lines: [
-      {
-        variant: 'Rose',
-        quantity: 2,
-        priceLevel: 3,
-        unitSale: 8000,
-        unitCost: 1100,
-        purchaseCurrency: 'JPY',
-        exchangeRate: '0.048',
-      },
-    ],
-  });
-  await addPayment(database, {
-    orderId: order.id,
-    amount: 5000,
-    paymentDate: '2026-03-11',
-    note: 'Private note',
-  });
+  const order = await addReceiptOrder(database);
   expect(await getReceipt(database, order.id)).toEqual({
-    shop: { shopName: 'Momo', paymentInstructions: 'Alipay', paymentQrPhotoKey: null },
+    shop: { shopName: 'Momo', paymentInstructions: 'Alipay: momo', paymentQrPhotoKey: null },
     orderNumber: order.number,
     orderDate: '2026-03-10',
     customerName: 'Lin Yue',
@@ -49,7 +25,7 @@ test('a receipt holds exactly the fields that a customer may see', async () => {
     shippingFee: 1200,
     discount: 200,
     total: 17_000,
-    payments: [{ date: '2026-03-11', amount: 5000 }],
+    payments: [{ date: '2026-03-11', amount: 5000, counterpartOrderNumber: null }],
     paymentStatus: 'partPaid',
     amountDue: 12_000,
     credit: 0,

@@ -3,6 +3,7 @@ import type { Database } from '../database/database';
 import { getFirstRow } from '../database/statements';
 import type { LocalDate } from '../dates/localDate';
 import { calculatePaymentState, sumPayments, type PaymentStatus } from '../payments/payment';
+import { COUNTERPART_ORDER_NUMBER } from '../payments/paymentRows';
 import { readSettings, type LedgerSettings } from '../settings/settings';
 
 // A customer sees these types. Their queries name each column, so that no cost, profit, rate,
@@ -20,8 +21,10 @@ export interface ReceiptLine {
 
 export interface ReceiptPayment {
   date: LocalDate;
-  /** Negative for a refund. */
+  /** Negative for a refund and for outgoing credit. */
   amount: number;
+  /** The order that credit moved to or from; null when money was paid or refunded. */
+  counterpartOrderNumber: number | null;
 }
 
 interface ReceiptOrder {
@@ -68,8 +71,8 @@ export function getReceipt(database: Database, orderId: string): Promise<Receipt
       [orderId],
     );
     const payments = await executor.getAllAsync<ReceiptPayment>(
-      `SELECT payment_date AS date, amount FROM payments WHERE order_id = ?
-       ORDER BY payment_date, created_at, rowid`,
+      `SELECT payment_date AS date, amount, ${COUNTERPART_ORDER_NUMBER} AS counterpartOrderNumber
+       FROM payments WHERE order_id = ? ORDER BY payment_date, created_at, rowid`,
       [orderId],
     );
     const { paymentStatus, amountDue, credit } = calculatePaymentState(

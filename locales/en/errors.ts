@@ -41,7 +41,8 @@ export default {
     totalTooLarge: 'The total is too large.',
     discountTooLarge: 'The discount is more than the sale.',
     saleCurrencyMismatch: 'A box holds orders of one sale currency only.',
-    refundExceedsPayments: 'Refunds cannot be more than what was paid.',
+    refundExceedsPayments:
+      'Refunds and credit moved out of an order cannot be more than what was paid.',
     noOrdersToSettle: 'There are no unpaid orders to settle.',
     contactInUse: 'This contact has orders. Archive it instead.',
     productInUse: 'This product is in orders. Archive it instead.',

@@ -9,7 +9,6 @@ export default {
   creditAfter: 'Credit after this',
   useCredit: 'Use credit',
   creditUsed: '{{amount}} of credit used',
-  creditNote: 'Credit moved between orders',
   creditHint:
     '{{amount}} was overpaid on other orders. “Use credit” on the contact puts it toward what is still due.',
   amount: 'Amount',
@@ -39,6 +38,12 @@ export default {
     lowersProfit: 'Profit falls by {{amount}}; the refund adds no debt',
     becomesDue: '{{amount}} becomes due again',
     discountAdded: 'discount raised by {{amount}}',
+  },
+  transfer: {
+    outgoing: 'Credit moved to order {{number}}',
+    incoming: 'Credit from order {{number}}',
+    removed: 'Entry removed from both orders',
+    returned: 'Credit moved back',
   },
   split: {
     title: 'How it is split',

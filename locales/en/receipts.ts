@@ -16,6 +16,8 @@ export default {
   total: 'Total',
   payment: 'Paid {{date}}',
   refund: 'Refunded {{date}}',
+  creditTo: 'Credit moved to order {{number}}',
+  creditFrom: 'Credit from order {{number}}',
   amountDue: 'Amount due',
   credit: 'Your credit',
   status: 'Status',

@@ -40,7 +40,7 @@ export default {
     totalTooLarge: '总额太大。',
     discountTooLarge: '优惠不能超过销售额。',
     saleCurrencyMismatch: '一个拼箱只能放同一销售币种的订单。',
-    refundExceedsPayments: '退款不能超过已收金额。',
+    refundExceedsPayments: '退款和转出的余额不能超过该订单的已收金额。',
     noOrdersToSettle: '没有待收款的订单。',
     contactInUse: '这位客户已有订单，只能归档。',
     productInUse: '这个商品已在订单中，只能归档。',

@@ -9,7 +9,6 @@ export default {
   creditAfter: '之后多付',
   useCredit: '余额抵扣',
   creditUsed: '已用余额抵扣 {{amount}}',
-  creditNote: '订单间余额抵扣',
   creditHint: '其他订单多付了 {{amount}}，可在联系人页点“余额抵扣”冲抵欠款。',
   amount: '金额',
   date: '日期',
@@ -33,6 +32,12 @@ export default {
     lowersProfit: '利润减少 {{amount}}，客户不会因此欠款',
     becomesDue: '{{amount}} 将重新变为待收',
     discountAdded: '优惠增加 {{amount}}',
+  },
+  transfer: {
+    outgoing: '余额转至订单 {{number}}',
+    incoming: '订单 {{number}} 余额抵扣',
+    removed: '两个订单上的这笔抵扣都已删除',
+    returned: '抵扣的余额已转回原订单',
   },
   split: {
     title: '分配预览',

@@ -16,6 +16,8 @@ export default {
   total: '合计',
   payment: '{{date}} 已付',
   refund: '{{date}} 退款',
+  creditTo: '余额转至订单 {{number}}',
+  creditFrom: '订单 {{number}} 余额抵扣',
   amountDue: '待付金额',
   credit: '多付余额',
   status: '状态',

@@ -21,6 +21,30 @@ async function overpayOrder({
   return { contactId: order.contactId };
 }
 
+/** Uses a contact's credit and opens `route` on the order that gave or received it. */
+function buildTransferScene(
+  name: string,
+  route: string,
+  direction: 'source' | 'destination',
+): Scene {
+  return {
+    name,
+    ledger: 'demo',
+    async run(context) {
+      const { navigate, press, queryLedger, t } = context;
+      await navigate('ContactDetail', await overpayOrder(context));
+      await press(t('payments.useCredit'));
+      await context.page.getByText(t('payments.useCredit')).waitFor({ state: 'hidden' });
+      const [order] = await queryLedger<{ orderId: string }>(
+        "SELECT order_id AS orderId FROM payments WHERE kind = 'transfer' AND (amount < 0) = ?",
+        [Number(direction === 'source')],
+      );
+      await context.restart();
+      await navigate(route, order);
+    },
+  };
+}
+
 export const scenes: Scene[] = [
   {
     name: 'credit-contact',
@@ -32,4 +56,7 @@ export const scenes: Scene[] = [
     ledger: 'demo',
     run: async (context) => context.navigate('ReceivePayment', await overpayOrder(context)),
   },
+  buildTransferScene('credit-moved-payments', 'OrderPayments', 'source'),
+  { ...buildTransferScene('credit-moved-receipt', 'Receipt', 'source'), height: 1100 },
+  { ...buildTransferScene('credit-received-order', 'OrderDetail', 'destination'), height: 1300 },
 ];

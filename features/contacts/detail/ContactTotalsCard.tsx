@@ -29,7 +29,7 @@ export function ContactTotalsCard({
   const writeLedger = useLedgerWrite();
 
   function applyCredit(): Promise<unknown> {
-    const input = { contactId, saleCurrency: currency, note: t('payments.creditNote') };
+    const input = { contactId, saleCurrency: currency };
     return writeLedger((database) => applyContactCredit(database, input), {
       message: ({ amount }) => t('payments.creditUsed', { amount: formatMoney(amount, currency) }),
       undo: revertPaymentChange,

@@ -112,9 +112,11 @@ export const ORDERS_SCHEMA: SchemaModule = {
       payment_date TEXT NOT NULL CHECK (length(payment_date) = 10),
       note TEXT,
       created_at INTEGER NOT NULL,
+      -- The id of a transfer's other row, which is on another order and has the opposite amount.
+      counterpart_id TEXT CHECK ((counterpart_id IS NOT NULL) = (kind = 'transfer')),
       CHECK (
         (kind = 'payment' AND amount > 0) OR (kind = 'settlement' AND amount >= 0)
-        OR (kind = 'refund' AND amount < 0)
+        OR (kind = 'refund' AND amount < 0) OR (kind = 'transfer' AND amount <> 0)
       )
     ) STRICT;
     CREATE INDEX payments_by_order ON payments (order_id);

@@ -1,0 +1,90 @@
+import { addCreditTransfer } from '../../dev/testing/credit';
+import { createTestDatabase } from '../../dev/testing/ledger';
+import { getOrder } from '../orders/getOrder';
+import { deleteOrders, revertOrderDeletion, sumDeletedPayments } from '../orders/orderDeletion';
+import { addPayment, addRefund, removePayment, revertPaymentChange } from './payments';
+
+let database;
+let sourceId;
+let destinationId;
+
+beforeEach(async () => {
+  database = await createTestDatabase();
+  ({ sourceId, destinationId } = await addCreditTransfer(database));
+});
+
+afterEach(() => database.close());
+
+async function readPaidTotals() {
+  const orders = await Promise.all([sourceId, destinationId].map((id) => getOrder(database, id)));
+  return orders.map((order) => order.paidTotal);
+}
+
+async function findPayment(orderId, kind) {
+  return (await getOrder(database, orderId)).payments.find((payment) => payment.kind === kind);
+}
+
+test('each row of a transfer names the other order', async () => {
+  expect([
+    await findPayment(sourceId, 'transfer'),
+    await findPayment(destinationId, 'transfer'),
+  ]).toMatchObject([
+    { amount: -2000, counterpartOrderNumber: 2 },
+    { amount: 2000, counterpartOrderNumber: 1 },
+  ]);
+});
+
+test('removing the outgoing row also removes the incoming row', async () => {
+  await removePayment(database, await findPayment(sourceId, 'transfer'));
+  expect(await readPaidTotals()).toEqual([12_000, 0]);
+});
+
+test('removing the incoming row also removes the outgoing row', async () => {
+  await removePayment(database, await findPayment(destinationId, 'transfer'));
+  expect(await readPaidTotals()).toEqual([12_000, 0]);
+});
+
+test('undoing a removal restores both rows', async () => {
+  const change = await removePayment(database, await findPayment(sourceId, 'transfer'));
+  await revertPaymentChange(database, change);
+  expect(await readPaidTotals()).toEqual([10_000, 2000]);
+});
+
+test('the payment that funded a transfer cannot be removed', async () => {
+  await expect(
+    removePayment(database, await findPayment(sourceId, 'payment')),
+  ).rejects.toMatchObject({ code: 'refundExceedsPayments' });
+});
+
+test('deleting the destination order returns the credit', async () => {
+  await deleteOrders(database, [destinationId]);
+  expect(await readPaidTotals()).toEqual([12_000, 0]);
+});
+
+test('undoing that deletion moves the credit again', async () => {
+  await revertOrderDeletion(database, await deleteOrders(database, [destinationId]));
+  expect(await readPaidTotals()).toEqual([10_000, 2000]);
+});
+
+test('credit that the destination order has refunded is not returned', async () => {
+  await addRefund(database, { orderId: destinationId, amount: 2000 });
+  await deleteOrders(database, [destinationId]);
+  expect(await readPaidTotals()).toEqual([10_000, 0]);
+});
+
+test('deleting the source order leaves the credit on the destination', async () => {
+  await deleteOrders(database, [sourceId]);
+  expect(await readPaidTotals()).toEqual([10_000, 2000]);
+});
+
+test('deleting both orders keeps the transfer', async () => {
+  await deleteOrders(database, [sourceId, destinationId]);
+  expect(await readPaidTotals()).toEqual([10_000, 2000]);
+});
+
+test('the amount that a deletion removes excludes returned credit', async () => {
+  await addPayment(database, { orderId: destinationId, amount: 3000 });
+  expect(await sumDeletedPayments(database, [destinationId])).toEqual([
+    { saleCurrency: 'CNY', amount: 3000 },
+  ]);
+});
