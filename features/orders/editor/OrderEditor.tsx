@@ -5,8 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { ScrollScreen } from '../../../components/layout/ScrollScreen';
 import { Notice } from '../../../components/Notice';
+import { confirmDiscarding } from '../../../components/overlays/confirmDiscarding';
 import { requestDate } from '../../../components/overlays/dateStore';
-import { requestChoice, requestConfirmation } from '../../../components/overlays/dialogStore';
+import { requestChoice } from '../../../components/overlays/dialogStore';
 import { hideToast, showToast } from '../../../components/overlays/toastStore';
 import { useDateFormat } from '../../../hooks/useDateFormat';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
@@ -97,14 +98,7 @@ export function OrderEditor({
 
   async function confirmDroppingChanges(): Promise<boolean> {
     hideToast();
-    const isConfirmed = await requestConfirmation({
-      icon: 'create-outline',
-      tone: 'danger',
-      title: t('common.discardTitle'),
-      message: t('common.discardMessage'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('common.keepEditing'),
-    });
+    const isConfirmed = await confirmDiscarding(t);
     if (isConfirmed) discardDraft();
     return isConfirmed;
   }
