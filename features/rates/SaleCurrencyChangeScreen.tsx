@@ -107,7 +107,7 @@ export function SaleCurrencyChangeScreen({
   const { t } = useTranslation();
   const { saleCurrency } = route.params;
   const query = useInitialLedgerQuery(async (database) => ({
-    preview: await previewSaleCurrencyChange(database, { saleCurrency, exchangeRate: null }),
+    preview: await previewSaleCurrencyChange(database),
     rates: await listDefaultRates(database),
   }));
   if (query.data) return <ChangeForm saleCurrency={saleCurrency} {...query.data} />;

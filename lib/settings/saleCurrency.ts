@@ -19,8 +19,7 @@ export interface SaleCurrencyPreview {
   previousCurrency: string;
   /** The number of products whose prices would be converted. */
   productCount: number;
-  /** `newPrice` is null while `exchangeRate` is null. */
-  examples: { productId: string; name: string; oldPrice: number; newPrice: number | null }[];
+  examples: { productId: string; name: string; oldPrice: number }[];
 }
 
 const EXAMPLE_COUNT = 5;
@@ -33,14 +32,10 @@ async function readPricedProducts(executor: SqlExecutor): Promise<Product[]> {
   return (await readAllProducts(executor)).filter((product) => findFirstPrice(product) > 0);
 }
 
-export function previewSaleCurrencyChange(
-  database: Database,
-  { saleCurrency, exchangeRate }: SaleCurrencyChange,
-): Promise<SaleCurrencyPreview> {
+export function previewSaleCurrencyChange(database: Database): Promise<SaleCurrencyPreview> {
   return database.read(async (executor) => {
     const { saleCurrency: previousCurrency } = await readSettings(executor);
     const products = await readPricedProducts(executor);
-    const conversion = { fromCurrency: previousCurrency, toCurrency: saleCurrency, exchangeRate };
     return {
       previousCurrency,
       productCount: products.length,
@@ -48,7 +43,6 @@ export function previewSaleCurrencyChange(
         productId: product.id,
         name: product.name,
         oldPrice: findFirstPrice(product),
-        newPrice: tryConvertAmount(findFirstPrice(product), conversion),
       })),
     };
   });
@@ -59,7 +53,7 @@ export function changeSaleCurrency(database: Database, change: SaleCurrencyChang
   return database.write((executor) => writeSaleCurrency(executor, change));
 }
 
-export async function writeSaleCurrency(
+async function writeSaleCurrency(
   executor: SqlExecutor,
   { saleCurrency, exchangeRate }: SaleCurrencyChange,
 ): Promise<void> {
