@@ -14,7 +14,7 @@ import {
 import { readSourceTables } from './tableColumns';
 
 /** Small enough that encoding and compressing one page does not hold up a frame for long. */
-export const ROWS_PER_PAGE = 250;
+const ROWS_PER_PAGE = 250;
 /** In characters. Long rows, such as price lists, get shorter pages. */
 const MAX_PAGE_LENGTH = 500_000;
 

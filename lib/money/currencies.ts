@@ -45,7 +45,7 @@ export const CURRENCIES: readonly Currency[] = CURRENCY_TABLE.map(
 );
 
 /** The currencies that resellers use most, in the order that pickers list them. */
-export const COMMON_CURRENCY_CODES: readonly string[] =
+const COMMON_CURRENCY_CODES: readonly string[] =
   'CNY JPY USD KRW EUR HKD TWD GBP AUD CAD SGD MYR THB NZD'.split(' ');
 
 const CURRENCIES_BY_CODE = new Map(CURRENCIES.map((currency) => [currency.code, currency]));

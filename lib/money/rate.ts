@@ -9,7 +9,7 @@ import type { ParseResult } from './parseResult';
 export type RateEntryMode = 'perUnit' | 'perHundred' | 'inverted';
 
 export const RATE_DECIMAL_COUNT = 8;
-export const MAX_RATE = 10_000;
+const MAX_RATE = 10_000;
 export const RATE_SCALE = getPowerOfTen(RATE_DECIMAL_COUNT);
 
 const MAX_SCALED_RATE = BigInt(MAX_RATE) * RATE_SCALE;

@@ -22,7 +22,7 @@ export interface CalculatedTotals extends OrderTotals {
   violation: 'totalTooLarge' | 'discountTooLarge' | 'rateRequired' | null;
 }
 
-export function calculateLineTotals(line: LineAmounts, saleCurrency: string): LineTotals {
+function calculateLineTotals(line: LineAmounts, saleCurrency: string): LineTotals {
   const lineSale = line.unitSale * line.quantity;
   if (line.unitCost === null) return { lineSale, lineCost: null };
   const lineCost = tryConvertAmount(line.unitCost * line.quantity, {

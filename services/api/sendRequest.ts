@@ -2,7 +2,7 @@ import type { TransferOptions, TransferProgress, TransferResponse } from '../fil
 import type { Network } from '../network/network';
 import { ApiError, createServerError } from './apiError';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 // Together these stay below the 60 s after which the native uploaders give up.
 const SEND_BUFFER_BYTES = 256_000;
