@@ -21,6 +21,7 @@ import {
   press,
   renderApp,
 } from '../../dev/testing/renderApp';
+import { useLockStore } from './lockStore';
 
 const UNLOCK_MESSAGE = 'Draw your pattern to unlock';
 const CUSTOMER = /Lin Yue/;
@@ -132,6 +133,25 @@ test('setting the clock forward does not end a running cool-down', async () => {
   shiftWallClock(60_000);
   await drawPattern(PATTERN);
   expectLocked();
+});
+
+test('setting the clock forward and restarting does not end a cool-down', async () => {
+  const services = await launchLocked();
+  await drawWrongPatterns(5);
+  shiftWallClock(60_000);
+  await renderApp(services);
+  expect(await screen.findByText('Too many tries. Try again in 30 s.')).toBeOnTheScreen();
+});
+
+test('a restart does not repeat a completed cool-down', async () => {
+  const services = await launchLocked();
+  await drawWrongPatterns(5);
+  await screen.findByText(/Too many tries/);
+  advanceClocks(30_000);
+  await waitFor(() => expect(useLockStore.getState().cooldownEndTime).toBe(0));
+  await renderApp(services);
+  await drawPattern(PATTERN);
+  expect(await screen.findByText(CUSTOMER)).toBeOnTheScreen();
 });
 
 test('short and interrupted strokes are not attempts', async () => {

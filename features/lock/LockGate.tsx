@@ -7,6 +7,7 @@ import { BrandMark } from '../../components/BrandMark';
 import { Column } from '../../components/layout/Stack';
 import { ErrorState } from '../../components/states/ErrorState';
 import { useServices } from '../../hooks/useServices';
+import { CooldownCompletion } from './CooldownCompletion';
 import { LockBackground } from './LockBackground';
 import { LockScreen } from './LockScreen';
 import { loadLock, useHasPattern, useLockStore } from './lockStore';
@@ -39,6 +40,7 @@ function LockLayers({ children }: { children: ReactNode }): ReactElement {
   const hasPattern = useHasPattern();
   const isLocked = useLockStore((state) => state.isLocked);
   const settleConfirmation = useLockStore((state) => state.settleConfirmation);
+  const hasCooldown = useLockStore((state) => state.cooldownEndTime > 0);
   const isActive = useBackgroundLock();
   const isHidden = isLocked || settleConfirmation !== null;
 
@@ -57,6 +59,7 @@ function LockLayers({ children }: { children: ReactNode }): ReactElement {
       >
         {wasUnlocked && children}
       </View>
+      {hasCooldown && <CooldownCompletion />}
       {settleConfirmation && (
         <View style={StyleSheet.absoluteFill}>
           <PatternCheck

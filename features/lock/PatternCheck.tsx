@@ -37,7 +37,7 @@ export function PatternCheck({ onVerified, ...promptProps }: PatternCheckProps):
   function describeError(): string | null {
     if (cooldownSeconds > 0) return t('lock.cooldown', { seconds: cooldownSeconds });
     if (isTooShort) return t('lock.tooShort', { minimum: MINIMUM_DOT_COUNT });
-    if (failureCount === 0) return null;
+    if (failureCount === 0 || failureCount === MAXIMUM_FAILURE_COUNT) return null;
     return t('lock.wrongPattern', { count: MAXIMUM_FAILURE_COUNT - failureCount });
   }
 

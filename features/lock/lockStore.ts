@@ -3,8 +3,9 @@ import { create } from 'zustand';
 import {
   addFailure,
   clearFailures,
+  COOLDOWN_MS,
   createLockRecord,
-  getRemainingCooldown,
+  isCoolingDown,
   type LockRecord,
   matchesPattern,
 } from '../../lib/lock/lockRecord';
@@ -20,7 +21,7 @@ interface LockState {
   /** Null when no pattern is set. */
   record: LockRecord | null;
   isLocked: boolean;
-  /** On the `performance.now()` clock, which changing the phone's time does not move. */
+  /** On the `performance.now()` clock, which the phone's time does not move. 0 if there is none. */
   cooldownEndTime: number;
   /** Set while a guarded action waits for the current pattern. */
   settleConfirmation: ((isConfirmed: boolean) => void) | null;
@@ -65,16 +66,24 @@ export async function verifyPattern(services: LockServices, pattern: Pattern): P
   if (!record || performance.now() < cooldownEndTime) return false;
 
   const isMatch = await matchesPattern(record, pattern, services.crypto.sha256);
-  const nextRecord = isMatch ? clearFailures(record) : addFailure(record, Date.now());
-  // The count is stored before the result shows, so ending the app cannot skip it. A full disk
-  // must not lock the owner out, so after a failed write the count is kept in memory only.
-  await Promise.allSettled([services.secureStore.setItem(RECORD_KEY, JSON.stringify(nextRecord))]);
-  setRecord(nextRecord);
+  // The count is stored before the result shows, so ending the app cannot skip it.
+  await saveFailureCount(services, isMatch ? clearFailures(record) : addFailure(record));
   return isMatch;
 }
 
+/** Stores that the cool-down has been served. */
+export async function completeCooldown(services: LockServices): Promise<void> {
+  const { record } = useLockStore.getState();
+  if (record && isCoolingDown(record)) await saveFailureCount(services, clearFailures(record));
+}
+
+/** A full disk must not lock the owner out, so after a failed write the count is in memory only. */
+async function saveFailureCount({ secureStore }: LockServices, record: LockRecord): Promise<void> {
+  await Promise.allSettled([secureStore.setItem(RECORD_KEY, JSON.stringify(record))]);
+  setRecord(record);
+}
+
 function setRecord(record: LockRecord | null): void {
-  const remainingCooldown = record ? getRemainingCooldown(record, Date.now()) : 0;
-  const cooldownEndTime = remainingCooldown > 0 ? performance.now() + remainingCooldown : 0;
+  const cooldownEndTime = record && isCoolingDown(record) ? performance.now() + COOLDOWN_MS : 0;
   useLockStore.setState({ record, cooldownEndTime });
 }

@@ -9,10 +9,8 @@ export type HashFunction = (text: string) => Promise<string>;
 export interface LockRecord {
   salt: string;
   hash: string;
-  /** Wrong patterns since the last success or cool-down. */
+  /** Wrong patterns since the last success or completed cool-down. */
   failureCount: number;
-  /** Milliseconds since the epoch. */
-  cooldownDeadline: number | null;
 }
 
 export async function createLockRecord(
@@ -21,7 +19,7 @@ export async function createLockRecord(
   sha256: HashFunction,
 ): Promise<LockRecord> {
   const hash = await hashPattern(pattern, salt, sha256);
-  return { salt, hash, failureCount: 0, cooldownDeadline: null };
+  return { salt, hash, failureCount: 0 };
 }
 
 export async function matchesPattern(
@@ -32,21 +30,20 @@ export async function matchesPattern(
   return (await hashPattern(pattern, record.salt, sha256)) === record.hash;
 }
 
-export function addFailure(record: LockRecord, now: number): LockRecord {
-  const failureCount = record.failureCount + 1;
-  return failureCount < MAXIMUM_FAILURE_COUNT
-    ? { ...record, failureCount, cooldownDeadline: null }
-    : { ...record, failureCount: 0, cooldownDeadline: now + COOLDOWN_MS };
+/**
+ * The record holds no deadline, because no clock both survives a restart and cannot be set. A
+ * cool-down lasts until `clearFailures`, so a restart before that serves it again.
+ */
+export function isCoolingDown({ failureCount }: LockRecord): boolean {
+  return failureCount >= MAXIMUM_FAILURE_COUNT;
+}
+
+export function addFailure(record: LockRecord): LockRecord {
+  return { ...record, failureCount: (record.failureCount % MAXIMUM_FAILURE_COUNT) + 1 };
 }
 
 export function clearFailures(record: LockRecord): LockRecord {
-  return { ...record, failureCount: 0, cooldownDeadline: null };
-}
-
-/** The result is at most `COOLDOWN_MS`, so a clock that was set back cannot lock the owner out. */
-export function getRemainingCooldown({ cooldownDeadline }: LockRecord, now: number): number {
-  if (cooldownDeadline === null) return 0;
-  return Math.min(COOLDOWN_MS, Math.max(0, cooldownDeadline - now));
+  return { ...record, failureCount: 0 };
 }
 
 function hashPattern(pattern: Pattern, salt: string, sha256: HashFunction): Promise<string> {

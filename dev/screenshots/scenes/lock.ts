@@ -14,7 +14,6 @@ const lock: LockRecord = {
     .update(`salt:${serializePattern(PATTERN)}`)
     .digest('hex'),
   failureCount: 0,
-  cooldownDeadline: null,
 };
 const session = { status: 'signedOut', email: 'mei@example.com', token: null };
 
