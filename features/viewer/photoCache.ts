@@ -8,8 +8,6 @@ import type { Services } from '../../services/services';
 
 export const VIEWER_PHOTO_DIRECTORY = 'documents/viewer';
 
-/** Bounds the data that opening a list uses. Later photos are stored as their rows are shown. */
-const MAX_PREFETCHED_PHOTOS = 300;
 const PHOTO_KEY = 'viewerPhoto';
 
 type PhotoServices = Pick<Services, 'files' | 'priceLists'>;
@@ -36,15 +34,14 @@ export function buildPhotoQuery(
   };
 }
 
-/** Stores photos for offline use, one at a time so that visible rows load first. Never rejects. */
+/** Stores every photo for offline use, one at a time so that visible rows load first. Never rejects. */
 export async function prefetchPhotos(
   queryClient: QueryClient,
   services: PhotoServices,
   { code, items }: Pick<SharedPriceList, 'code' | 'items'>,
   signal: AbortSignal,
 ): Promise<void> {
-  const photoKeys = items.flatMap((item) => item.photoKey ?? []).slice(0, MAX_PREFETCHED_PHOTOS);
-  for (const photoKey of photoKeys) {
+  for (const photoKey of items.flatMap((item) => item.photoKey ?? [])) {
     if (signal.aborted) return;
     try {
       await queryClient.fetchQuery(buildPhotoQuery(services, { code, photoKey }));

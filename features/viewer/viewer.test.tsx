@@ -91,6 +91,18 @@ test('offline, a recent list shows its stored copy with its date and photos', as
   await waitFor(() => expect(screen.UNSAFE_queryAllByType(Image)).toHaveLength(1));
 });
 
+test('every photo of a long list is stored without scrolling', async () => {
+  const { services, listPhotos } = await startAgent();
+  const items = Array.from({ length: 400 }, (_, index) => ({
+    name: `Product ${index}`,
+    price: 100,
+    photoKey: `${index}.jpg`,
+  }));
+  const { code } = await services.priceLists.publishList('', { ...LIST, items });
+  await navigate('PriceListViewer', { code });
+  await waitFor(async () => expect(await listPhotos()).toHaveLength(400));
+});
+
 test('a server error keeps the stored copy', async () => {
   const { services } = await openList();
   services.priceLists.server.failure = new ApiError('server', { status: 500 });
