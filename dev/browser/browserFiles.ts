@@ -46,9 +46,11 @@ export async function createBrowserFiles(): Promise<BrowserFiles> {
     getSize: async (path) => getBlob(path).size,
     exists: async (path) => blobs.has(path) || findPaths(path).length > 0,
     list: async (directory) =>
-      findPaths(directory)
-        .map((path) => path.slice(directory.length + 1))
-        .filter((name) => !name.includes('/')),
+      Array.from(
+        new Set(
+          findPaths(directory).map((path) => path.slice(directory.length + 1).replace(/\/.*/, '')),
+        ),
+      ),
     async move(source, destination) {
       await putBlob(destination, getBlob(source));
       await deletePath(source);

@@ -22,8 +22,7 @@ export function createNodeFiles(rootDirectory: string): Files {
     exists: async (path) => fs.existsSync(resolvePath(path)),
     async list(path) {
       if (!fs.existsSync(resolvePath(path))) return [];
-      const entries = fs.readdirSync(resolvePath(path), { withFileTypes: true });
-      return Array.from(entries).flatMap((entry) => (entry.isFile() ? [entry.name] : []));
+      return Array.from(fs.readdirSync(resolvePath(path)));
     },
     move: async (source, destination) =>
       fs.renameSync(resolvePath(source), preparePath(destination)),

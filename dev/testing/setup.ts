@@ -14,6 +14,13 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+// The preset's mock of the legacy module does not share the in-memory files of the current one.
+jest.mock('expo-file-system/legacy', () => ({
+  readDirectoryAsync: jest.fn(async (uri: string) => {
+    const { Directory } = require('expo-file-system');
+    return new Directory(uri).list().map((entry: { name: string }) => entry.name);
+  }),
+}));
 jest.mock('expo-font', () => ({ loadAsync: async () => {}, isLoaded: () => true }));
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),

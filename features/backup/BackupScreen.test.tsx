@@ -12,6 +12,7 @@ import { storeSession } from '../../dev/testing/session';
 import { REMINDER_DELAY_MS } from '../../lib/backup/backupPolicy';
 import { ApiError } from '../../services/api/apiError';
 import { backUpLedger } from '../../services/backup/backUpLedger';
+import { FileWriteError } from '../../services/files/fileWriteError';
 import { PHOTO_DIRECTORY } from '../../services/photos/photos';
 
 async function openBackupScreen({ services }) {
@@ -176,4 +177,19 @@ test('Orders shows a reminder when changes have gone a week without a backup', a
   );
   await renderApp(services);
   expect(await screen.findByText(/over a week without a backup/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['downloadBackup', /^Not restored.*Free up some space/],
+  ['downloadPhoto', /^Photos were not downloaded.*Free up some space/],
+])('a disk that fills during %s is named as the cause', async (method, expectedMessage) => {
+  const oldPhone = await createPhone();
+  const photoKey = await oldPhone.services.photos.save(new Uint8Array([1]), 'jpg');
+  await addProduct(oldPhone.database, { photoKey });
+  await backUpLedger(oldPhone);
+  const phone = await createPhone({ sharesServerWith: oldPhone });
+  jest.spyOn(phone.services.backup, method).mockRejectedValue(new FileWriteError('cache/a', null));
+  await openBackupScreen(phone);
+  await restoreLatestFromHistory();
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });

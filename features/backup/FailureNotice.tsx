@@ -14,7 +14,7 @@ export function FailureNotice(): ReactElement | null {
   if (!failure || isSessionError(failure.error)) return null;
   const { kind, error } = failure;
   const reason = describeBackupError(error, t);
-  const needsContext = kind === 'restore' || kind === 'automaticBackup';
+  const needsContext = kind === 'restore' || kind === 'automaticBackup' || kind === 'photos';
   return (
     <Notice
       tone="danger"

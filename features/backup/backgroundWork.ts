@@ -55,7 +55,7 @@ async function backUpChanges(environment: BackupEnvironment, schedule: Schedule)
 
 async function retryPhotos(environment: BackupEnvironment, schedule: Schedule): Promise<void> {
   if (useSession.getState().status !== 'signedIn' || isDeferred(schedule.photoDownload)) return;
-  // Listing thousands of files blocks the JavaScript thread, so it is not repeated without cause.
+  // The check reads every photo key and file name, so it is not repeated without cause.
   if (!useBackupStore.getState().mayLackPhotos) return;
   if (!(await environment.services.network.isOnline())) return;
   schedule.photoDownload = Date.now() + RETRY_DELAY_MS;

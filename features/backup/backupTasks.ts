@@ -111,6 +111,10 @@ export function runRestore(environment: BackupEnvironment, source: RestoreSource
       );
     useBackupStore.setState({ question: null, mayLackPhotos: true });
     // The Backup screen reports the photos that remain missing, and they are retried later.
-    await runSignedIn(environment, context, downloadAndShowPhotos).catch(() => undefined);
+    await runSignedIn(environment, context, downloadAndShowPhotos).catch((error: unknown) => {
+      // A retry cannot succeed until the seller frees storage.
+      if (!(error instanceof ApiError))
+        useBackupStore.setState({ failure: { kind: 'photos', error } });
+    });
   });
 }

@@ -139,6 +139,7 @@ export default {
   failures: {
     backup: 'Not backed up. {{reason}}',
     restore: 'Not restored; your ledger is unchanged. {{reason}}',
+    photos: 'Photos were not downloaded. {{reason}}',
     automaticBackup: 'The automatic backup did not finish. {{reason}}',
   },
   errors: {

@@ -107,6 +107,7 @@ export default {
   failures: {
     backup: '未能备份。{{reason}}',
     restore: '未能恢复，账本没有改动。{{reason}}',
+    photos: '图片未能下载。{{reason}}',
     automaticBackup: '自动备份没有完成。{{reason}}',
   },
   errors: {

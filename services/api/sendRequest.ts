@@ -1,4 +1,5 @@
 import type { TransferOptions, TransferProgress, TransferResponse } from '../files/files';
+import { FileWriteError } from '../files/fileWriteError';
 import type { Network } from '../network/network';
 import { ApiError, createServerError } from './apiError';
 
@@ -9,8 +10,8 @@ const SEND_BUFFER_BYTES = 256_000;
 const MIN_UPLOAD_BYTES_PER_MS = 5;
 
 /**
- * Runs `send` and converts each failure to an `ApiError`. The request is aborted after
- * `REQUEST_TIMEOUT_MS` without a call to `resetTimeout`, or when `signal` aborts.
+ * Runs `send` and converts each failure except a `FileWriteError` to an `ApiError`. The request is
+ * aborted after `REQUEST_TIMEOUT_MS` without a call to `resetTimeout`, or when `signal` aborts.
  */
 export async function sendRequest<Result>(
   network: Network,
@@ -32,7 +33,7 @@ export async function sendRequest<Result>(
   try {
     return await send(controller.signal, resetTimeout);
   } catch (cause) {
-    if (cause instanceof ApiError) throw cause;
+    if (cause instanceof ApiError || cause instanceof FileWriteError) throw cause;
     if (signal?.aborted) throw new ApiError('cancelled', { cause });
     if (controller.signal.aborted) throw new ApiError('timeout', { cause });
     throw new ApiError((await network.isOnline()) ? 'unreachable' : 'offline', { cause });

@@ -1,4 +1,5 @@
-import { File } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 
 import { createNodeStorage } from '../../dev/node/nodeStorage';
 import { deviceFiles } from './deviceFiles';
@@ -36,9 +37,8 @@ describe.each([
     expect(await readValues('documents/test/a', { offset: 3, length: 10 })).toEqual([]);
   });
 
-  test('list returns file names as they were written, without directories', async () => {
+  test('list returns file names as they were written', async () => {
     await files.writeBytes('documents/test/订单 #1.xlsx', toBytes(1));
-    await files.writeBytes('documents/test/nested/b', toBytes(1));
     expect(await files.list('documents/test')).toEqual(['订单 #1.xlsx']);
   });
 
@@ -57,6 +57,14 @@ describe.each([
   test('reading a missing file rejects', async () => {
     await expect(files.readBytes('documents/test/a')).rejects.toBeDefined();
   });
+});
+
+test('a directory is listed off the JavaScript thread', async () => {
+  await deviceFiles.writeBytes('documents/photos/a.jpg', toBytes(1));
+  jest.mocked(readDirectoryAsync).mockResolvedValueOnce(['a.jpg']);
+  const listSynchronously = jest.spyOn(Directory.prototype, 'list');
+  expect(await deviceFiles.list('documents/photos')).toEqual(['a.jpg']);
+  expect(listSynchronously).not.toHaveBeenCalled();
 });
 
 test('an upload is a foreground PUT that reports progress and lower-case headers', async () => {

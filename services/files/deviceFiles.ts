@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 
 import { downloadFile } from './downloadFile';
 import type { ByteRange, FilePath, Files } from './files';
@@ -11,12 +12,12 @@ export const deviceFiles: Files = {
   exists: async (path) => Paths.info(getUri(path)).exists,
 
   async list(path) {
-    const directory = new Directory(getUri(path));
-    if (!directory.exists) return [];
-    return directory.list().flatMap((entry) => (entry instanceof File ? [entry.name] : []));
+    const uri = getUri(path);
+    // `Directory.list` blocks the JavaScript thread and creates a native object per entry.
+    return Paths.info(uri).exists ? readDirectoryAsync(uri) : [];
   },
 
-  move: (source, destination) => moveFile(getFile(source), destination),
+  move: async (source, destination) => moveFile(getFile(source), destination),
 
   async delete(path) {
     const uri = getUri(path);

@@ -1,4 +1,7 @@
+import { createFakeNetwork } from '../../dev/fakes/deviceState';
+import { sendTransfer } from '../api/sendRequest';
 import { deviceFiles } from './deviceFiles';
+import { FileWriteError } from './fileWriteError';
 
 const URL = 'https://tallybox.test/backup';
 const PATH = 'cache/downloads/backup.json';
@@ -56,3 +59,13 @@ test('a body that ends before its Content-Length leaves the old file', async () 
   await expect(deviceFiles.download(URL, PATH)).rejects.toThrow('2 of 3 bytes');
   expect(await readValues()).toEqual([7]);
 });
+
+test.each(['writeBytes', 'appendBytes', 'move'])(
+  'a full disk in %s is a write error and not an unreachable server',
+  async (method) => {
+    mockResponse(200, [[1]]);
+    jest.spyOn(deviceFiles, method).mockRejectedValueOnce(new Error('No space left on device'));
+    const transfer = sendTransfer(createFakeNetwork(), {}, () => deviceFiles.download(URL, PATH));
+    await expect(transfer).rejects.toBeInstanceOf(FileWriteError);
+  },
+);

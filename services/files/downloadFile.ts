@@ -1,4 +1,5 @@
 import type { FilePath, FileStore, TransferOptions, TransferResponse } from './files';
+import { FileWriteError } from './fileWriteError';
 
 /**
  * Streams the response body to `path`. It uses `fetch` because the downloader of
@@ -17,11 +18,14 @@ export async function downloadFile(
   const totalBytes = getDecodedLength(metadata.headers);
   const partialPath: FilePath = `${path}.partial`;
   const reader = response.body?.getReader();
+  const throwWriteError = (cause: unknown): never => {
+    throw new FileWriteError(path, cause);
+  };
   let transferredBytes = 0;
   try {
-    await store.writeBytes(partialPath, new Uint8Array());
+    await store.writeBytes(partialPath, new Uint8Array()).catch(throwWriteError);
     for (let chunk = await reader?.read(); chunk?.value; chunk = await reader?.read()) {
-      await store.appendBytes(partialPath, chunk.value);
+      await store.appendBytes(partialPath, chunk.value).catch(throwWriteError);
       transferredBytes += chunk.value.length;
       onProgress?.({ transferredBytes, totalBytes });
     }
@@ -29,7 +33,7 @@ export async function downloadFile(
     if (totalBytes !== null && transferredBytes < totalBytes) {
       throw new Error(`response body ended after ${transferredBytes} of ${totalBytes} bytes`);
     }
-    await store.move(partialPath, path);
+    await store.move(partialPath, path).catch(throwWriteError);
   } catch (error) {
     await Promise.allSettled([reader?.cancel(), store.delete(partialPath)]);
     throw error;

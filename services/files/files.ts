@@ -38,7 +38,7 @@ export interface FileStore {
   appendBytes(path: FilePath, bytes: Uint8Array): Promise<void>;
   getSize(path: FilePath): Promise<number>;
   exists(path: FilePath): Promise<boolean>;
-  /** Lists the names of the files directly in `directory`; none if it is missing. */
+  /** Lists the names of the entries directly in `directory`; none if it is missing. */
   list(directory: FilePath): Promise<string[]>;
   /** Moves a file, replacing `destination`. */
   move(source: FilePath, destination: FilePath): Promise<void>;
@@ -52,6 +52,6 @@ export interface FileStore {
 export interface Files extends FileStore {
   /** Sends the file as the body of a PUT request. */
   upload(path: FilePath, url: string, options?: TransferOptions): Promise<TransferResponse>;
-  /** Replaces the file only after a complete 2xx response. */
+  /** Replaces the file only after a complete 2xx response. A failed write is a `FileWriteError`. */
   download(url: string, path: FilePath, options?: TransferOptions): Promise<TransferResponse>;
 }
