@@ -1,7 +1,7 @@
 import { type Pattern, serializePattern } from './pattern';
 
 export const MAXIMUM_FAILURE_COUNT = 5;
-const COOLDOWN_MS = 30_000;
+export const COOLDOWN_MS = 30_000;
 
 export type HashFunction = (text: string) => Promise<string>;
 
