@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import type { ParseKeys } from 'i18next';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,12 +8,20 @@ import { EmptyState } from '../components/states/EmptyState';
 import { useTheme } from '../hooks/useTheme';
 
 interface FailureScreenProps {
-  messageKey: 'common.crashMessage' | 'common.openFailedMessage';
+  titleKey?: ParseKeys;
+  messageKey: ParseKeys;
   onRetry: () => unknown;
+  /** Shown under Retry. */
+  children?: ReactNode;
 }
 
 /** Replaces the whole app when it cannot start or a screen has thrown. */
-export function FailureScreen({ messageKey, onRetry }: FailureScreenProps): ReactElement {
+export function FailureScreen({
+  titleKey = 'common.crashTitle',
+  messageKey,
+  onRetry,
+  children,
+}: FailureScreenProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -23,10 +32,12 @@ export function FailureScreen({ messageKey, onRetry }: FailureScreenProps): Reac
         <EmptyState
           icon="alert-circle-outline"
           tone="danger"
-          title={t('common.crashTitle')}
+          title={t(titleKey)}
           message={t(messageKey)}
           action={{ label: t('common.retry'), icon: 'refresh', onPress: onRetry }}
-        />
+        >
+          {children}
+        </EmptyState>
       </ScrollView>
     </View>
   );

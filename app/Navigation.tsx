@@ -10,6 +10,7 @@ import { useIsOverlayOpen } from '../components/overlays/Overlay';
 import { ToastHost } from '../components/overlays/ToastHost';
 import { LockGate } from '../features/lock/LockGate';
 import { useLockStore } from '../features/lock/lockStore';
+import { RecoveryPrompt } from '../features/recovery/RecoveryPrompt';
 import { useTheme } from '../hooks/useTheme';
 import { linking } from './linking';
 import { navigationRef } from './navigationRef';
@@ -45,6 +46,7 @@ export function Navigation(): ReactElement {
           <MenuHost />
           <DateHost />
           <DialogHost />
+          <RecoveryPrompt />
           <PortalHost name="root" />
           {!isLocked && <ToastHost />}
         </PortalProvider>

@@ -9,6 +9,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 
 import { loadSession } from '../features/account/useSession';
 import { loadDrafts } from '../features/orders/editor/draftStore';
+import { reportCorruption, useRecoveryStore } from '../features/recovery/recoveryStore';
 import { DatabaseContext } from '../hooks/useDatabase';
 import { useLedgerQuery } from '../hooks/useLedgerQuery';
 import { loadPreferences } from '../hooks/usePreferences';
@@ -18,16 +19,30 @@ import { openDatabase, type Database } from '../lib/database/database';
 import { LEDGER_DATABASE_NAME } from '../lib/database/databaseName';
 import { getSettings, type LedgerSettings } from '../lib/settings/settings';
 import type { Services } from '../services/services';
-import { FailureScreen } from './FailureScreen';
+import { StartupFailure } from './StartupFailure';
 
 interface OpenLedger {
   database: Database;
   initialSettings: LedgerSettings;
 }
 
-async function startApp({ databases, preferences, secureStore }: Services): Promise<OpenLedger> {
-  const [database] = await Promise.all([
-    databases.open(LEDGER_DATABASE_NAME).then(openDatabase),
+async function openLedger({ databases }: Services): Promise<OpenLedger> {
+  const connection = await databases.open(LEDGER_DATABASE_NAME);
+  try {
+    const database = await openDatabase(connection, reportCorruption);
+    return { database, initialSettings: await getSettings(database) };
+  } catch (error) {
+    // The file can be quarantined only while it has no connection.
+    await Promise.allSettled([connection.closeAsync()]);
+    throw error;
+  }
+}
+
+async function startApp(services: Services): Promise<OpenLedger> {
+  const { preferences, secureStore } = services;
+  // The failure screen needs the language and the fonts too, so every load is awaited.
+  const [ledger, ...otherResults] = await Promise.allSettled([
+    openLedger(services),
     loadPreferences(preferences),
     loadDrafts(preferences),
     loadSession(secureStore),
@@ -39,7 +54,11 @@ async function startApp({ databases, preferences, secureStore }: Services): Prom
       ...Ionicons.font,
     }),
   ]);
-  return { database, initialSettings: await getSettings(database) };
+  if (ledger.status === 'rejected') throw ledger.reason;
+  const failure = otherResults.find((result) => result.status === 'rejected');
+  if (!failure) return ledger.value;
+  await ledger.value.database.close();
+  throw failure.reason;
 }
 
 function SettingsProvider({
@@ -56,13 +75,14 @@ function SettingsProvider({
 /** Keeps the splash screen up until the ledger, preferences and fonts have loaded. */
 export function Startup({ children }: { children: ReactNode }): ReactElement | null {
   const services = useServices();
+  const launchIndex = useRecoveryStore((state) => state.launchIndex);
   const {
     data: ledger,
     isPending,
-    isError,
+    error,
     refetch,
   } = useQuery({
-    queryKey: ['startup'],
+    queryKey: ['startup', launchIndex],
     queryFn: () => startApp(services),
     staleTime: 'static',
     gcTime: Infinity,
@@ -80,7 +100,5 @@ export function Startup({ children }: { children: ReactNode }): ReactElement | n
       </DatabaseContext>
     );
   }
-  return isError ? (
-    <FailureScreen messageKey="common.openFailedMessage" onRetry={() => refetch()} />
-  ) : null;
+  return error && <StartupFailure error={error} onRetry={() => refetch()} />;
 }

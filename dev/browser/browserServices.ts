@@ -2,7 +2,6 @@ import { captureRef } from 'react-native-view-shot';
 
 import { createServerBackupServices } from '../../services/backup/serverBackupServices';
 import { deviceCrypto } from '../../services/crypto/deviceCrypto';
-import { deviceDatabases } from '../../services/databases/deviceDatabases';
 import type { GeneralServices } from '../../services/generalServices';
 import { createPhotos } from '../../services/photos/createPhotos';
 import { createServerPriceListServices } from '../../services/priceLists/serverPriceListServices';
@@ -19,6 +18,7 @@ import {
 import { createFakeHaptics, createFakeScreenPrivacy } from '../fakes/recorders';
 import { createFakeScannerServices } from '../fakes/scanner';
 import { createFakeSharing, type FakeSharing, type SharedFile } from '../fakes/sharing';
+import { createBrowserDatabases } from './browserDatabases';
 import { type BrowserFiles, createBrowserFiles } from './browserFiles';
 import { browserDocuments, pickBrowserPhoto, readUriBytes } from './browserPickers';
 import { createDatabaseFaults, type FaultyDatabases } from './databaseFaults';
@@ -45,7 +45,7 @@ export async function createBrowserServices(
       paste: () => navigator.clipboard.readText(),
     },
     crypto: deviceCrypto,
-    databases: createDatabaseFaults(serializeCopies(deviceDatabases)),
+    databases: createDatabaseFaults(serializeCopies(createBrowserDatabases(files))),
     datePicker: fakeDatePicker,
     deviceLanguage: navigator.language,
     documents: browserDocuments,

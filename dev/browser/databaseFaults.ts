@@ -1,7 +1,7 @@
 import type { Databases } from '../../services/databases/databases';
 
-/** `pending` suspends each read until the fault changes; `error` rejects it. */
-export type DatabaseFault = 'none' | 'pending' | 'error';
+/** `pending` suspends each read until the fault changes; `error` and `corrupt` reject it. */
+export type DatabaseFault = 'none' | 'pending' | 'error' | 'corrupt';
 
 export interface FaultyDatabases extends Databases {
   setReadFault(fault: DatabaseFault): void;
@@ -25,6 +25,7 @@ export function createDatabaseFaults(databases: Databases): FaultyDatabases {
       await new Promise<void>((resolve) => resumeCallbacks.push(resolve));
     }
     if (readFault === 'error') throw new Error('Injected database read failure');
+    if (readFault === 'corrupt') throw new Error('database disk image is malformed');
     return runCounted(read());
   }
 
@@ -39,6 +40,10 @@ export function createDatabaseFaults(databases: Databases): FaultyDatabases {
           runRead(() => connection.getAllAsync(source, parameters)),
         closeAsync: () => connection.closeAsync(),
       };
+    },
+    async moveToFile(name, destination) {
+      await databases.moveToFile(name, destination);
+      if (readFault === 'corrupt') readFault = 'none';
     },
     setReadFault(fault) {
       readFault = fault;

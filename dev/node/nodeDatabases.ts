@@ -1,5 +1,5 @@
-import { rmSync } from 'node:fs';
-import { join } from 'node:path';
+import { existsSync, mkdirSync, renameSync, rmSync } from 'node:fs';
+import { dirname, join } from 'node:path';
 
 import type { SqlConnection } from '../../lib/database/connection';
 import type { Databases } from '../../services/databases/databases';
@@ -10,7 +10,7 @@ export interface NodeDatabases extends Databases {
   closeAll(): Promise<void>;
 }
 
-/** Keeps database files in `directory`, which must exist. */
+/** Keeps database files in `directory`, which must exist and is also the root of each `FilePath`. */
 export function createNodeDatabases(directory: string): NodeDatabases {
   const connections: SqlConnection[] = [];
   const getPath = (name: string): string => join(directory, name);
@@ -33,6 +33,13 @@ export function createNodeDatabases(directory: string): NodeDatabases {
         .finally(() => source.closeAsync());
     },
     delete: deleteDatabase,
+    async moveToFile(name, destination) {
+      mkdirSync(dirname(getPath(destination)), { recursive: true });
+      for (const suffix of ['-wal', '']) {
+        if (existsSync(getPath(name + suffix)))
+          renameSync(getPath(name + suffix), getPath(destination + suffix));
+      }
+    },
     getPath,
     async closeAll() {
       await Promise.all(connections.splice(0).map((connection) => connection.closeAsync()));

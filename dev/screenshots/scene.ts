@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 
 import type { SqlValue } from '../../lib/database/connection';
 import type { Language } from '../../locales';
+import type { DatabaseFault } from '../browser/databaseFaults';
 import type { LedgerKind } from '../entry/ledgerRequest';
 
 export interface SceneContext {
@@ -16,8 +17,8 @@ export interface SceneContext {
   /** Types into the visible field that is labelled `label`. */
   fill: (label: string, text: string) => Promise<void>;
   queryLedger: <Row>(sql: string, parameters?: SqlValue[]) => Promise<Row[]>;
-  /** `pending` keeps later reads loading and `error` fails them. */
-  setReadFault: (fault: 'none' | 'pending' | 'error') => Promise<void>;
+  /** `pending` keeps later reads loading; `error` and `corrupt` fail them. */
+  setReadFault: (fault: DatabaseFault) => Promise<void>;
   setOnline: (isOnline: boolean) => Promise<void>;
   /** Restarts the app with its stored data. */
   restart: () => Promise<void>;

@@ -9,6 +9,7 @@ import { QueryFallback } from '../../components/states/QueryFallback';
 import { SwitchRow } from '../../components/SwitchRow';
 import { AccountCard } from '../account/AccountCard';
 import { useSession } from '../account/useSession';
+import { DamagedFilesCard } from '../recovery/DamagedFilesCard';
 import { useAutomaticBackupSetting } from './automaticBackupSetting';
 import { BackupProgress } from './BackupProgress';
 import { BackupStatusCard } from './BackupStatusCard';
@@ -82,6 +83,7 @@ export function BackupScreen(): ReactElement {
             </Card>
           )}
           <RestoreCard />
+          <DamagedFilesCard />
           {session.status === 'signedIn' && <AccountCard credentials={session} />}
         </>
       ) : (

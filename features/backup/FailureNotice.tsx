@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../components/Notice';
+import { isCorruptionError } from '../../lib/database/corruption';
 import { isSessionError } from '../account/useSession';
+import { useRecoveryOffer } from '../recovery/useRecoveryOffer';
 import { useBackupStore } from './backupStore';
 import { describeBackupError } from './describeBackupError';
 
@@ -10,6 +12,7 @@ import { describeBackupError } from './describeBackupError';
 export function FailureNotice(): ReactElement | null {
   const { t } = useTranslation();
   const failure = useBackupStore((store) => store.failure);
+  const offerRecovery = useRecoveryOffer();
   // The status card already reports an expired session.
   if (!failure || isSessionError(failure.error)) return null;
   const { kind, error } = failure;
@@ -19,6 +22,11 @@ export function FailureNotice(): ReactElement | null {
     <Notice
       tone="danger"
       message={needsContext ? t(`backup.failures.${kind}`, { reason }) : reason}
+      action={
+        isCorruptionError(error)
+          ? { label: t('backup.reminder.review'), onPress: offerRecovery }
+          : undefined
+      }
     />
   );
 }

@@ -1,5 +1,6 @@
 import { recordChange } from './changeState';
 import type { SqlConnection, SqlExecutor } from './connection';
+import { isCorruptionError } from './corruption';
 import { LedgerError } from './ledgerError';
 import { applyMigrations } from './migrations';
 import { LEDGER_TOTAL_CONSTRAINT } from './schema/totals';
@@ -25,8 +26,14 @@ export interface Database {
 
 const PAGE_CACHE_KIB = 16_000;
 
-/** Configures `connection` and migrates it to the current schema. */
-export async function openDatabase(connection: SqlConnection): Promise<Database> {
+/**
+ * Configures `connection` and migrates it to the current schema. `onCorruption` is called when a
+ * later operation fails because the file is damaged.
+ */
+export async function openDatabase(
+  connection: SqlConnection,
+  onCorruption?: () => void,
+): Promise<Database> {
   // With synchronous = NORMAL, a power loss could drop an order that was reported as saved.
   await connection.execAsync(
     'PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;',
@@ -42,7 +49,9 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
   ): Promise<Result> {
     const result = queueTail.then(() => operation(connection));
     // The caller receives the rejection through `result`; the queue only needs it to settle.
-    queueTail = result.catch(() => undefined);
+    queueTail = result.catch((error: unknown) => {
+      if (isCorruptionError(error)) onCorruption?.();
+    });
     return result;
   }
 

@@ -64,7 +64,7 @@ export default {
   crashTitle: 'Something went wrong',
   crashMessage: 'Everything you saved is still on this phone.',
   openFailedMessage:
-    'The ledger could not be opened. Check that the phone has free space and that Tallybox is up to date.',
+    'The ledger could not be opened. Check that the phone has free space, then try again.',
   tabs: {
     Orders: 'Orders',
     Boxes: 'Boxes',

@@ -14,6 +14,7 @@ import priceLists from './priceLists';
 import products from './products';
 import rates from './rates';
 import receipts from './receipts';
+import recovery from './recovery';
 import scanner from './scanner';
 import settings from './settings';
 import statistics from './statistics';
@@ -36,6 +37,7 @@ export const en = {
   products,
   rates,
   receipts,
+  recovery,
   scanner,
   settings,
   statistics,

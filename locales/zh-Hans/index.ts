@@ -14,6 +14,7 @@ import priceLists from './priceLists';
 import products from './products';
 import rates from './rates';
 import receipts from './receipts';
+import recovery from './recovery';
 import scanner from './scanner';
 import settings from './settings';
 import statistics from './statistics';
@@ -37,6 +38,7 @@ export const zhHans: typeof en = {
   products,
   rates,
   receipts,
+  recovery,
   scanner,
   settings,
   statistics,

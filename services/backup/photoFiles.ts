@@ -3,6 +3,7 @@ import { listCopyMediaKeys } from '../../lib/backup/restoreCopies';
 import { PHOTO_DIRECTORY } from '../photos/photos';
 import type { KeyValueStore } from '../storage/keyValueStore';
 import type { BackupContext, CloudContext } from './backupContext';
+import { listDamagedFiles } from './damagedLedgers';
 import { downloadPhotos } from './photoTransfer';
 
 export const UNUSED_PHOTO_RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
@@ -40,6 +41,8 @@ export async function deleteUnusedPhotos(
   preferences: KeyValueStore,
   now: number,
 ): Promise<void> {
+  // A damaged ledger cannot be asked which photos it names.
+  if ((await listDamagedFiles(files)).length > 0) return;
   const storedKeys = (await files.list(PHOTO_DIRECTORY)).filter(isMediaKey);
   if (storedKeys.length === 0) return;
   const usedKeys = new Set(

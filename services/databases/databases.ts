@@ -1,4 +1,5 @@
 import type { SqlConnection } from '../../lib/database/connection';
+import type { FilePath } from '../files/files';
 
 /** SQLite database files, addressed by file name such as `ledger.db`. */
 export interface Databases {
@@ -11,6 +12,11 @@ export interface Databases {
   copy(sourceName: string, destinationName: string): Promise<void>;
   /** Deletes a closed database. A missing database is not an error. */
   delete(name: string): Promise<void>;
+  /**
+   * Moves a closed database to `destination` without reading it, and its write-ahead log, if it has
+   * one, to `<destination>-wal`.
+   */
+  moveToFile(name: string, destination: FilePath): Promise<void>;
   /** Returns the argument for `ATTACH DATABASE ?`. Never store it: iOS moves it on each update. */
   getPath(name: string): string;
 }

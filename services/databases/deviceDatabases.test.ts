@@ -1,5 +1,6 @@
 import * as SQLite from 'expo-sqlite';
 
+import { deviceFiles } from '../files/deviceFiles';
 import { deviceDatabases } from './deviceDatabases';
 
 const mockFileNames = new Set();
@@ -7,7 +8,7 @@ const mockOpenConnections = new Set();
 
 // Like the native module, this refuses to delete a missing file.
 jest.mock('expo-sqlite', () => ({
-  defaultDatabaseDirectory: '/data/SQLite',
+  defaultDatabaseDirectory: '/mock/document/SQLite',
   backupDatabaseAsync: jest.fn(),
   async openDatabaseAsync(name) {
     const connection = { name, closeAsync: async () => mockOpenConnections.delete(connection) };
@@ -37,4 +38,11 @@ test('a failed copy rejects and closes both connections', async () => {
 test('deleting a missing database succeeds and leaves no file', async () => {
   await deviceDatabases.delete('missing.db');
   expect(mockFileNames.has('missing.db')).toBe(false);
+});
+
+test('a database moves together with its write-ahead log', async () => {
+  await deviceFiles.writeBytes('documents/SQLite/ledger.db', new Uint8Array([1]));
+  await deviceFiles.writeBytes('documents/SQLite/ledger.db-wal', new Uint8Array([2]));
+  await deviceDatabases.moveToFile('ledger.db', 'documents/kept/a.db');
+  expect((await deviceFiles.list('documents/kept')).sort()).toEqual(['a.db', 'a.db-wal']);
 });

@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import {
   backupDatabaseAsync,
   defaultDatabaseDirectory,
@@ -5,6 +6,7 @@ import {
   openDatabaseAsync,
 } from 'expo-sqlite';
 
+import { moveFile } from '../files/deviceFiles';
 import type { Databases } from './databases';
 
 const NEW_CONNECTION = { useNewConnection: true };
@@ -32,6 +34,14 @@ export const deviceDatabases: Databases = {
     const database = await openDatabaseAsync(name, NEW_CONNECTION);
     await database.closeAsync();
     await deleteDatabaseAsync(name);
+  },
+
+  async moveToFile(name, destination) {
+    // The log moves first: after an interruption, SQLite would delete a log that has no database.
+    for (const suffix of ['-wal', ''] as const) {
+      const file = new File(`file://${defaultDatabaseDirectory}`, name + suffix);
+      if (file.exists) await moveFile(file, `${destination}${suffix}`);
+    }
   },
 
   getPath: (name) => `${defaultDatabaseDirectory}/${name}`,

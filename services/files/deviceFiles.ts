@@ -60,7 +60,7 @@ export async function readFileBytes(file: File, range?: ByteRange): Promise<Uint
 }
 
 /** Moves a file that a native module produced into the app's own storage. */
-function moveFile(source: File, destination: FilePath): Promise<void> {
+export function moveFile(source: File, destination: FilePath): Promise<void> {
   return source.move(prepareFile(destination), { overwrite: true });
 }
 

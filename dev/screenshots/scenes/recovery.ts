@@ -1,0 +1,37 @@
+import { openApp } from '../../../e2e/support/preview';
+import type { Scene, SceneContext } from '../scene';
+
+function launchDamaged({ page, setReadFault }: SceneContext): Promise<void> {
+  return openApp(page, { beforeStart: () => setReadFault('corrupt') });
+}
+
+export const scenes: Scene[] = [
+  { name: 'recovery-damaged', ledger: 'empty', run: launchDamaged },
+  {
+    name: 'recovery-too-new',
+    ledger: 'empty',
+    async run({ queryLedger, restart }) {
+      await queryLedger('PRAGMA user_version = 999');
+      await restart();
+    },
+  },
+  {
+    name: 'recovery-partly-damaged',
+    ledger: 'demo',
+    async run({ navigate, setReadFault }) {
+      await navigate('Orders');
+      await setReadFault('corrupt');
+      await navigate('Products');
+    },
+  },
+  {
+    name: 'recovery-kept-files',
+    ledger: 'demo',
+    height: 1000,
+    async run(context) {
+      await launchDamaged(context);
+      await context.press(context.t('recovery.startEmpty'));
+      await context.navigate('Backup');
+    },
+  },
+];
