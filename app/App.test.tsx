@@ -21,3 +21,10 @@ test('a ledger that fails to open can be retried', async () => {
   await press('Retry');
   expect(await findControl('Boxes')).toBeOnTheScreen();
 });
+
+test('unreadable preferences and drafts do not keep the ledger closed', async () => {
+  const { services } = await createTestDevice();
+  jest.spyOn(services.preferences, 'getItem').mockResolvedValue('{"truncated');
+  await renderApp(services);
+  expect(await findControl('Boxes')).toBeOnTheScreen();
+});

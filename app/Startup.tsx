@@ -40,8 +40,8 @@ async function openLedger({ databases }: Services): Promise<OpenLedger> {
 
 async function startApp(services: Services): Promise<OpenLedger> {
   const { preferences, secureStore } = services;
-  // The failure screen needs the language and the fonts too, so every load is awaited.
-  const [ledger, ...otherResults] = await Promise.allSettled([
+  // Only the ledger is essential. The other loads have defaults, which a failure leaves in place.
+  const [ledger] = await Promise.allSettled([
     openLedger(services),
     loadPreferences(preferences),
     loadDrafts(preferences),
@@ -55,10 +55,7 @@ async function startApp(services: Services): Promise<OpenLedger> {
     }),
   ]);
   if (ledger.status === 'rejected') throw ledger.reason;
-  const failure = otherResults.find((result) => result.status === 'rejected');
-  if (!failure) return ledger.value;
-  await ledger.value.database.close();
-  throw failure.reason;
+  return ledger.value;
 }
 
 function SettingsProvider({
