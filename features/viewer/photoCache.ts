@@ -41,8 +41,11 @@ export async function prefetchPhotos(
   { code, items }: Pick<SharedPriceList, 'code' | 'items'>,
   signal: AbortSignal,
 ): Promise<void> {
+  // `exists` is synchronous on a phone, so one listing replaces a check per stored photo.
+  const storedNames = new Set(await services.files.list(VIEWER_PHOTO_DIRECTORY).catch(() => []));
   for (const photoKey of items.flatMap((item) => item.photoKey ?? [])) {
     if (signal.aborted) return;
+    if (storedNames.has(buildFileName({ code, photoKey }))) continue;
     try {
       await queryClient.fetchQuery(buildPhotoQuery(services, { code, photoKey }));
     } catch (error) {
