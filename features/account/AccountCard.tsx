@@ -4,6 +4,7 @@ import { ActivityIndicator } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
+import { useDialogStore } from '../../components/overlays/dialogStore';
 import { useAsyncPress } from '../../hooks/useAsyncPress';
 import { useTheme } from '../../hooks/useTheme';
 import { useAccountActions } from './useAccountActions';
@@ -15,11 +16,14 @@ function ActionRow({
 }: Omit<ListRowProps, 'onPress'> & { onPress: () => Promise<void> }): ReactElement {
   const { colors } = useTheme();
   const { isBusy, handlePress } = useAsyncPress(onPress);
+  const isDialogOpen = useDialogStore((state) => state.dialog !== null);
   return (
     <ListRow
       {...rowProps}
       onPress={handlePress}
-      trailing={isBusy ? <ActivityIndicator color={colors.muted} aria-hidden /> : undefined}
+      trailing={
+        isBusy && !isDialogOpen ? <ActivityIndicator color={colors.muted} aria-hidden /> : undefined
+      }
     />
   );
 }

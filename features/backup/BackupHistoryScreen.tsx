@@ -19,13 +19,15 @@ export function BackupHistoryScreen(): ReactElement {
   const backups = useCloudBackups();
   const copies = useRestoreCopies();
   const requestRestore = useRestore();
+  const hasBackups = backups.isSuccess && backups.data.length > 0;
+  const hasRows = hasBackups || Boolean(copies.data?.length);
   return (
     <ScrollScreen
       title={t('backup.history.title')}
-      subtitle={t('backup.history.subtitle')}
+      subtitle={hasRows ? t('backup.history.subtitle') : undefined}
       onRefresh={() => backups.refetch()}
     >
-      {backups.isSuccess && backups.data.length > 0 ? (
+      {hasBackups ? (
         <Card
           title={t('backup.history.cloud')}
           trailing={t('backup.history.backupCount', { count: backups.data.length })}

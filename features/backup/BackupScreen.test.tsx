@@ -193,3 +193,10 @@ test.each([
   await restoreLatestFromHistory();
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
+
+test('an empty history does not say to tap a backup', async () => {
+  await renderApp((await createPhone()).services);
+  await navigate('BackupHistory');
+  await screen.findByText('No backups yet');
+  expect(screen.queryByText('Tap a backup to restore it')).toBeNull();
+});

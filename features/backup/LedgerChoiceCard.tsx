@@ -41,7 +41,7 @@ export function LedgerChoiceCard({
         variant="secondary"
         icon={side === 'cloud' ? 'cloud-download-outline' : 'cloud-upload-outline'}
         label={t(`backup.conflict.${side}.action`)}
-        onPress={onChoose}
+        onPress={() => void onChoose()}
       />
     </Card>
   );

@@ -3,6 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { invalidateLedger } from '../../hooks/useLedgerQuery';
 import { notifyPhotoDownloaded } from '../../hooks/usePhotoRevision';
 import type { RestoreCopy } from '../../lib/backup/restoreCopies';
+import { isCorruptionError } from '../../lib/database/corruption';
 import type { Database } from '../../lib/database/database';
 import { ApiError } from '../../services/api/apiError';
 import type { BackupContext, CloudContext } from '../../services/backup/backupContext';
@@ -17,6 +18,7 @@ import { downloadMissingPhotos } from '../../services/backup/photoFiles';
 import { restoreBackup, restoreCopy } from '../../services/backup/restoreLedger';
 import type { Services } from '../../services/services';
 import { runAuthorized } from '../account/useSession';
+import { reportCorruption } from '../recovery/recoveryStore';
 import { runTask, useBackupStore, type TaskKind } from './backupStore';
 
 export interface BackupEnvironment {
@@ -43,6 +45,8 @@ function runLedgerTask<Result>(
     try {
       return await run({ services, database, ...controls });
     } catch (error) {
+      // A backup reads a copy of the file, on a connection that `database` does not observe.
+      if (isCorruptionError(error)) reportCorruption();
       if (isReported && !isCancellation(error))
         useBackupStore.setState({ failure: { kind, error } });
       throw error;

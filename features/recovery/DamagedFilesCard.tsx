@@ -59,7 +59,11 @@ export function DamagedFilesCard(): ReactElement | null {
           onPress={() => shareFile(name)}
         />
       ))}
-      <Button variant="secondary" label={t('recovery.files.delete')} onPress={deleteFiles} />
+      <Button
+        variant="secondary"
+        label={t('recovery.files.delete')}
+        onPress={() => void deleteFiles()}
+      />
     </Card>
   );
 }

@@ -97,6 +97,14 @@ test('a declined offer returns when the damage makes a restore fail', async () =
   expect(await findControl(START_EMPTY)).toBeOnTheScreen();
 });
 
+test('damage that only a backup reads is reported', async () => {
+  const { services } = await createDamagedPhone('box_purchases');
+  await renderApp(services);
+  await navigate('Backup');
+  await press('Back up now');
+  expect(await findControl(START_EMPTY)).toBeOnTheScreen();
+});
+
 test.each(['disk I/O error', 'database is locked', 'database or disk is full'])(
   'an empty ledger is not offered for "%s"',
   async (message) => {

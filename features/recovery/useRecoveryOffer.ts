@@ -15,11 +15,11 @@ export function useRecoveryOffer(): () => Promise<void> {
   return async () => {
     const isConfirmed = await requestConfirmation({
       icon: 'warning-outline',
-      tone: 'warning',
+      tone: 'danger',
       title: t('recovery.partialTitle'),
-      message: `${t('recovery.partialMessage')}\n\n${t('recovery.explanation')}`,
+      message: t('recovery.partialMessage'),
       confirmLabel: t('recovery.startEmpty'),
-      cancelLabel: t('backup.restore.notNow'),
+      cancelLabel: t('recovery.notNow'),
     });
     if (!isConfirmed) return;
     // As a task, it waits for a backup that has its own connection to the file.

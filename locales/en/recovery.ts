@@ -4,10 +4,11 @@ export default {
   heading: 'If it still will not open',
   partialTitle: 'Part of the ledger is damaged',
   partialMessage:
-    'Some records cannot be read. First export or note down what you entered since your last backup.',
+    'Export or note down what you entered since your last backup.\n\nThen start with an empty ledger and restore that backup. The damaged file stays on this phone.',
   explanation:
-    'Start with an empty ledger, then restore your cloud backup. The damaged file stays on this phone, and the backup is not changed.',
+    'Start with an empty ledger, then restore your cloud backup if you have one. The damaged file stays on this phone, and no backup is changed.',
   startEmpty: 'Start with an empty ledger',
+  notNow: 'Not now',
   failed: 'The damaged file could not be moved. Free up some space, then try again.',
   reason: 'The ledger on this phone is damaged.',
   files: {
