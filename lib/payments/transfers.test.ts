@@ -1,5 +1,6 @@
 import { addCreditTransfer } from '../../dev/testing/credit';
 import { createTestDatabase } from '../../dev/testing/ledger';
+import { getContact } from '../contacts/contactQueries';
 import { getOrder } from '../orders/getOrder';
 import { deleteOrders, revertOrderDeletion, sumDeletedPayments } from '../orders/orderDeletion';
 import { addPayment, addRefund, removePayment, revertPaymentChange } from './payments';
@@ -75,6 +76,15 @@ test('credit that the destination order has refunded is not returned', async () 
 test('deleting the source order leaves the credit on the destination', async () => {
   await deleteOrders(database, [sourceId]);
   expect(await readPaidTotals()).toEqual([10_000, 2000]);
+});
+
+test("removing a transfer from a deleted source keeps the contact's totals correct", async () => {
+  await deleteOrders(database, [sourceId]);
+  await removePayment(database, await findPayment(destinationId, 'transfer'));
+  const { contactId } = await getOrder(database, destinationId);
+  expect((await getContact(database, contactId)).totals).toMatchObject([
+    { paidTotal: 0, balance: 10_000 },
+  ]);
 });
 
 test('deleting both orders keeps the transfer', async () => {

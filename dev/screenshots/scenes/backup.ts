@@ -44,6 +44,12 @@ const restore: Step = async (context) => {
 const losePhoto: Step = ({ queryLedger }) =>
   queryLedger("UPDATE products SET photo_key = 'lost.jpg' WHERE rowid = 1");
 
+const fillDisk: Step = ({ page }) =>
+  page.evaluate(() => {
+    tallyboxDev.services.files.appendBytes = () =>
+      Promise.reject(new Error('No space left on device'));
+  });
+
 export const scenes: Scene[] = [
   { name: 'backup-signed-out', ledger: 'demo', run: ({ navigate }) => navigate('Backup') },
   buildScene('history-loading', { pendingPath: '/backups' }, openHistory),
@@ -94,6 +100,7 @@ export const scenes: Scene[] = [
   buildScene('restore-confirmation', { backupCount: 6 }, openHistory, pressLatest),
   buildScene('restore-progress', { backupCount: 1, pendingPath: '/backups/1' }, startRestore),
   buildScene('restore-damaged', { backupCount: 1 }, startRestore, waitForAlert),
+  buildScene('restore-disk-full', { backupCount: 1 }, fillDisk, startRestore, waitForAlert),
   buildScene(
     'restored',
     { refusals: { '/media/lost.jpg': { status: 404, code: 'not_found' } } },
