@@ -103,6 +103,19 @@ func TestListIsNotModifiedUntilItIsRepublished(t *testing.T) {
 	cachingClient.get("/lists/" + code).requireStatus(http.StatusOK)
 }
 
+func TestCachedListFollowsChangesOnAnotherReplica(t *testing.T) {
+	env := newEnvironment(t)
+	seller, agent := env.startReplica().signIn(sellerEmail), env.startReplica()
+	code := seller.publishList(sample.BuildList(1))
+	expected := agent.readList(code)
+	require.Equal(t, expected, agent.readList(code))
+
+	seller.put("/lists/"+code, sample.BuildList(2)).requireStatus(http.StatusOK)
+	require.Len(t, agent.readList(code).Items, 2)
+	seller.delete("/lists/" + code).requireStatus(http.StatusNoContent)
+	agent.get("/lists/" + code).requireNotFound()
+}
+
 func TestListWithConcurrentReadersIsNeverStale(t *testing.T) {
 	server := startServer(t, func(cfg *config.Config) { cfg.Limits.ListViewRate.PerSecond = 1e9 })
 	seller := server.signIn(sellerEmail)

@@ -75,13 +75,17 @@ func (a *App) buildServices(cfg config.Config) error {
 	if err != nil {
 		return err
 	}
+	lists, err := pricelist.NewStore(a.db, cfg.PublicURL, cfg.Limits.LiveListCount)
+	if err != nil {
+		return err
+	}
 
 	services := httpapi.Dependencies{
 		DB:       a.db,
 		Auth:     auth.NewService(a.db, mail.NewSender(cfg.SMTP, cfg.Limits.MailTimeout), cfg.JWTSecret),
 		Backups:  backup.NewStore(a.db, scratchDirectory, cfg.Limits.AccountBytes),
 		Media:    media.NewStore(a.db, cfg.MediaDirectory, scratchDirectory, cfg.Limits.AccountBytes, a.logger),
-		Lists:    pricelist.NewStore(a.db, cfg.PublicURL, cfg.Limits.LiveListCount),
+		Lists:    lists,
 		Hub:      a.hub,
 		Pages:    pages,
 		Tracking: trackingService,

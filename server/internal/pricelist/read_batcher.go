@@ -20,8 +20,7 @@ type readBatcher struct {
 	nextBatches map[Code]*readBatch
 }
 
-// documentQuery reads the list with code. It may return previous if that is still current.
-type documentQuery func(ctx context.Context, code Code, previous Document) (Document, error)
+type documentQuery func(ctx context.Context, code Code) (Document, error)
 
 type readBatch struct {
 	done     chan struct{}
@@ -59,13 +58,11 @@ func (b *readBatcher) joinNextBatch(code Code) *readBatch {
 
 // runBatches runs one query at a time until no reader of code is waiting.
 func (b *readBatcher) runBatches(code Code) {
-	var previous Document
 	for batch := b.takeNextBatch(code); batch != nil; batch = b.takeNextBatch(code) {
 		// The query is shared, so it does not end with the context of any one reader.
 		ctx, cancel := context.WithTimeout(context.Background(), batchQueryTimeout)
-		batch.document, batch.err = b.query(ctx, code, previous)
+		batch.document, batch.err = b.query(ctx, code)
 		cancel()
-		previous = batch.document
 		close(batch.done)
 	}
 }

@@ -17,7 +17,7 @@ import (
 // return their ordinal as the entity tag.
 func newNumberingBatcher() *readBatcher {
 	var queryCount atomic.Int32
-	return newReadBatcher(func(context.Context, Code, Document) (Document, error) {
+	return newReadBatcher(func(context.Context, Code) (Document, error) {
 		ordinal := queryCount.Add(1)
 		time.Sleep(time.Second)
 		return Document{EntityTag: strconv.Itoa(int(ordinal))}, nil

@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"time"
 
+	lru "github.com/hashicorp/golang-lru/v2"
 	"gorm.io/gorm"
 
 	"tallybox/server/internal/account"
@@ -18,10 +19,11 @@ var ErrNotFound = apierror.New(api.ErrorCodeNotFound, "no live list has this cod
 
 // Store reads and writes the lists of all accounts.
 type Store struct {
-	db           *gorm.DB
-	publicURL    string
-	maxLiveCount int
-	documents    *readBatcher
+	db            *gorm.DB
+	publicURL     string
+	maxLiveCount  int
+	documents     *readBatcher
+	documentCache *lru.Cache[Code, Document]
 }
 
 type record struct {
@@ -40,10 +42,14 @@ type record struct {
 func (record) TableName() string { return "price_lists" }
 
 // NewStore returns a Store that allows an account maxLiveCount live lists.
-func NewStore(db *gorm.DB, publicURL string, maxLiveCount int) *Store {
-	store := &Store{db: db, publicURL: publicURL, maxLiveCount: maxLiveCount}
+func NewStore(db *gorm.DB, publicURL string, maxLiveCount int) (*Store, error) {
+	documentCache, err := lru.New[Code, Document](maxCachedDocumentCount)
+	if err != nil {
+		return nil, fmt.Errorf("create document cache: %w", err)
+	}
+	store := &Store{db: db, publicURL: publicURL, maxLiveCount: maxLiveCount, documentCache: documentCache}
 	store.documents = newReadBatcher(store.queryDocument)
-	return store
+	return store, nil
 }
 
 // ListOwned returns the account's live lists, newest first.

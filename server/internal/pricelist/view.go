@@ -18,6 +18,12 @@ const DocumentQuery = `
 	SELECT CASE WHEN entity_tag <> ? THEN document END, entity_tag
 	FROM price_lists WHERE code = ? AND revoked_at IS NULL`
 
+// The document cache holds at most 64 MB. A list of 2,000 typical items has about 170 KB.
+const (
+	maxCachedDocumentCount = 256
+	maxCachedDocumentBytes = 256 << 10
+)
+
 // Document is a live list, encoded as the PriceList schema.
 type Document struct {
 	JSON      []byte
@@ -29,17 +35,23 @@ func (s *Store) ReadDocument(ctx context.Context, code Code) (Document, error) {
 	return s.documents.read(ctx, code)
 }
 
-func (s *Store) queryDocument(ctx context.Context, code Code, previous Document) (Document, error) {
+// queryDocument always asks the database, so a cached document is never served stale.
+func (s *Store) queryDocument(ctx context.Context, code Code) (Document, error) {
+	cached, _ := s.documentCache.Get(code)
 	var document Document
-	err := s.db.WithContext(ctx).Raw(DocumentQuery, previous.EntityTag, code).Row().Scan(&document.JSON, &document.EntityTag)
+	err := s.db.WithContext(ctx).Raw(DocumentQuery, cached.EntityTag, code).Row().Scan(&document.JSON, &document.EntityTag)
 	if errors.Is(err, sql.ErrNoRows) {
+		s.documentCache.Remove(code)
 		return Document{}, ErrNotFound
 	}
 	if err != nil {
 		return Document{}, fmt.Errorf("read list document: %w", err)
 	}
-	if document.EntityTag == previous.EntityTag {
-		return previous, nil
+	if document.EntityTag == cached.EntityTag {
+		return cached, nil
+	}
+	if len(document.JSON) <= maxCachedDocumentBytes {
+		s.documentCache.Add(code, document)
 	}
 	return document, nil
 }
