@@ -34,6 +34,18 @@ paths:
               schema: { $ref: '#/components/schemas/Health' }
         '500': { $ref: '#/components/responses/InternalError' }
         '503': { $ref: '#/components/responses/Unavailable' }
+    head:
+      operationId: headHealth
+      tags: [health]
+      summary: Report whether the database answers, for uptime monitors that send HEAD
+      security: []
+      responses:
+        '200':
+          description: The database answers.
+        '500':
+          description: Unexpected failure.
+        '503':
+          description: The database does not answer.
 
   /auth/request:
     post:
@@ -424,6 +436,24 @@ paths:
         '429': { $ref: '#/components/responses/Page' }
         '500': { $ref: '#/components/responses/Page' }
         '503': { $ref: '#/components/responses/Page' }
+    head:
+      operationId: headListPage
+      tags: [lists]
+      summary: Report whether a list's page exists, for link checkers and previews
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/Code'
+      responses:
+        '200':
+          description: The list is live.
+        '404':
+          description: The list is revoked or unknown.
+        '429':
+          description: Too many requests.
+        '500':
+          description: Unexpected failure.
+        '503':
+          description: The database does not answer.
 
   /assets/{name}:
     get:

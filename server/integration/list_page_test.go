@@ -35,6 +35,14 @@ func TestPageOffersTheAppLink(t *testing.T) {
 	assert.Contains(t, server.readPage("/l/"+code, http.StatusOK), `href="tallybox://list/`+code+`"`)
 }
 
+func TestHeadReportsWhetherAPageExists(t *testing.T) {
+	server := startServer(t)
+	code := server.signIn(sellerEmail).publishList(sample.BuildList(1))
+
+	server.head("/l/" + code).requireStatus(http.StatusOK)
+	server.head("/l/" + unknownListCode).requireStatus(http.StatusNotFound)
+}
+
 func TestPageShowsOnlyPhotosThatWereUploaded(t *testing.T) {
 	server := startServer(t)
 	seller := server.signIn(sellerEmail)

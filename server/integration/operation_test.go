@@ -46,6 +46,10 @@ func TestReplicasCanMigrateAtTheSameTime(t *testing.T) {
 	require.NoError(t, group.Wait())
 }
 
+func TestHealthAnswersHead(t *testing.T) {
+	startServer(t).head("/healthz").requireStatus(http.StatusOK)
+}
+
 func TestLostDatabaseIsUnavailableRatherThanSignedOutOrRevoked(t *testing.T) {
 	server := startServer(t)
 	seller := server.signIn(sellerEmail)

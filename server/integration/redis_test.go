@@ -36,6 +36,7 @@ func deleteQueue(t *testing.T, options jobs.Options) {
 func useEveryRoute(t *testing.T, server *replica) {
 	t.Helper()
 	server.get("/healthz").requireStatus(http.StatusOK)
+	server.head("/healthz").requireStatus(http.StatusOK)
 	server.get("/track/" + fakeprovider.InTransitNumber + "?phoneSuffix=7391").requireStatus(http.StatusOK)
 
 	seller := server.signIn(sellerEmail)
@@ -57,6 +58,7 @@ func useEveryRoute(t *testing.T, server *replica) {
 	assert.Len(t, server.readList(code).Items, 2)
 	assert.Equal(t, photo, server.get("/lists/"+code+"/media/"+key).body)
 	server.get("/l/" + code).requireStatus(http.StatusOK)
+	server.head("/l/" + code).requireStatus(http.StatusOK)
 	server.get("/assets/page.css").requireStatus(http.StatusOK)
 	seller.delete("/lists/" + code).requireStatus(http.StatusNoContent)
 	assert.Equal(t, api.PriceListEventTypeRevoked, agent.readEvent().Type)

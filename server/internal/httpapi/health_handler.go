@@ -18,3 +18,8 @@ func (h *handlers) GetHealth(c *gin.Context) {
 	err := h.DB.WithContext(ctx).Exec("SELECT 1").Error
 	h.writeResult(c, http.StatusOK, api.Health{Status: api.HealthStatusOk}, err)
 }
+
+// HeadHealth relies on net/http to discard the body.
+func (h *handlers) HeadHealth(c *gin.Context) {
+	h.GetHealth(c)
+}

@@ -30,6 +30,11 @@ func (h *handlers) GetListPage(c *gin.Context, code api.Code, _ api.GetListPageP
 	h.writePage(c, http.StatusOK, page)
 }
 
+// HeadListPage relies on net/http to discard the body.
+func (h *handlers) HeadListPage(c *gin.Context, code api.Code) {
+	h.GetListPage(c, code, api.GetListPageParams{})
+}
+
 func (h *handlers) GetPageAsset(c *gin.Context, name string) {
 	asset, isKnown := h.Pages.FindAsset(name)
 	if !isKnown {

@@ -52,6 +52,7 @@ func buildRoutePolicies(contract *openapi3.T, limits config.Limits) (map[route]r
 		"GET /lists/{code}/media/{key}": {limiter: listView},
 		"GET /lists/{code}/events":      {limiter: listView},
 		"GET /l/{code}":                 {limiter: listView},
+		"HEAD /l/{code}":                {limiter: listView},
 		"GET /assets/{name}":            {limiter: listView},
 		"GET /track/{number}":           {limiter: tracking},
 	}
