@@ -1,8 +1,7 @@
 import { createInstance, type i18n } from 'i18next';
-// Hermes has no Intl.PluralRules, which i18next requires.
-import 'intl-pluralrules';
 
 import { en } from './en';
+import { installPluralRules } from './pluralRules';
 import { zhHans } from './zh-Hans';
 
 export type Language = 'en' | 'zh-Hans';
@@ -19,6 +18,7 @@ export function resolveLanguage(languageTag: string): Language {
 }
 
 export function createI18n(language: Language): i18n {
+  installPluralRules();
   const instance = createInstance({
     lng: language,
     fallbackLng: 'en',
