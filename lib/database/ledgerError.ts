@@ -1,35 +1,32 @@
-export const LEDGER_ERROR_CODES = [
-  'schemaTooNew',
-  'ledgerTotalTooLarge',
-  'orderNotFound',
-  'contactNotFound',
-  'productNotFound',
-  'boxNotFound',
-  'statusNotFound',
-  'paymentNotFound',
-  'nameRequired',
-  'textTooLong',
-  'invalidAmount',
-  'invalidQuantity',
-  'invalidRate',
-  'invalidDate',
-  'invalidCurrency',
-  'invalidLevel',
-  'invalidPercent',
-  'rateRequired',
-  'linesRequired',
-  'tooManyLines',
-  'totalTooLarge',
-  'discountTooLarge',
-  'saleCurrencyMismatch',
-  'refundExceedsPayments',
-  'noOrdersToSettle',
-  'contactInUse',
-  'productInUse',
-  'duplicateStatus',
-] as const;
-
-export type LedgerErrorCode = (typeof LEDGER_ERROR_CODES)[number];
+export type LedgerErrorCode =
+  | 'schemaTooNew'
+  | 'ledgerTotalTooLarge'
+  | 'orderNotFound'
+  | 'contactNotFound'
+  | 'productNotFound'
+  | 'boxNotFound'
+  | 'statusNotFound'
+  | 'paymentNotFound'
+  | 'nameRequired'
+  | 'textTooLong'
+  | 'invalidAmount'
+  | 'invalidQuantity'
+  | 'invalidRate'
+  | 'invalidDate'
+  | 'invalidCurrency'
+  | 'invalidLevel'
+  | 'invalidPercent'
+  | 'rateRequired'
+  | 'linesRequired'
+  | 'tooManyLines'
+  | 'totalTooLarge'
+  | 'discountTooLarge'
+  | 'saleCurrencyMismatch'
+  | 'refundExceedsPayments'
+  | 'noOrdersToSettle'
+  | 'contactInUse'
+  | 'productInUse'
+  | 'duplicateStatus';
 
 /** A violated ledger rule. Screens choose their text by `code`; `message` is for developers. */
 export class LedgerError extends Error {
