@@ -65,5 +65,6 @@ export async function createBrowserFiles(): Promise<BrowserFiles> {
       return uri;
     },
   });
-  return { ...files, listAllPaths: () => [...blobs.keys()] };
+  // Not a copy: downloads write through `files`, so they must see a method that a scene replaces.
+  return Object.assign(files, { listAllPaths: () => [...blobs.keys()] });
 }
