@@ -9,6 +9,7 @@ import { listDeletedOrders, listOrderIds, listOrders } from './listOrders';
 import type { Order } from './order';
 import { deleteOrders } from './orderDeletion';
 import type { OrderCursor, OrderFilter } from './orderFilter';
+import { COMMON_NAME_COUNT, SCAN_ORDER_COUNT } from './orderPage';
 import { FULL_SCAN_ORDER_COUNT } from './orderSearch';
 import { getDayTotals, summarizeOrders } from './orderSummary';
 
@@ -45,6 +46,24 @@ describe('search', () => {
       expected,
     );
   });
+});
+
+test('a search that matches many names finds an order older than the scanned ones', async () => {
+  const database = await createTestDatabase();
+  await generateLedger(database, {
+    orderCount: SCAN_ORDER_COUNT + 50,
+    contactCount: 10,
+    productCount: 10,
+    years: 1,
+    seed: 1,
+  });
+  for (let index = 0; index < COMMON_NAME_COUNT; index += 1) {
+    await addContact(database, { name: `Quartz ${index}` });
+  }
+  const order = await addOrder(database, { orderDate: '2020-01-01', lines: [{ name: 'Quartz' }] });
+
+  const page = await listOrders(database, { searchText: 'quartz' });
+  expect(page.items.map(({ id }) => id)).toEqual([order.id]);
 });
 
 test('totals never add different currencies', async () => {

@@ -1,11 +1,12 @@
 import type { SqlExecutor } from '../database/connection';
 import type { Database } from '../database/database';
 import { buildOffsetPage, PAGE_SIZE, type Page } from '../database/page';
-import { getSortedIds, JSON_LIST } from '../database/statements';
+import { getSortedIds } from '../database/statements';
 import type { OrderListItem } from './order';
 import type { OrderCursor, OrderFilter } from './orderFilter';
 import { selectOrderListItems } from './orderListItems';
-import { readOrderKeys, selectAllMatchingOrders } from './orderSearch';
+import { readOrderPage } from './orderPage';
+import { selectAllMatchingOrders } from './orderSearch';
 
 /** Newest first by order date, then by number. */
 export function listOrders(
@@ -14,14 +15,10 @@ export function listOrders(
   cursor: OrderCursor | null = null,
 ): Promise<Page<OrderListItem, OrderCursor>> {
   return database.read(async (executor) => {
-    const keys = await readOrderKeys(executor, { filter, cursor, limit: PAGE_SIZE + 1 });
-    const pageKeys = keys.slice(0, PAGE_SIZE);
-    const items = await selectOrderListItems(
-      executor,
-      `WHERE number IN ${JSON_LIST} ORDER BY order_date DESC, number DESC`,
-      [JSON.stringify(pageKeys.map((key) => key.number))],
-    );
-    const nextCursor = keys.length > PAGE_SIZE ? (pageKeys[PAGE_SIZE - 1] ?? null) : null;
+    const orders = await readOrderPage(executor, { filter, cursor, limit: PAGE_SIZE + 1 });
+    const items = orders.slice(0, PAGE_SIZE);
+    const lastItem = orders.length > PAGE_SIZE ? items[PAGE_SIZE - 1] : undefined;
+    const nextCursor = lastItem ? { orderDate: lastItem.orderDate, number: lastItem.number } : null;
     return { items, nextCursor };
   });
 }

@@ -8,13 +8,10 @@ import {
   selectFilteredOrders,
   selectFromLines,
   selectFromOrders,
-  type OrderCursor,
   type OrderFilter,
   type OrderSelection,
 } from './orderFilter';
 
-/** How many of the newest orders are tested one by one before the search turns to the indexes. */
-export const SCAN_ORDER_COUNT = 300;
 /** Below this many candidates, testing each is cheaper than collecting every match of the search. */
 export const FULL_SCAN_ORDER_COUNT = 2000;
 
@@ -43,19 +40,24 @@ function buildReferenceCondition(searchText: string): SqlFragment {
   return joinFragments(conditions, ' OR ');
 }
 
-/** Finds the matching contacts, products and references first, then their orders by index. */
-function selectByIndexes(selection: OrderSelection): SqlFragment {
-  const searchText = selection.filter.searchText ?? '';
-  const { sql: nameSql, parameters } = buildNameSearch(searchText).condition;
-  const reference = buildReferenceCondition(searchText);
+/** Selects the ids of the contacts or products whose name matches `searchText`. */
+export function selectNameMatches(table: 'contacts' | 'products', searchText = ''): SqlFragment {
+  const { sql, parameters } = buildNameSearch(searchText).condition;
+  return { sql: `SELECT id FROM ${table} WHERE ${sql}`, parameters };
+}
+
+/** Selects by index the orders of `contactIds` or `productIds`, and those whose reference matches. */
+export function selectByIndexes(
+  selection: OrderSelection,
+  contactIds: SqlFragment,
+  productIds: SqlFragment,
+): SqlFragment {
+  const reference = buildReferenceCondition(selection.filter.searchText ?? '');
   const branches = [
     selectFromOrders(selection, 'INDEXED BY orders_by_contact', [
-      { sql: `contact_id IN (SELECT id FROM contacts WHERE ${nameSql})`, parameters },
+      { ...contactIds, sql: `contact_id IN (${contactIds.sql})` },
     ]),
-    selectFromLines(selection, {
-      sql: `product_id IN (SELECT id FROM products WHERE ${nameSql})`,
-      parameters,
-    }),
+    selectFromLines(selection, { ...productIds, sql: `product_id IN (${productIds.sql})` }),
     selectFromOrders(selection, 'NOT INDEXED', [
       { ...reference, sql: `number IN (SELECT number FROM orders WHERE ${reference.sql})` },
     ]),
@@ -68,7 +70,7 @@ function selectByIndexes(selection: OrderSelection): SqlFragment {
 }
 
 /** Tests the search on each of `candidates`. */
-function selectByScan(selection: OrderSelection, candidates: SqlFragment): SqlFragment {
+export function selectByScan(selection: OrderSelection, candidates: SqlFragment): SqlFragment {
   const searchText = selection.filter.searchText ?? '';
   const name = buildNameSearch(searchText).condition;
   const reference = buildReferenceCondition(searchText);
@@ -92,23 +94,23 @@ function selectByScan(selection: OrderSelection, candidates: SqlFragment): SqlFr
 /** Reads covering indexes only. It ignores the other conditions, and may repeat a number. */
 function selectMatchedNumbers(selection: OrderSelection): SqlFragment {
   const searchText = selection.filter.searchText ?? '';
-  const { sql: nameSql, parameters } = buildNameSearch(searchText).condition;
+  const contactIds = selectNameMatches('contacts', searchText);
+  const productIds = selectNameMatches('products', searchText);
   const reference = buildReferenceCondition(searchText);
   const range = buildRangeConditions(selection, 'number');
   const branches = [
     [
       {
+        ...contactIds,
         sql: `SELECT number FROM orders INDEXED BY orders_by_contact
-          WHERE contact_id IN (SELECT id FROM contacts WHERE ${nameSql})`,
-        parameters,
+          WHERE contact_id IN (${contactIds.sql})`,
       },
       ...range,
     ],
     [
       {
-        sql: `SELECT order_number FROM order_lines
-          WHERE product_id IN (SELECT id FROM products WHERE ${nameSql})`,
-        parameters,
+        ...productIds,
+        sql: `SELECT order_number FROM order_lines WHERE product_id IN (${productIds.sql})`,
       },
       ...range,
     ],
@@ -162,26 +164,4 @@ export async function selectAllMatchingOrders(
   return selectFromOrders(selection, 'NOT INDEXED', [
     { ...numbers, sql: `number IN (${numbers.sql})` },
   ]);
-}
-
-/**
- * Returns the sort keys of one page. A common search text fills the page from the newest orders,
- * and a rare one matches few contacts and products, so neither reads the whole ledger.
- */
-export async function readOrderKeys(
-  executor: SqlExecutor,
-  selection: OrderSelection & { limit: number },
-): Promise<OrderCursor[]> {
-  function readKeys({ sql, parameters }: SqlFragment): Promise<OrderCursor[]> {
-    return executor.getAllAsync<OrderCursor>(sql, parameters);
-  }
-
-  if (!hasSearchText(selection.filter)) return readKeys(selectFilteredOrders(selection));
-
-  const candidates = selectFilteredOrders({ ...selection, limit: SCAN_ORDER_COUNT });
-  const keys = await readKeys(selectByScan(selection, candidates));
-  const isComplete =
-    keys.length === selection.limit ||
-    (await hasFewerCandidates(executor, selection, SCAN_ORDER_COUNT));
-  return isComplete ? keys : readKeys(selectByIndexes(selection));
 }
