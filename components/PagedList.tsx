@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../constants/theme';
@@ -27,8 +27,10 @@ export interface PagedListProps<Row> extends Pick<
   resetKey?: unknown;
 }
 
-/** How far beyond the viewport rows are mounted. Each search keystroke redraws all of them. */
-const DRAW_DISTANCE = 200;
+// How far beyond the viewport rows are mounted. A search keystroke redraws every mounted row, so
+// the margin is narrow until the list first scrolls.
+const INITIAL_DRAW_DISTANCE = 40;
+const SCROLLED_DRAW_DISTANCE = 250;
 
 function Separator(): ReactElement {
   return <View style={styles.separator} />;
@@ -46,36 +48,28 @@ export function PagedList<Row>({
 }: PagedListProps<Row>): ReactElement {
   const insets = useSafeAreaInsets();
   const listRef = useRef<FlashListRef<Row>>(null);
+  const [hasScrolled, setHasScrolled] = useState(false);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [resetKey]);
   const contentStyle = {
+    flexGrow: 1,
     paddingTop: 6,
     paddingHorizontal: spacing.gutter,
     paddingBottom: hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : spacing.gutter + insets.bottom,
   };
 
-  if (query.isError || !query.rows?.length) {
-    return (
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[contentStyle, styles.stateContent]}
-      >
-        {/* While the first page loads, the header would be mounted here and again in the list. */}
-        {(query.rows || query.isError) && header}
-        {query.rows && !query.isError ? empty : <QueryFallback query={query} />}
-        {footer}
-      </ScrollView>
-    );
-  }
+  const rows = query.isError ? undefined : query.rows;
   return (
     <FlashList
       {...listProps}
       ref={listRef}
-      data={query.rows}
+      data={rows}
+      ListEmptyComponent={rows ? empty : <QueryFallback query={query} />}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       ItemSeparatorComponent={Separator}
       contentContainerStyle={contentStyle}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={hasScrolled ? SCROLLED_DRAW_DISTANCE : INITIAL_DRAW_DISTANCE}
+      onScroll={() => setHasScrolled(true)}
       onEndReached={query.loadMore}
       onEndReachedThreshold={1.5}
       // Anchoring to the first visible row would hide a row that is saved above it.
@@ -88,5 +82,4 @@ export function PagedList<Row>({
 
 const styles = StyleSheet.create({
   separator: { height: spacing.cardGap },
-  stateContent: { flexGrow: 1 },
 });
