@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '../constants/colors';
@@ -13,7 +13,11 @@ interface BadgeProps {
   icon?: IconName;
 }
 
-export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactElement {
+export const Badge = memo(function Badge({
+  label,
+  tone = 'neutral',
+  icon,
+}: BadgeProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={[styles.badge, { backgroundColor: colors[`${tone}Tint`] }]}>
@@ -23,7 +27,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactEleme
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

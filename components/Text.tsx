@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorName } from '../constants/colors';
 import {
@@ -9,7 +9,7 @@ import {
   type FontWeight,
   type TextVariant,
 } from '../constants/typography';
-import { useTheme } from '../hooks/useTheme';
+import { createThemedStyles } from '../hooks/useTheme';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -26,17 +26,35 @@ export function Text({
   style,
   ...textProps
 }: TextProps): ReactElement {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[
-        textVariants[variant],
-        { color: colors[color], textAlign: align, includeFontPadding: false },
-        weight && { fontFamily: fontFamilies[weight] },
+        styles.text,
+        styles[variant],
+        colorStyles[color],
+        weight && styles[weight],
+        align && styles[align],
         style,
       ]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  text: { includeFontPadding: false },
+  ...textVariants,
+  regular: { fontFamily: fontFamilies.regular },
+  medium: { fontFamily: fontFamilies.medium },
+  semibold: { fontFamily: fontFamilies.semibold },
+  bold: { fontFamily: fontFamilies.bold },
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+
+const useColorStyles = createThemedStyles(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -9,6 +9,7 @@ import { ProfitText } from '../../components/ProfitText';
 import { Text } from '../../components/Text';
 import { IconTile } from '../../components/Tile';
 import { useDateFormat } from '../../hooks/useDateFormat';
+import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { Box } from '../../lib/boxes/box';
 import { formatMoney } from '../../lib/money/format';
 import { boxAppearance, BoxBadges } from './BoxBadges';
@@ -16,15 +17,15 @@ import { describeContents } from './boxText';
 
 interface BoxCardProps {
   box: Box;
-  onPress: () => void;
-  onLongPress: () => void;
+  onLongPress: (box: Box) => void;
 }
 
 /** The amount moves under the name when less than this width would be left for it. */
 const MIN_TITLE_WIDTH = 110;
 
-export function BoxCard({ box, onPress, onLongPress }: BoxCardProps): ReactElement {
+export const BoxCard = memo(function BoxCard({ box, onLongPress }: BoxCardProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const { fontScale } = useWindowDimensions();
   const { formatDay } = useDateFormat();
   const totalCost = formatMoney(box.totalCost, box.saleCurrency);
@@ -40,8 +41,8 @@ export function BoxCard({ box, onPress, onLongPress }: BoxCardProps): ReactEleme
   return (
     <PressableCard
       label={label.join(', ')}
-      onPress={onPress}
-      onLongPress={onLongPress}
+      onPress={() => navigation.navigate('BoxDetail', { boxId: box.id })}
+      onLongPress={() => onLongPress(box)}
       style={styles.card}
     >
       <Row>
@@ -84,7 +85,7 @@ export function BoxCard({ box, onPress, onLongPress }: BoxCardProps): ReactEleme
       </Row>
     </PressableCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: 8, paddingVertical: 11 },

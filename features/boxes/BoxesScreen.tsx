@@ -58,13 +58,7 @@ export function BoxesScreen(): ReactElement {
         query={query}
         resetKey={status}
         keyExtractor={(box) => box.id}
-        renderItem={({ item: box }) => (
-          <BoxCard
-            box={box}
-            onPress={() => navigation.navigate('BoxDetail', { boxId: box.id })}
-            onLongPress={() => showBoxMenu(box)}
-          />
-        )}
+        renderItem={({ item: box }) => <BoxCard box={box} onLongPress={showBoxMenu} />}
         empty={
           status && count > 0 ? (
             <EmptyState

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { requestConfirmation } from '../../components/overlays/dialogStore';
@@ -39,46 +39,52 @@ export function useBoxMenu(onDeleted?: () => void): BoxMenu {
   const writeLedger = useLedgerWrite();
   const [renamedBox, setRenamedBox] = useState<Box | null>(null);
 
-  async function removeBox(box: Box): Promise<void> {
-    if (box.orderCount > 0 && !(await confirmDeletion(t, box))) return;
-    const result = await writeLedger((database) => deleteBox(database, box.id), {
-      message: t('boxes.deleted'),
-      undo: revertBoxDeletion,
-    });
-    if (result.ok) onDeleted?.();
-  }
+  const removeBox = useCallback(
+    async (box: Box): Promise<void> => {
+      if (box.orderCount > 0 && !(await confirmDeletion(t, box))) return;
+      const result = await writeLedger((database) => deleteBox(database, box.id), {
+        message: t('boxes.deleted'),
+        undo: revertBoxDeletion,
+      });
+      if (result.ok) onDeleted?.();
+    },
+    [onDeleted, t, writeLedger],
+  );
 
   async function renameBox(box: Box, name: string): Promise<void> {
     const result = await writeLedger((database) => saveBox(database, { ...box, name }));
     if (result.ok) setRenamedBox(null);
   }
 
-  function showBoxMenu(box: Box): void {
-    showMenu({
-      title: box.name,
-      subtitle: describeContents(t, box),
-      items: [
-        {
-          icon: 'add-circle-outline',
-          tone: 'warning',
-          label: t('boxes.detail.addOrders'),
-          onPress: () => navigation.navigate('BoxOrderPicker', { boxId: box.id }),
-        },
-        {
-          icon: 'text-outline',
-          tone: 'neutral',
-          label: t('common.rename'),
-          onPress: () => setRenamedBox(box),
-        },
-        {
-          icon: 'trash-outline',
-          tone: 'danger',
-          label: t('boxes.deleteBox'),
-          onPress: () => removeBox(box),
-        },
-      ],
-    });
-  }
+  const showBoxMenu = useCallback(
+    (box: Box): void => {
+      showMenu({
+        title: box.name,
+        subtitle: describeContents(t, box),
+        items: [
+          {
+            icon: 'add-circle-outline',
+            tone: 'warning',
+            label: t('boxes.detail.addOrders'),
+            onPress: () => navigation.navigate('BoxOrderPicker', { boxId: box.id }),
+          },
+          {
+            icon: 'text-outline',
+            tone: 'neutral',
+            label: t('common.rename'),
+            onPress: () => setRenamedBox(box),
+          },
+          {
+            icon: 'trash-outline',
+            tone: 'danger',
+            label: t('boxes.deleteBox'),
+            onPress: () => removeBox(box),
+          },
+        ],
+      });
+    },
+    [navigation, removeBox, t],
+  );
 
   return {
     showBoxMenu,

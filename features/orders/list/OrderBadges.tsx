@@ -1,35 +1,42 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '../../../components/Badge';
 import { Row } from '../../../components/layout/Stack';
-import type { OrderListItem } from '../../../lib/orders/order';
+import type { OrderFlag, OrderListItem } from '../../../lib/orders/order';
 import { flagAppearance, ORDER_FLAGS } from '../flagAppearance';
 
-export function OrderBadges({ order }: { order: OrderListItem }): ReactElement {
+type OrderBadgesProps = Pick<OrderListItem, OrderFlag | 'paymentStatus' | 'statusLabel'>;
+
+/** Takes values instead of the order, so that a recycled row keeps badges that are the same. */
+export const OrderBadges = memo(function OrderBadges({
+  paymentStatus,
+  statusLabel,
+  ...flags
+}: OrderBadgesProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Row gap={5} wrap>
       {ORDER_FLAGS.map((flag) =>
-        flag === 'paid' && order.paymentStatus === 'partPaid' ? (
+        flag === 'paid' && paymentStatus === 'partPaid' ? (
           <Badge key={flag} tone="warning" icon="time" label={t('orders.deposit')} />
         ) : (
           <Badge
             key={flag}
-            tone={order[flag] ? flagAppearance[flag].tone : 'neutral'}
-            icon={order[flag] ? 'checkmark-circle' : 'ellipse-outline'}
+            tone={flags[flag] ? flagAppearance[flag].tone : 'neutral'}
+            icon={flags[flag] ? 'checkmark-circle' : 'ellipse-outline'}
             label={t(`orders.flags.${flag}.badge`)}
           />
         ),
       )}
-      {order.statusLabel !== null && (
+      {statusLabel !== null && (
         <View style={styles.status}>
-          <Badge tone="warning" label={order.statusLabel} />
+          <Badge tone="warning" label={statusLabel} />
         </View>
       )}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({ status: { marginLeft: 'auto', maxWidth: '100%' } });

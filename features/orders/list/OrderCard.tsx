@@ -35,11 +35,11 @@ function formatItemSummary(t: TFunction, { lines, lineCount }: OrderListItem): s
 }
 
 /** Spells out the states that the card shows as icons. */
-function buildAccessibleName(t: TFunction, order: OrderListItem): string {
+function buildAccessibleName(t: TFunction, order: OrderListItem, itemSummary: string): string {
   return [
     t('orders.orderNumber', { number: order.number }),
     order.contactName,
-    formatItemSummary(t, order),
+    itemSummary,
     formatMoney(order.sale, order.saleCurrency),
     order.missingCostCount > 0
       ? t('orders.costMissing')
@@ -61,9 +61,10 @@ export const OrderCard = memo(function OrderCard({
 }: OrderCardProps): ReactElement {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
+  const itemSummary = formatItemSummary(t, order);
   return (
     <PressableCard
-      label={buildAccessibleName(t, order)}
+      label={buildAccessibleName(t, order, itemSummary)}
       isSelected={isSelected}
       onPress={() => onPress(order)}
       onLongPress={onLongPress && (() => onLongPress(order))}
@@ -86,7 +87,7 @@ export const OrderCard = memo(function OrderCard({
               {order.boxId !== null && <Icon name="cube-outline" size={14} color="muted" />}
             </Row>
             <Text variant="caption" color="muted" numberOfLines={1}>
-              {formatItemSummary(t, order)}
+              {itemSummary}
             </Text>
           </Column>
           <Column align="flex-end" style={styles.amounts}>
@@ -103,7 +104,13 @@ export const OrderCard = memo(function OrderCard({
           </Column>
         </Row>
       </Row>
-      <OrderBadges order={order} />
+      <OrderBadges
+        paid={order.paid}
+        supplierPaid={order.supplierPaid}
+        shipped={order.shipped}
+        paymentStatus={order.paymentStatus}
+        statusLabel={order.statusLabel}
+      />
     </PressableCard>
   );
 });

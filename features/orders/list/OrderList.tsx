@@ -1,4 +1,4 @@
-import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { memo, useCallback, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Row } from '../../../components/layout/Stack';
@@ -7,6 +7,8 @@ import { Text } from '../../../components/Text';
 import { useDateFormat } from '../../../hooks/useDateFormat';
 import { usePagedLedgerQuery } from '../../../hooks/useLedgerQuery';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
+import { useToday } from '../../../hooks/useToday';
+import type { LocalDate } from '../../../lib/dates/localDate';
 import { listOrders } from '../../../lib/orders/listOrders';
 import type { OrderListItem } from '../../../lib/orders/order';
 import type { OrderCursor, OrderFilter } from '../../../lib/orders/orderFilter';
@@ -26,6 +28,21 @@ interface OrderListProps {
   hasFloatingButton?: boolean;
 }
 
+/** `today` redraws "Today" and "Yesterday" after midnight. */
+const DayHeading = memo(function DayHeading({
+  date,
+}: {
+  date: LocalDate;
+  today: LocalDate;
+}): ReactElement {
+  const { formatDay } = useDateFormat();
+  return (
+    <Text role="heading" variant="detail" weight="semibold">
+      {formatDay(date)}
+    </Text>
+  );
+});
+
 /** The orders that match `filter`, newest first, under day headings. */
 export function OrderList({
   filter,
@@ -36,7 +53,7 @@ export function OrderList({
   ...listProps
 }: OrderListProps): ReactElement {
   const navigation = useStackNavigation();
-  const { formatDay } = useDateFormat();
+  const today = useToday();
   const query = usePagedLedgerQuery<OrderListItem, OrderCursor>(
     ['orders', filter],
     (database, cursor) => listOrders(database, filter, cursor),
@@ -55,9 +72,7 @@ export function OrderList({
         <>
           {order.orderDate !== query.rows?.[index - 1]?.orderDate && (
             <Row justify="space-between" style={styles.heading}>
-              <Text role="heading" variant="detail" weight="semibold">
-                {formatDay(order.orderDate)}
-              </Text>
+              <DayHeading date={order.orderDate} today={today} />
               {index === 0 && summary}
             </Row>
           )}
