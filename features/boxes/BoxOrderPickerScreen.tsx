@@ -6,15 +6,12 @@ import { Button } from '../../components/Button';
 import { SearchField } from '../../components/form/SearchField';
 import type { HeaderAction } from '../../components/layout/Header';
 import { Screen } from '../../components/layout/Screen';
-import { showToast } from '../../components/overlays/toastStore';
 import { EmptyState } from '../../components/states/EmptyState';
 import { NoMatchState } from '../../components/states/NoMatchState';
-import { useDatabase } from '../../hooks/useDatabase';
 import { useInitialLedgerQuery } from '../../hooks/useLedgerQuery';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { Box } from '../../lib/boxes/box';
 import { getBoxSummary } from '../../lib/boxes/boxQueries';
-import { listOrderIds } from '../../lib/orders/listOrders';
 import type { OrderFilter } from '../../lib/orders/orderFilter';
 import { isFilterActive, OrderFilterBar } from '../orders/list/OrderFilterBar';
 import { OrderList } from '../orders/list/OrderList';
@@ -26,22 +23,13 @@ const NO_IDS: ReadonlySet<string> = new Set();
 
 function OrderPicker({ box }: { box: Box }): ReactElement {
   const { t } = useTranslation();
-  const database = useDatabase();
   const navigation = useStackNavigation();
   const moveOrders = useBoxMove();
-  const { selectedIds, selectOrders, toggleOrder, endSelection } = useOrderSelection();
+  const { selectedIds, selectMatches, toggleOrder, endSelection } = useOrderSelection();
   const [chosenFilter, setChosenFilter] = useState<OrderFilter>({ shipped: false });
   const filter = { ...chosenFilter, unboxed: true, saleCurrency: box.saleCurrency };
   const orderIds = Array.from(selectedIds ?? NO_IDS);
   const count = orderIds.length;
-
-  async function selectAll(): Promise<void> {
-    try {
-      selectOrders([...orderIds, ...(await listOrderIds(database, filter))]);
-    } catch {
-      showToast({ tone: 'danger', message: t('common.loadFailedTitle') });
-    }
-  }
 
   async function addOrders(): Promise<void> {
     if (await moveOrders(orderIds, box)) navigation.goBack();
@@ -60,7 +48,11 @@ function OrderPicker({ box }: { box: Box }): ReactElement {
       subtitle={box.name}
       actions={[
         ...(count > 0 ? [clearAction] : []),
-        { icon: 'checkmark-done-outline', label: t('orders.selection.all'), onPress: selectAll },
+        {
+          icon: 'checkmark-done-outline',
+          label: t('orders.selection.all'),
+          onPress: () => selectMatches(filter, orderIds),
+        },
       ]}
       accessory={
         <SearchField

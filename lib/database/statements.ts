@@ -105,14 +105,15 @@ export function groupRows<Row, Key>(
 }
 
 /** `source` follows FROM. The ids cross the bridge as one JSON text, which is faster than rows. */
-export async function getSortedIds(
+export async function readIds(
   executor: SqlExecutor,
   source: SqlFragment,
-  sortTerms: string,
+  sortTerms: string | null,
 ): Promise<string[]> {
+  const orderClause = sortTerms === null ? '' : `ORDER BY ${sortTerms}`;
   const { ids } = await getRequiredRow<{ ids: string }>(
     executor,
-    `SELECT json_group_array(id ORDER BY ${sortTerms}) AS ids FROM ${source.sql}`,
+    `SELECT json_group_array(id ${orderClause}) AS ids FROM ${source.sql}`,
     source.parameters,
   );
   return JSON.parse(ids) as string[];

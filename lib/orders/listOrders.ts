@@ -1,7 +1,7 @@
 import type { SqlExecutor } from '../database/connection';
 import type { Database } from '../database/database';
 import { buildOffsetPage, PAGE_SIZE, type Page } from '../database/page';
-import { getSortedIds } from '../database/statements';
+import { readIds } from '../database/statements';
 import type { OrderListItem } from './order';
 import type { OrderCursor, OrderFilter } from './orderFilter';
 import { selectOrderListItems } from './orderListItems';
@@ -23,15 +23,23 @@ export function listOrders(
   });
 }
 
-/** Returns the id of every matching order, newest first. */
-export async function readOrderIds(executor: SqlExecutor, filter: OrderFilter): Promise<string[]> {
+/** Returns the id of every matching order, newest first. Sorting takes most of the time. */
+export async function readOrderIds(
+  executor: SqlExecutor,
+  filter: OrderFilter,
+  { isSorted = true } = {},
+): Promise<string[]> {
   const matches = await selectAllMatchingOrders(executor, filter);
   const sql = `(${matches.sql}) AS matched CROSS JOIN orders USING (number)`;
-  return getSortedIds(executor, { ...matches, sql }, 'order_date DESC, number DESC');
+  return readIds(executor, { ...matches, sql }, isSorted ? 'order_date DESC, number DESC' : null);
 }
 
-export function listOrderIds(database: Database, filter: OrderFilter): Promise<string[]> {
-  return database.read((executor) => readOrderIds(executor, filter));
+export function listOrderIds(
+  database: Database,
+  filter: OrderFilter,
+  options?: { isSorted: boolean },
+): Promise<string[]> {
+  return database.read((executor) => readOrderIds(executor, filter, options));
 }
 
 /** Most recently deleted first. Deleted orders are kept indefinitely. */

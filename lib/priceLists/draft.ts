@@ -1,5 +1,5 @@
 import type { Database } from '../database/database';
-import { getSortedIds, JSON_LIST } from '../database/statements';
+import { readIds, JSON_LIST } from '../database/statements';
 import { getPriceForLevel } from '../products/pricing';
 import type { AgentLevel, Product } from '../products/product';
 import { readProducts } from '../products/productRows';
@@ -40,7 +40,7 @@ export function buildDraftItems(products: readonly Product[], level: AgentLevel)
 export function listSelectableProductIds(database: Database, searchText = ''): Promise<string[]> {
   const { condition } = buildNameSearch(searchText);
   const source = { ...condition, sql: `products WHERE archived = 0 AND ${condition.sql}` };
-  return database.read((executor) => getSortedIds(executor, source, 'sort_name, id'));
+  return database.read((executor) => readIds(executor, source, 'sort_name, id'));
 }
 
 /** Drops the ids of archived and deleted products, and sorts the others by name. */

@@ -5,15 +5,12 @@ import { FloatingButton } from '../../../components/FloatingButton';
 import { SearchField } from '../../../components/form/SearchField';
 import type { HeaderProps } from '../../../components/layout/Header';
 import { Screen } from '../../../components/layout/Screen';
-import { showToast } from '../../../components/overlays/toastStore';
 import { NoMatchState } from '../../../components/states/NoMatchState';
 import { useAndroidBack } from '../../../hooks/useAndroidBack';
-import { useDatabase } from '../../../hooks/useDatabase';
 import { useIsScreenActive } from '../../../hooks/useIsScreenActive';
 import { useLedgerQuery } from '../../../hooks/useLedgerQuery';
 import { useServices } from '../../../hooks/useServices';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
-import { listOrderIds } from '../../../lib/orders/listOrders';
 import type { OrderListItem } from '../../../lib/orders/order';
 import type { OrderFilter } from '../../../lib/orders/orderFilter';
 import { summarizeOrders } from '../../../lib/orders/orderSummary';
@@ -31,13 +28,13 @@ import { useTodaySubtitle } from './useTodaySubtitle';
 export function OrdersScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const database = useDatabase();
   const { haptics } = useServices();
   const todaySubtitle = useTodaySubtitle();
   const [filter, setFilter] = useState<OrderFilter>({});
   const [menuOrder, setMenuOrder] = useState<OrderListItem | null>(null);
   const [orderIdsToBox, setOrderIdsToBox] = useState<string[] | null>(null);
-  const { selectedIds, selectOrders, toggleOrder, endSelection } = useOrderSelection();
+  const { selectedIds, selectOrders, selectMatches, toggleOrder, endSelection } =
+    useOrderSelection();
   const { data: ledgerSummary } = useLedgerQuery(['orderSummary', {}], summarizeOrders);
   const isLedgerEmpty = ledgerSummary?.orderCount === 0;
   useAndroidBack(endSelection, useIsScreenActive() && selectedIds !== null);
@@ -49,12 +46,6 @@ export function OrdersScreen(): ReactElement {
     },
     [haptics],
   );
-
-  async function selectAll(): Promise<void> {
-    await listOrderIds(database, filter).then(selectOrders, () =>
-      showToast({ tone: 'danger', message: t('common.loadFailedTitle') }),
-    );
-  }
 
   const browsingHeader: HeaderProps = {
     title: t('common.tabs.Orders'),
@@ -83,7 +74,13 @@ export function OrdersScreen(): ReactElement {
     title: t('orders.selection.count', { count: selectedIds?.size ?? 0 }),
     leading: 'close',
     onLeadingPress: endSelection,
-    actions: [{ icon: 'checkmark-done', label: t('orders.selection.all'), onPress: selectAll }],
+    actions: [
+      {
+        icon: 'checkmark-done',
+        label: t('orders.selection.all'),
+        onPress: () => selectMatches(filter),
+      },
+    ],
   };
 
   return (
