@@ -28,6 +28,20 @@ test('acceptance 12: the Day view equals the sum of the orders of today', async 
   await expect(page.getByRole('group', { name: `Sales ¥${sale}` })).toBeVisible();
 });
 
+test('a tap and a drag on the month chart select the nearest day', async ({ page }) => {
+  await openApp(page, { ledger: { kind: 'demo', language: 'en' } });
+  await page.getByRole('tab', { name: 'Statistics' }).click();
+  await findButton(page, 'Previous month').click();
+  const chart = page.getByRole('slider', { name: 'Sales by day' });
+  await chart.click({ position: { x: 2, y: 60 } });
+  await expect(chart).toHaveAttribute('aria-valuetext', /^1 /);
+
+  await page.mouse.down();
+  const { x = NaN, y = NaN, width = NaN } = (await chart.boundingBox()) ?? {};
+  await page.mouse.move(x + width - 2, y + 60, { steps: 10 });
+  await expect(chart).toHaveAttribute('aria-valuetext', /^(28|29|30|31) /);
+});
+
 test('the image of a 100-line receipt is whole and light in dark mode', async ({ page }) => {
   await page.emulateMedia({ colorScheme: 'dark' });
   await openApp(page, { ledger: { kind: 'demo', language: 'en' } });

@@ -52,9 +52,7 @@ export function findSmallControls(page: Page): Promise<string[]> {
     return Array.from(controls).flatMap((control) => {
       if (!control.checkVisibility() || control.closest('[aria-hidden="true"]')) return [];
       const { offsetWidth: width, offsetHeight: height } = control;
-      // A month's 31 chart bars cannot each be 44 wide; together they cover the whole plot.
-      const isChartBar = height >= 3 * minimumSize;
-      if (isChartBar || (width >= minimumSize && height >= minimumSize)) return [];
+      if (width >= minimumSize && height >= minimumSize) return [];
       const name = control.getAttribute('aria-label') ?? control.innerText;
       return [`control of ${width}×${height}, under ${minimumSize}: ${name.slice(0, 40)}`];
     });

@@ -1,4 +1,5 @@
-import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { setClock } from '../../dev/testing/clock';
 import { addContact, addOrder, addProduct } from '../../dev/testing/ledger';
@@ -40,6 +41,20 @@ async function addSampleOrders() {
   });
 }
 
+function findChart() {
+  return screen.findByRole('adjustable');
+}
+
+async function adjustChart(actionName: 'increment' | 'decrement') {
+  fireEvent(await findChart(), 'accessibilityAction', { nativeEvent: { actionName } });
+}
+
+async function touchChart(gestureId: 'chart-tap' | 'chart-drag', positions: number[]) {
+  await findChart();
+  const events = positions.map((x) => ({ x }));
+  await act(async () => fireGestureHandler(getByGestureTestId(gestureId), events));
+}
+
 function expectRanking(expectedNames) {
   return waitFor(() => {
     const names = screen.getAllByText(/^(Lip balm|Face serum|Lin Yue|Chen Jing)$/);
@@ -70,7 +85,7 @@ test('acceptance 12: an order entered on 1 February at 00:30 in Tokyo is still i
   await screen.findByText('No orders in this period');
   expect(screen.getByText('January 2026')).toBeOnTheScreen();
   await press('Next month');
-  expect(await findControl(/^1 Feb 2026, 1 order,/)).toBeOnTheScreen();
+  expect(await findChart()).toHaveAccessibilityValue({ text: /^1 Feb 2026, 1 order,/ });
 });
 
 test('acceptance 12: 8 March, when Los Angeles changes its clocks, is counted once', async () => {
@@ -82,10 +97,12 @@ test('acceptance 12: 8 March, when Los Angeles changes its clocks, is counted on
   await press('2026-03-08');
   await press('Done');
   expect(await screen.findByLabelText('Orders 1')).toBeOnTheScreen();
-  const bars = screen.getAllByLabelText(/^\d+ Mar 2026, /);
-  expect(bars.map((bar) => bar.props.accessibilityLabel.split(' order')[0])).toEqual(
-    [4, 5, 6, 7, 8, 9, 10].map((day) => `${day} Mar 2026, ${day === 8 ? 1 : 0}`),
-  );
+  for (let step = 0; step < 4; step += 1) await adjustChart('decrement');
+  for (const day of [4, 5, 6, 7, 8, 9, 10]) {
+    const text = new RegExp(`^${day} Mar 2026, ${day === 8 ? 1 : 0} order`);
+    expect(await findChart()).toHaveAccessibilityValue({ text });
+    await adjustChart('increment');
+  }
 });
 
 test('a running month is compared with the same days of the previous month', async () => {
@@ -118,13 +135,36 @@ test("bars drill down from a year to a month, a day and that day's orders", asyn
   await addSampleOrders();
   await openStatistics();
   await press('Year');
-  await press('February 2026, 1 order, sales ¥800.00, cost ¥200.00, profit ¥600.00');
   await press('Open February 2026');
-  await press(/^5 Feb 2026, 1 order/);
-  await press(/^5 Feb 2026, 1 order/);
+  await press('Open 5 Feb 2026');
   await screen.findByText('Nearby days');
   await press('Open 5 Feb 2026');
   expect(await screen.findByText('Lip balm ×10')).toBeOnTheScreen();
+});
+
+test('a screen reader steps to the next bar and reads its figures', async () => {
+  await addSampleOrders();
+  await openStatistics();
+  await press('Year');
+  await findControl('Open February 2026');
+  await adjustChart('increment');
+  expect(await findChart()).toHaveAccessibilityValue({
+    text: 'March 2026, 2 orders, sales ¥410.00, cost ¥280.00, profit ¥130.00',
+  });
+});
+
+test('a tap on the axis, left of every bar, selects the first bar', async () => {
+  await addSampleOrders();
+  await openStatistics();
+  await touchChart('chart-tap', [0]);
+  expect(await findControl('Open 1 Mar 2026')).toBeOnTheScreen();
+});
+
+test('a drag past the end of the chart selects the last bar', async () => {
+  await addSampleOrders();
+  await openStatistics();
+  await touchChart('chart-drag', [100, 200, 5000]);
+  expect(await findControl('Open 31 Mar 2026')).toBeOnTheScreen();
 });
 
 test('the notice about missing costs lists those orders', async () => {

@@ -3,9 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
 
-import { Row } from '../../../components/layout/Stack';
 import { Text } from '../../../components/Text';
-import { Touchable } from '../../../components/Touchable';
 import { spacing } from '../../../constants/theme';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { useTheme } from '../../../hooks/useTheme';
@@ -13,6 +11,7 @@ import { buildAxisTicks, formatAxisTick } from '../../../lib/statistics/axis';
 import type { ChartBar } from '../../../lib/statistics/overview';
 import { COMPACT_UNITS, getBarLabel } from './axisLabels';
 import { BarShape } from './BarShape';
+import { BarSlider } from './BarSlider';
 
 const PLOT_HEIGHT = 132;
 const LABEL_HEIGHT = 17;
@@ -26,21 +25,23 @@ const MAX_BAR_WIDTH = 26;
 const EMPTY_MARKER_HEIGHT = 2;
 
 interface BarChartProps {
+  title: string;
   bars: ChartBar[];
   currency: string;
   selectedBar: ChartBar;
-  /** Returns what a screen reader says for a bar. */
-  describeBar: (bar: ChartBar) => string;
-  onPressBar: (bar: ChartBar) => void;
+  /** What a screen reader says for `selectedBar`. */
+  selectionText: string;
+  onSelectBar: (index: number) => void;
 }
 
-/** Fills the width of a card. The drawing is decorative: each bar has a labelled button over it. */
+/** Fills the width of a card. The drawing is decorative: the slider over it has the labels. */
 export function BarChart({
+  title,
   bars,
   currency,
   selectedBar,
-  describeBar,
-  onPressBar,
+  selectionText,
+  onSelectBar,
 }: BarChartProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -141,19 +142,17 @@ export function BarChart({
           );
         })}
       </View>
-      <Row gap={0} align="stretch" style={[StyleSheet.absoluteFill, { left: plotLeft }]}>
-        {bars.map((bar) => (
-          <Touchable
-            key={bar.period.startDate}
-            aria-label={describeBar(bar)}
-            aria-selected={bar === selectedBar}
-            onPress={() => onPressBar(bar)}
-            style={styles.target}
-          />
-        ))}
-      </Row>
+      <BarSlider
+        label={title}
+        valueText={selectionText}
+        barCount={bars.length}
+        selectedIndex={bars.indexOf(selectedBar)}
+        plotLeft={plotLeft}
+        slotWidth={slotWidth}
+        onSelect={onSelectBar}
+      />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ label: { position: 'absolute' }, target: { flex: 1 } });
+const styles = StyleSheet.create({ label: { position: 'absolute' } });

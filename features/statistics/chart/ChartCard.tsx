@@ -44,14 +44,15 @@ function getDefaultBar({ scope: { period }, bars }: Overview): ChartBar {
   return ownBar ?? bars.reduce((highest, bar) => (bar.sale > highest.sale ? bar : highest));
 }
 
-/** A tap on a bar shows its figures. A tap on those, or on the bar again, opens its period. */
+/** A tap or a drag selects a bar and shows its figures. A tap on those opens its period. */
 export function ChartCard({ overview, onOpenPeriod }: ChartCardProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const { haptics } = useServices();
   const formatPeriod = usePeriodFormat();
-  const [selectedDate, setSelectedDate] = useState<string | null>(null);
+  const [selectedDate, setSelectedDate] = useState<string>();
   const { bars, scope } = overview;
+  const title = t(`statistics.chart.titles.${scope.period.unit}`);
   const selectedBar =
     bars.find((bar) => bar.period.startDate === selectedDate) ?? getDefaultBar(overview);
 
@@ -65,18 +66,16 @@ export function ChartCard({ overview, onOpenPeriod }: ChartCardProps): ReactElem
     return [formatPeriod(period), figures].join(t('common.listSeparator'));
   }
 
-  function handleBarPress(bar: ChartBar): void {
+  function selectBar(index: number): void {
     haptics.tap();
-    // The default selection does not count, so that a first tap never leaves the period.
-    if (bar.period.startDate === selectedDate) onOpenPeriod(bar.period);
-    else setSelectedDate(bar.period.startDate);
+    setSelectedDate(bars[index]?.period.startDate);
   }
 
   return (
     <Card gap={10}>
       <Row justify="space-between" wrap gap={0}>
         <Text role="heading" variant="heading">
-          {t(`statistics.chart.titles.${scope.period.unit}`)}
+          {title}
         </Text>
         <Row aria-hidden>
           <LegendItem label={t('statistics.metrics.cost')} color="track" />
@@ -87,11 +86,12 @@ export function ChartCard({ overview, onOpenPeriod }: ChartCardProps): ReactElem
         </Row>
       </Row>
       <BarChart
+        title={title}
         bars={bars}
         currency={scope.currency}
         selectedBar={selectedBar}
-        describeBar={describeBar}
-        onPressBar={handleBarPress}
+        selectionText={describeBar(selectedBar)}
+        onSelectBar={selectBar}
       />
       <Touchable
         aria-label={t('statistics.chart.open', { period: formatPeriod(selectedBar.period) })}
