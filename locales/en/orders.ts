@@ -120,6 +120,7 @@ export default {
     noProductsMessage: 'Type a name to create your first one.',
     lineOptions: '{{name}}: price level, variant and currency',
     retailFallback: 'No level {{level}} price, using retail',
+    shortRetailFallback: 'Retail (no level {{level}})',
     quantityOf: 'Quantity of {{name}}',
     costOf: 'Cost of {{name}}',
     priceOf: 'Price of {{name}}',

@@ -112,6 +112,7 @@ export default {
     noProductsMessage: '输入名称即可新建。',
     lineOptions: '{{name}}：价格级别、规格和币种',
     retailFallback: '无 {{level}} 级价，按零售价',
+    shortRetailFallback: '零售价（无 {{level}} 级价）',
     quantityOf: '{{name}}的数量',
     costOf: '{{name}}的进价',
     priceOf: '{{name}}的售价',

@@ -102,7 +102,7 @@ export const LineFields = memo(function LineFields({
               </Text>
               <Text variant="caption" color={levelColor}>
                 {retailFallback
-                  ? t('orders.editor.retailFallback', { level: priceLevel })
+                  ? t('orders.editor.shortRetailFallback', { level: priceLevel })
                   : describePriceLevel(priceLevel, t)}{' '}
                 <Icon name="caret-down" size={10} color={levelColor} />
               </Text>

@@ -23,7 +23,7 @@ test('acceptance 2: an agent at level 3 gets the level 3 price', async () => {
 
 test('an empty agent price falls back to retail and is marked', async () => {
   await startOrder({ contact: { agentLevel: 2 } });
-  expect(await screen.findByText(/No level 2 price, using retail/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Retail \(no level 2\)/)).toBeOnTheScreen();
 });
 
 test('acceptance 4: purchase 10.00 at 7.2, sale 100.00 and shipping 5.00 show a profit of 33.00', async () => {
