@@ -6,47 +6,39 @@ import { stripVTControlCharacters } from 'node:util';
 import { type Browser, type ConsoleMessage, expect, type Page, test } from '@playwright/test';
 
 import { openApp } from '../../e2e/support/preview';
-import { PHONE_VIEWPORT, PROJECT_ROOT } from '../../e2e/support/sharedConfig';
-import { writeContactSheets } from './contactSheet';
+import { PHONE_VIEWPORT } from '../../e2e/support/sharedConfig';
 import { findSmallControls, findUnlabelledControls, waitUntilStable } from './inspectPage';
+import { OUTPUT_DIRECTORY, PIXEL_RATIO } from './output';
 import type { Scene } from './scene';
 import { createSceneContext } from './sceneContext';
 import { VARIANT_GROUPS, VARIANT_NAMES, type VariantGroup } from './variants';
 
-const OUTPUT_DIRECTORY = join(PROJECT_ROOT, 'screenshots');
 const NARROW_VIEWPORT = { width: 320, height: 640 };
 const PHONE_INSETS = { top: 47, bottom: 24 };
 const NARROW_INSETS = { top: 20, bottom: 0 };
 
 const scenePattern = new RegExp(process.env.SCREENSHOT_SCENES ?? '');
 const selectedVariants = process.env.SCREENSHOT_VARIANTS?.split(',') ?? VARIANT_NAMES;
-const pixelRatio = Number(process.env.SCREENSHOT_SCALE ?? 2);
-const picturePaths: string[] = [];
+const scenes = loadScenes().filter(({ name }) => scenePattern.test(name));
 
-test('screenshots', async ({ browser }) => {
-  const scenes = loadScenes().filter(({ name }) => scenePattern.test(name));
-  expect(scenes.length, `number of scenes that match ${scenePattern}`).toBeGreaterThan(0);
+for (const group of VARIANT_GROUPS) {
+  const variants = group.variants.filter(({ name }) => selectedVariants.includes(name));
+  if (variants.length === 0) continue;
 
-  const problems: string[] = [];
-  for (const group of VARIANT_GROUPS) {
-    const variants = group.variants.filter(({ name }) => selectedVariants.includes(name));
-    if (variants.length === 0) continue;
-    const page = await openPhonePage(browser, group);
+  test.describe(group.name, () => {
+    let page: Page;
+    test.beforeAll(async ({ browser }) => {
+      page = await openPhonePage(browser, group);
+    });
+    test.afterAll(() => page.context().close());
+
     for (const scene of scenes) {
-      const sceneProblems = await captureScene(page, scene, { ...group, variants });
-      console.log(`${sceneProblems.length > 0 ? '✘' : '✓'} ${scene.name} (${group.name})`);
-      sceneProblems.forEach((text) => console.log(`    ${text}`));
-      problems.push(...sceneProblems.map((text) => `${scene.name} (${group.name}): ${text}`));
+      test(scene.name, async () => {
+        expect(await captureScene(page, scene, { ...group, variants })).toEqual([]);
+      });
     }
-    await page.context().close();
-  }
-
-  const sheetName = process.env.SCREENSHOT_SHEET;
-  if (sheetName) {
-    await writeContactSheets(browser, picturePaths, join(OUTPUT_DIRECTORY, sheetName), pixelRatio);
-  }
-  if (problems.length > 0) throw new Error(problems.join('\n'));
-});
+  });
+}
 
 function loadScenes(): Scene[] {
   const directory = join(__dirname, 'scenes');
@@ -56,11 +48,11 @@ function loadScenes(): Scene[] {
   );
 }
 
-/** Scenes share one page, so each ledger is generated and the bundle is compiled once per group. */
+/** A worker's scenes share one page per group, so each ledger is generated only once for them. */
 async function openPhonePage(browser: Browser, group: VariantGroup): Promise<Page> {
   const context = await browser.newContext({
     locale: group.language === 'en' ? 'en-US' : 'zh-CN',
-    deviceScaleFactor: pixelRatio,
+    deviceScaleFactor: PIXEL_RATIO,
     reducedMotion: 'reduce',
   });
   const page = await context.newPage();
@@ -78,9 +70,12 @@ async function captureScene(page: Page, scene: Scene, group: VariantGroup): Prom
     problems.add(`uncaught error: ${error.message}`);
   }
   function recordMessage(message: ConsoleMessage): void {
+    const text = message.text();
     // Chromium logs each 4xx response and failed request, which scenes provoke on purpose.
-    if (message.type() === 'error' && !message.text().startsWith('Failed to load resource')) {
-      problems.add(`console error: ${message.text().slice(0, 300)}`);
+    const isExpected =
+      text.startsWith('Failed to load resource') || scene.expectedError?.test(text);
+    if (message.type() === 'error' && !isExpected) {
+      problems.add(`console error: ${text.slice(0, 300)}`);
     }
   }
   page.on('pageerror', recordError).on('console', recordMessage);
@@ -130,5 +125,5 @@ async function startScene(page: Page, scene: Scene, group: VariantGroup): Promis
 async function savePicture(page: Page, name: string): Promise<void> {
   const path = join(OUTPUT_DIRECTORY, `${name}.png`);
   await page.screenshot({ path, caret: 'hide' });
-  picturePaths.push(path);
+  await test.info().attach(name, { path });
 }

@@ -5,6 +5,8 @@ import { PROJECT_ROOT, sharedConfig } from '../../e2e/support/sharedConfig';
 export default defineConfig(sharedConfig, {
   testMatch: 'capture.spec.ts',
   outputDir: `${PROJECT_ROOT}/.cache/screenshot-run`,
-  // Each test reports the failures of all its scenes, whose actions have their own timeouts.
+  fullyParallel: true,
+  reporter: [['list'], ['./contactSheetReporter.ts']],
+  // Each action has its own timeout, and the first scene with a ledger also generates it.
   timeout: 0,
 });

@@ -1,5 +1,5 @@
 // Usage: npm run screenshots -- [scene pattern] [--variants light-en,dark-zh,narrow] [--sheet NAME]
-//   [--scale PIXEL_RATIO]
+//   [--scale PIXEL_RATIO] [--workers COUNT]
 import { spawnSync } from 'node:child_process';
 import { parseArgs } from 'node:util';
 
@@ -11,6 +11,7 @@ const { values, positionals } = parseArgs({
     variants: { type: 'string', default: VARIANT_NAMES.join(',') },
     sheet: { type: 'string', default: '' },
     scale: { type: 'string', default: '2' },
+    workers: { type: 'string', default: '1' },
   },
 });
 
@@ -22,7 +23,14 @@ if (unknownVariant !== undefined) {
 
 const { status } = spawnSync(
   process.execPath,
-  [require.resolve('@playwright/test/cli'), 'test', '--config', __dirname],
+  [
+    require.resolve('@playwright/test/cli'),
+    'test',
+    '--config',
+    __dirname,
+    '--workers',
+    values.workers,
+  ],
   {
     stdio: 'inherit',
     env: {

@@ -34,6 +34,8 @@ export interface Scene {
   height?: number;
   /** Entries that are stored as JSON before the app starts, such as a session. */
   secureStore?: Record<string, object>;
+  /** A console error that the scene provokes. Any other fails the scene. */
+  expectedError?: RegExp;
   /**
    * Brings a newly started app to the state to capture. Scenes share a page: its `page.route`
    * handlers are removed afterwards, but an init script or an installed clock would stay.

@@ -8,6 +8,16 @@ export const scenes: Scene[] = [
     run: ({ page, setReadFault }) => openApp(page, { beforeStart: () => setReadFault('error') }),
   },
   {
+    name: 'app-crashed',
+    ledger: 'empty',
+    expectedError: /^TypeError: Cannot read properties of undefined/,
+    run: async ({ navigate, page, t }) => {
+      // The screen throws while rendering, because its required params are missing.
+      await navigate('Ranking');
+      await page.getByText(t('common.crashMessage')).waitFor();
+    },
+  },
+  {
     name: 'app-currency-sheet',
     ledger: 'empty',
     run: async ({ navigate, press, t }) => {
