@@ -70,5 +70,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.input,
   },
   selected: { backgroundColor: colors.primary },
-  headerSelected: { backgroundColor: colors.onHeader },
+  headerSelected: { backgroundColor: colors.headerSelection },
 }));

@@ -15,7 +15,7 @@ const textOnSurfacePairs = [
   ]),
   ['onPrimary', 'primary'],
   ['onAccent', 'accent'],
-  ['onAccent', 'onHeader'],
+  ['onAccent', 'headerSelection'],
   ['onHeader', 'toast'],
   ['toastAction', 'toast'],
 ];

@@ -19,6 +19,7 @@ const sharedColors = {
 const lightColors = {
   ...sharedColors,
   header: '#151D4F',
+  headerSelection: '#FFFFFF',
   primary: '#1E2B6B',
   onPrimary: '#FFFFFF',
   background: '#F7F8FC',
@@ -50,6 +51,7 @@ export type ColorName = keyof Colors;
 const darkColors: Colors = {
   ...sharedColors,
   header: '#111737',
+  headerSelection: '#B4C0FF',
   primary: '#B4C0FF',
   onPrimary: '#0B1026',
   background: '#0B1026',
@@ -60,7 +62,7 @@ const darkColors: Colors = {
   text: '#F3F4F6',
   muted: '#A3ABC6',
   backdrop: '#000000B3',
-  toast: '#2A3257',
+  toast: '#3B4577',
   success: '#4ADE80',
   successTint: '#10301F',
   warning: '#FDBA74',

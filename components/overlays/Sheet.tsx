@@ -76,7 +76,7 @@ export function Sheet({
               <View collapsable={false} style={styles.header}>
                 <View style={styles.handle} />
                 <Row>
-                  <Column grow>
+                  <Column grow style={styles.titles}>
                     <Text role="heading" variant="title" numberOfLines={2}>
                       {title}
                     </Text>
@@ -123,6 +123,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   header: { paddingLeft: spacing.gutter, paddingRight: 6, paddingBottom: 8 },
+  titles: { paddingVertical: 6 },
   handle: {
     alignSelf: 'center',
     width: 40,
