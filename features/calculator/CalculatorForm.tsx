@@ -3,9 +3,8 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
+import { FooterTotal } from '../../components/layout/FooterTotal';
 import { ScrollScreen } from '../../components/layout/ScrollScreen';
-import { Column } from '../../components/layout/Stack';
-import { Text } from '../../components/Text';
 import { useServices } from '../../hooks/useServices';
 import { useSettings } from '../../hooks/useSettings';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
@@ -87,14 +86,12 @@ export function CalculatorForm({
       footer={
         <>
           {calculation && (
-            <Column aria-hidden>
-              <Text variant="title" weight="bold" color="primary">
-                {formatMoney(calculation.suggestedPrice, saleCurrency)}
-              </Text>
-              <Text variant="caption" weight="semibold" color="success">
-                {t('common.profit')} {formatMoney(calculation.profit, saleCurrency)}
-              </Text>
-            </Column>
+            <FooterTotal
+              aria-hidden
+              total={formatMoney(calculation.suggestedPrice, saleCurrency)}
+              caption={`${t('common.profit')} ${formatMoney(calculation.profit, saleCurrency)}`}
+              captionColor="success"
+            />
           )}
           <Button
             grow

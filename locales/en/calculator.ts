@@ -20,7 +20,7 @@ export default {
   priceHeading: 'Fee and margin',
   feePercent: 'Platform fee',
   marginPercent: 'Target margin',
-  sharesHint: 'Both are percentages of the selling price, not of the cost.',
+  sharesHint: 'Both are shares of the selling price, not the cost.',
   sharesTooHigh: 'Fee and margin together must be under 100%',
   apply: {
     title: 'Apply to product',

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Column } from '../../../components/layout/Stack';
+import { FooterTotal } from '../../../components/layout/FooterTotal';
 import { getProfitColor } from '../../../components/ProfitText';
-import { Text } from '../../../components/Text';
 import { formatMoney } from '../../../lib/money/format';
 import { calculateMargin, formatPercent } from '../../../lib/money/percent';
 import type { OrderForm } from './orderForm';
@@ -39,22 +37,10 @@ export function LiveTotals({
 
   const caution = getCaution();
   return (
-    <Column accessible style={styles.totals}>
-      {isSaleValid && (
-        <Text variant="title" weight="bold" color="primary" maxFontSizeMultiplier={1.3}>
-          {formatMoney(sale, currency)}
-        </Text>
-      )}
-      <Text
-        variant="caption"
-        weight="semibold"
-        color={caution ? 'warning' : getProfitColor(profit)}
-        maxFontSizeMultiplier={1.3}
-      >
-        {caution ?? formatProfit()}
-      </Text>
-    </Column>
+    <FooterTotal
+      total={isSaleValid ? formatMoney(sale, currency) : null}
+      caption={caution ?? formatProfit()}
+      captionColor={caution ? 'warning' : getProfitColor(profit)}
+    />
   );
 }
-
-const styles = StyleSheet.create({ totals: { flexGrow: 1, flexBasis: 150 } });
