@@ -115,7 +115,7 @@ export default {
     addNamedItem: 'Add {{name}}',
     addItemTitle: 'Add an item',
     createProduct: 'Create “{{name}}”',
-    createProductHint: 'A new product, with the prices you enter in this order',
+    createProductHint: 'A new product, priced from this order',
     archivedName: 'An archived product has this name',
     noProductsMessage: 'Type a name to create your first one.',
     lineOptions: '{{name}}: price level, variant and currency',

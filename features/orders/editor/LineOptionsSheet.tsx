@@ -3,13 +3,13 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
-import { Chip } from '../../../components/Chip';
 import { CurrencyField } from '../../../components/form/CurrencyField';
 import { Field } from '../../../components/form/Field';
 import { getTextError } from '../../../components/form/fieldErrors';
 import { TextField } from '../../../components/form/TextField';
 import { FieldPair } from '../../../components/layout/FieldPair';
-import { Row } from '../../../components/layout/Stack';
+import { Column } from '../../../components/layout/Stack';
+import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { useLedgerQuery } from '../../../hooks/useLedgerQuery';
 import { TEXT_LIMITS } from '../../../lib/database/validation';
@@ -42,11 +42,11 @@ function LineOptions({ form, index, prefillContext }: LineOptionsProps): ReactEl
     getProduct(database, productId),
   );
 
-  function describeLevel(level: PriceLevel): string {
+  function formatLevelPrice(level: PriceLevel): string | undefined {
     const line = product && prefillLine(product, level, prefillContext);
-    const name = describePriceLevel(level, t);
-    if (!line || line.unitSale === null || line.retailFallback) return name;
-    return `${name} · ${formatMoney(line.unitSale, prefillContext.saleCurrency)}`;
+    if (!line || line.unitSale === null) return undefined;
+    if (line.retailFallback) return t('products.retailFallback');
+    return formatMoney(line.unitSale, prefillContext.saleCurrency);
   }
 
   function changePurchaseCurrency(currency: string): void {
@@ -72,16 +72,17 @@ function LineOptions({ form, index, prefillContext }: LineOptionsProps): ReactEl
         />
       </FieldPair>
       <Field label={t('orders.editor.priceLevel')}>
-        <Row wrap gap={0} style={{ columnGap: 8 }}>
+        <Column role="radiogroup">
           {PRICE_LEVELS.map((level) => (
-            <Chip
+            <ListRow
               key={level}
-              label={describeLevel(level)}
-              isSelected={level === priceLevel}
+              title={describePriceLevel(level, t)}
+              value={formatLevelPrice(level)}
+              isChecked={level === priceLevel}
               onPress={() => setLinePriceLevel(form, index, level, product, prefillContext)}
             />
           ))}
-        </Row>
+        </Column>
       </Field>
     </>
   );

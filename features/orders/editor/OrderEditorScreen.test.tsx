@@ -26,6 +26,16 @@ test('an empty agent price falls back to retail and is marked', async () => {
   expect(await screen.findByText(/Retail \(no level 2\)/)).toBeOnTheScreen();
 });
 
+test("choosing a level in a line's options takes that level's price", async () => {
+  await startOrder({ product: { agentPrices: LEVEL_3_PRICES } });
+  await press('Lip balm: price level, variant and currency');
+  const option = await findControl('Level 3');
+  await waitFor(() => expect(option).toHaveTextContent(/¥80\.00/));
+  await press('Level 3');
+  await press('Done');
+  expect(await screen.findByLabelText('Price of Lip balm')).toHaveDisplayValue('80.00');
+});
+
 test('acceptance 4: purchase 10.00 at 7.2, sale 100.00 and shipping 5.00 show a profit of 33.00', async () => {
   await startOrder({ product: { purchasePrice: 1000, purchaseCurrency: 'USD' } });
   await fill('1 USD =', '7.2');
