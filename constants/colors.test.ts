@@ -1,6 +1,7 @@
 import { colorsByScheme } from './colors';
 
 const WCAG_AA_CONTRAST = 4.5;
+const WCAG_GRAPHIC_CONTRAST = 3;
 const TONES = ['success', 'warning', 'info', 'highlight', 'danger', 'neutral'];
 const SURFACES = ['background', 'card', 'input'];
 
@@ -40,3 +41,11 @@ test.each(['light', 'dark'])('every %s text colour meets WCAG AA on its surfaces
   );
   expect(failingPairs).toEqual([]);
 });
+
+test.each(['chartCost', 'chartSelectedCost'])(
+  'the dark %s bar stands out from its card',
+  (name) => {
+    const colors = colorsByScheme.dark;
+    expect(getContrast(colors[name], colors.card)).toBeGreaterThan(WCAG_GRAPHIC_CONTRAST);
+  },
+);

@@ -13,7 +13,6 @@ const sharedColors = {
   gradientEnd: '#2B3A8C',
   switchThumb: '#FFFFFF',
   toastAction: '#FDBA74',
-  chartSelected: '#FDBA74',
 };
 
 const lightColors = {
@@ -27,6 +26,8 @@ const lightColors = {
   input: '#F8F9FD',
   border: '#E5E7EB',
   track: '#C7CDEB',
+  chartCost: '#C7CDEB',
+  chartSelectedCost: '#FDBA74',
   text: '#111827',
   muted: '#5F6776',
   backdrop: '#0B102699',
@@ -59,6 +60,8 @@ const darkColors: Colors = {
   input: '#0F1530',
   border: '#2A3257',
   track: '#3B4577',
+  chartCost: '#5A67A8',
+  chartSelectedCost: '#A85214',
   text: '#F3F4F6',
   muted: '#A3ABC6',
   backdrop: '#000000B3',

@@ -50,7 +50,7 @@ export function BarShape({
       {sale > 0 && (
         <Path
           d={buildColumnPath(x, width, baseY, getY(sale), MAX_CORNER_RADIUS)}
-          fill={isSelected ? colors.chartSelected : colors.track}
+          fill={isSelected ? colors.chartSelectedCost : colors.chartCost}
         />
       )}
       {profit !== 0 && (

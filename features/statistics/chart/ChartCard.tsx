@@ -78,7 +78,7 @@ export function ChartCard({ overview, onOpenPeriod }: ChartCardProps): ReactElem
           {title}
         </Text>
         <Row aria-hidden>
-          <LegendItem label={t('statistics.metrics.cost')} color="track" />
+          <LegendItem label={t('statistics.metrics.cost')} color="chartCost" />
           <LegendItem label={t('statistics.metrics.profit')} color="primary" />
           {bars.some((bar) => bar.profit < 0) && (
             <LegendItem label={t('statistics.chart.loss')} color="danger" />

@@ -45,7 +45,7 @@ export function RankingScreen({ route: { params } }: RankingScreenProps): ReactE
         resetKey={choice}
         keyExtractor={({ entry }) => entry.id}
         header={
-          choice.subject === 'product' ? (
+          choice.subject === 'product' && query.rows?.length ? (
             <View style={styles.note}>
               <ProductNote />
             </View>
