@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 import type { ColorName } from '../constants/colors';
 import { radii, TOUCH_TARGET } from '../constants/theme';
 import { useAsyncPress, type PressHandler } from '../hooks/useAsyncPress';
+import { useIsTextLarge } from '../hooks/useIsTextLarge';
 import { useTheme } from '../hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -11,10 +12,16 @@ import { Touchable } from './Touchable';
 
 export type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'plain' | 'accent';
 
-const variantColors: Record<
-  ButtonVariant,
-  { content: ColorName; fill?: ColorName; border?: ColorName }
-> = {
+interface ButtonColors {
+  content: ColorName;
+  fill?: ColorName;
+  border?: ColorName;
+}
+
+/** Not faded, because a disabled label can say what is missing or what is already done. */
+const DISABLED_COLORS: ButtonColors = { content: 'neutral', fill: 'neutralTint' };
+
+const variantColors: Record<ButtonVariant, ButtonColors> = {
   primary: { content: 'onPrimary', fill: 'primary' },
   secondary: { content: 'primary', border: 'primary' },
   danger: { content: 'danger', fill: 'dangerTint', border: 'danger' },
@@ -29,8 +36,8 @@ interface ButtonProps {
   variant?: ButtonVariant;
   icon?: IconName;
   disabled?: boolean;
-  /** Takes the free width of its row. */
-  grow?: boolean;
+  /** Takes the free width of its row. `largeText` does so only where a large text size wraps the row. */
+  grow?: boolean | 'largeText';
   style?: StyleProp<ViewStyle>;
 }
 
@@ -44,8 +51,9 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const { isBusy, handlePress } = useAsyncPress(onPress);
-  const { content, fill, border } = variantColors[variant];
+  const { content, fill, border } = disabled ? DISABLED_COLORS : variantColors[variant];
   return (
     <Touchable
       aria-label={label}
@@ -56,7 +64,7 @@ export function Button({
         styles.button,
         fill && { backgroundColor: colors[fill] },
         border && { borderWidth: 1, borderColor: colors[border] },
-        grow && styles.grow,
+        (grow === 'largeText' ? isTextLarge : grow) && styles.grow,
         style,
       ]}
     >
@@ -82,6 +90,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 6,
     borderRadius: radii.button,
+    opacity: 1,
   },
   grow: { flexGrow: 1, flexShrink: 1 },
   label: { flexShrink: 1 },

@@ -1,11 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { radii, spacing, TOUCH_TARGET } from '../constants/theme';
 import { createThemedStyles } from '../hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const MAX_WIDTH = 240;
 
 interface ChipProps {
   label: string;
@@ -26,13 +28,15 @@ export function Chip({
   accessibilityLabel,
 }: ChipProps): ReactElement {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const cardWidth = width - 2 * (spacing.gutter + spacing.cardPadding);
   const contentColor = isSelected ? 'onPrimary' : 'text';
   return (
     <Touchable
       aria-label={accessibilityLabel ?? label}
       aria-selected={isSelected}
       onPress={onPress}
-      style={styles.target}
+      style={[styles.target, { maxWidth: Math.min(MAX_WIDTH * fontScale, cardWidth) }]}
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={14} color={contentColor} />}
@@ -74,7 +78,7 @@ export function ChipBar({ children, isInCard }: ChipBarProps): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  target: { minHeight: TOUCH_TARGET, maxWidth: 240, justifyContent: 'center' },
+  target: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
   chip: {
     minHeight: 34,
     minWidth: TOUCH_TARGET,

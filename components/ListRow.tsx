@@ -74,13 +74,14 @@ export function ListRow({
       {trailing === undefined ? defaultTrailing : trailing}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  const rowStyle = [styles.row, isTextLarge && styles.largeTextRow];
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
     <Touchable
       role={isOption ? 'radio' : 'button'}
       aria-checked={isChecked}
       onPress={onPress}
-      style={styles.row}
+      style={rowStyle}
     >
       {content}
     </Touchable>
@@ -89,5 +90,6 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  largeTextRow: { paddingVertical: 4 },
   value: { maxWidth: '45%' },
 });

@@ -18,9 +18,9 @@ export function Touchable({ style, ...pressableProps }: TouchableProps): ReactEl
       role="button"
       {...pressableProps}
       style={({ pressed }) => [
+        pressableProps.disabled && styles.disabled,
         style,
         pressed && styles.pressed,
-        pressableProps.disabled && styles.disabled,
       ]}
     />
   );

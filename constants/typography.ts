@@ -22,3 +22,5 @@ export type TextVariant = keyof typeof textVariants;
 
 /** Layouts hold up to this multiple of the system text size. */
 export const MAX_FONT_SCALE = 2;
+/** The header of a screen or sheet does not scroll, so it must leave room for the content. */
+export const MAX_HEADER_FONT_SCALE = 1.4;

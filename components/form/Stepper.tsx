@@ -1,11 +1,15 @@
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 
-import { fontFamilies } from '../../constants/typography';
+import { fontFamilies, MAX_FONT_SCALE } from '../../constants/typography';
 import { useTheme } from '../../hooks/useTheme';
 import { IconButton } from '../IconButton';
 import { useInputStyles } from './useInputStyles';
+
+const BUTTONS_WIDTH = 82;
+/** Holds four digits at the normal text size. */
+const INPUT_WIDTH = 44;
 
 interface StepperProps {
   label: string;
@@ -29,8 +33,10 @@ export function Stepper({
   const inputStyles = useInputStyles();
   const { scheme } = useTheme();
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const width = BUTTONS_WIDTH + INPUT_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
   return (
-    <View style={[inputStyles.box, styles.box, isInvalid && inputStyles.invalid]}>
+    <View style={[inputStyles.box, styles.box, { width }, isInvalid && inputStyles.invalid]}>
       <IconButton
         icon={removeLabel ? 'trash-outline' : 'remove'}
         color={removeLabel ? 'muted' : 'text'}
@@ -42,7 +48,7 @@ export function Stepper({
         inputMode="numeric"
         selectTextOnFocus
         keyboardAppearance={scheme}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         {...inputProps}
         style={[inputStyles.input, styles.input]}
       />
@@ -57,6 +63,6 @@ export function Stepper({
 }
 
 const styles = StyleSheet.create({
-  box: { width: 126, height: 44, gap: 0, paddingHorizontal: 0 },
+  box: { height: 44, gap: 0, paddingHorizontal: 0 },
   input: { marginHorizontal: -4, textAlign: 'center', fontFamily: fontFamilies.semibold },
 });

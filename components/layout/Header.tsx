@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing, TOUCH_TARGET } from '../../constants/theme';
+import { MAX_HEADER_FONT_SCALE } from '../../constants/typography';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { IconButton, type IconButtonProps } from '../IconButton';
 import { Text } from '../Text';
@@ -53,7 +54,7 @@ export function Header({
             variant="title"
             color="onHeader"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           >
             {title}
           </Text>
@@ -62,7 +63,7 @@ export function Header({
               variant="caption"
               color="onHeaderMuted"
               numberOfLines={2}
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
             >
               {subtitle}
             </Text>

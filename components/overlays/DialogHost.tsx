@@ -12,6 +12,7 @@ import { IconTile } from '../Tile';
 import { useDialogStore } from './dialogStore';
 import { Overlay } from './Overlay';
 
+/** A long message scrolls, so that the choices stay visible at large text sizes. */
 export function DialogHost(): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -30,8 +31,8 @@ export function DialogHost(): ReactElement | null {
   return (
     <Overlay onClose={() => settle(null)}>
       <View style={[styles.frame, { marginTop: insets.top, marginBottom: insets.bottom }]}>
-        <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
-          <Column align="center" gap={8}>
+        <View style={styles.dialog}>
+          <ScrollView contentContainerStyle={styles.content}>
             <IconTile icon={icon} tone={tone} size={60} />
             <Text role="heading" variant="title" align="center" style={styles.title}>
               {title}
@@ -41,8 +42,8 @@ export function DialogHost(): ReactElement | null {
                 {message}
               </Text>
             ) : null}
-          </Column>
-          <Column gap={8}>
+          </ScrollView>
+          <Column gap={8} style={styles.choices}>
             {choices.map(({ label, variant }, index) => (
               <Button key={label} label={label} variant={variant} onPress={() => settle(index)} />
             ))}
@@ -50,7 +51,7 @@ export function DialogHost(): ReactElement | null {
               <Button label={cancelLabel} variant="plain" onPress={() => settle(null)} />
             )}
           </Column>
-        </ScrollView>
+        </View>
       </View>
     </Overlay>
   );
@@ -65,13 +66,20 @@ const useStyles = createThemedStyles(({ colors }) => ({
     pointerEvents: 'box-none',
   },
   dialog: {
-    flexGrow: 0,
+    flexShrink: 1,
     width: '100%',
     maxWidth: 360,
     borderRadius: radii.sheet,
     backgroundColor: colors.card,
     boxShadow: shadows.raised,
   },
-  content: { gap: 20, padding: 20, paddingTop: 26, paddingBottom: 14 },
+  content: {
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 20,
+    paddingTop: 26,
+    paddingBottom: 8,
+  },
+  choices: { paddingHorizontal: 20, paddingTop: 12, paddingBottom: 14 },
   title: { marginTop: 6 },
 }));

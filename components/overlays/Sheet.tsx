@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { radii, spacing } from '../../constants/theme';
+import { MAX_HEADER_FONT_SCALE } from '../../constants/typography';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../layout/Stack';
@@ -77,11 +78,20 @@ export function Sheet({
                 <View style={styles.handle} />
                 <Row>
                   <Column grow style={styles.titles}>
-                    <Text role="heading" variant="title" numberOfLines={2}>
+                    <Text
+                      role="heading"
+                      variant="title"
+                      numberOfLines={2}
+                      maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                    >
                       {title}
                     </Text>
                     {subtitle ? (
-                      <Text variant="caption" color="muted">
+                      <Text
+                        variant="caption"
+                        color="muted"
+                        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                      >
                         {subtitle}
                       </Text>
                     ) : null}

@@ -5,6 +5,7 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, shadows, spacing } from '../../constants/theme';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { Icon } from '../Icon';
 import { LinkButton } from '../LinkButton';
@@ -15,10 +16,13 @@ const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 7000;
 /** Clears both the tab bar and a screen's footer. */
 const BOTTOM_OFFSET = 82;
+/** At large text sizes a footer's buttons wrap to a second row. */
+const LARGE_TEXT_BOTTOM_OFFSET = 150;
 
 export function ToastHost(): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const bottomOffset = useIsTextLarge() ? LARGE_TEXT_BOTTOM_OFFSET : BOTTOM_OFFSET;
   const toast = useToastStore((state) => state.toast);
 
   useEffect(() => {
@@ -34,7 +38,7 @@ export function ToastHost(): ReactElement | null {
   return (
     <KeyboardStickyView
       offset={{ opened: insets.bottom }}
-      style={[styles.anchor, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+      style={[styles.anchor, { bottom: insets.bottom + bottomOffset }]}
     >
       <Animated.View entering={FadeInDown.duration(180)} style={styles.toast}>
         <Icon

@@ -8,6 +8,7 @@ import { Column } from '../../components/layout/Stack';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { PagedList } from '../../components/PagedList';
+import { useIsTextLarge } from '../../hooks/useIsTextLarge';
 import { usePagedLedgerQuery } from '../../hooks/useLedgerQuery';
 import type { Box } from '../../lib/boxes/box';
 import { listBoxes } from '../../lib/boxes/boxQueries';
@@ -25,6 +26,7 @@ interface BoxChoicesProps {
 /** The list of the box picker: the boxes in the selected orders' currency, newest first. */
 export function BoxChoices({ selection, onCreate, onSelect }: BoxChoicesProps): ReactElement {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const { saleCurrency, boxedCount } = selection;
   const query = usePagedLedgerQuery<Box, number>(['boxChoices', saleCurrency], (database, cursor) =>
     listBoxes(database, { saleCurrency }, cursor),
@@ -56,8 +58,14 @@ export function BoxChoices({ selection, onCreate, onSelect }: BoxChoicesProps): 
           {...boxAppearance[box.status]}
           title={box.name}
           subtitle={describeContents(t, box)}
+          value={isTextLarge ? t(`boxes.status.${box.status}`) : undefined}
           trailing={
-            <Badge tone={boxAppearance[box.status].tone} label={t(`boxes.status.${box.status}`)} />
+            isTextLarge ? null : (
+              <Badge
+                tone={boxAppearance[box.status].tone}
+                label={t(`boxes.status.${box.status}`)}
+              />
+            )
           }
           onPress={() => onSelect(box)}
         />

@@ -77,6 +77,7 @@ function OrderPayments({ order }: { order: Order }): ReactElement {
       footer={
         <>
           <Button
+            grow="largeText"
             variant="secondary"
             label={t('payments.refund.name')}
             disabled={order.paidTotal === 0}

@@ -79,12 +79,14 @@ export function OrderDetail({ order }: { order: Order }): ReactElement {
   ) : (
     <>
       <Button
+        grow="largeText"
         variant="secondary"
         icon="copy-outline"
         label={t('common.copy')}
         onPress={() => navigation.navigate('OrderEditor', { copyFromId: orderId })}
       />
       <Button
+        grow="largeText"
         variant="secondary"
         label={t('orders.detail.track')}
         onPress={parcels.length > 0 ? refreshParcels : scanTrackingNumber}

@@ -103,7 +103,7 @@ export function ChartCard({ overview, onOpenPeriod }: ChartCardProps): ReactElem
             <Text variant="detail" weight="semibold">
               {formatPeriod(selectedBar.period)}
             </Text>
-            <Text variant="label" weight="bold" color="primary">
+            <Text variant="label" weight="bold" color="primary" style={styles.amount}>
               {formatMoney(selectedBar.sale, scope.currency)}
             </Text>
           </Row>
@@ -113,7 +113,7 @@ export function ChartCard({ overview, onOpenPeriod }: ChartCardProps): ReactElem
               {t('statistics.metrics.cost')} {formatMoney(selectedBar.cost, scope.currency)}
             </Text>
             <ProfitText
-              style={styles.profit}
+              style={styles.amount}
               profit={selectedBar.profit}
               currency={scope.currency}
             />
@@ -126,7 +126,7 @@ export function ChartCard({ overview, onOpenPeriod }: ChartCardProps): ReactElem
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  profit: { marginLeft: 'auto' },
+  amount: { marginLeft: 'auto' },
   swatch: { width: 10, height: 10, borderRadius: 5 },
   readout: {
     flexDirection: 'row',

@@ -7,6 +7,7 @@ import { ProductPhoto } from '../../../components/ProductPhoto';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
 import { Avatar } from '../../../components/Tile';
+import { useIsTextLarge } from '../../../hooks/useIsTextLarge';
 import { formatMoney } from '../../../lib/money/format';
 import type { RankingEntry, RankingRequest } from '../../../lib/statistics/ranking';
 
@@ -28,6 +29,7 @@ export function RankingRow({
   rank,
 }: RankingRowProps): ReactElement {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const isLoss = entry[metric] < 0;
   const values = {
     sale: formatMoney(entry.sale, currency),
@@ -65,8 +67,8 @@ export function RankingRow({
           <Text
             variant="detail"
             weight="semibold"
-            numberOfLines={rank === undefined ? 1 : 2}
-            style={styles.name}
+            numberOfLines={rank === undefined && !isTextLarge ? 1 : 2}
+            style={[styles.name, isTextLarge && styles.fullName]}
           >
             {entry.name}
           </Text>
@@ -98,5 +100,6 @@ const styles = StyleSheet.create({
   rank: { minWidth: 18, marginRight: -2 },
   heading: { columnGap: 8 },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
+  fullName: { flexBasis: '100%' },
   value: { flexShrink: 1, marginLeft: 'auto' },
 });
