@@ -12,6 +12,14 @@ export interface ModelOrder {
   boxId: string | null;
   deleted: boolean;
   payments: number[];
+  /** Incoming and outgoing, oldest first. Both orders of a transfer hold the same object. */
+  transfers: ModelTransfer[];
+}
+
+export interface ModelTransfer {
+  source: ModelOrder;
+  destination: ModelOrder;
+  amount: number;
 }
 
 export async function createLedger() {
@@ -28,7 +36,7 @@ export async function createLedger() {
 
 export type Ledger = Awaited<ReturnType<typeof createLedger>>;
 
-export function sumValues(values: number[]) {
+function sumValues(values: number[]) {
   return values.reduce((sum, value) => sum + value, 0);
 }
 
@@ -36,14 +44,33 @@ function getLineSale({ input }: ModelOrder) {
   return sumValues(input.lines.map((line) => line.unitSale * line.quantity));
 }
 
+function listPaymentAmounts(order: ModelOrder) {
+  return [
+    ...order.payments,
+    ...order.transfers.map(({ source, amount }) => (source === order ? -amount : amount)),
+  ];
+}
+
+export function getPaidTotal(order: ModelOrder) {
+  return sumValues(listPaymentAmounts(order));
+}
+
 export function getBalance(order: ModelOrder) {
-  return (
-    getLineSale(order) + order.input.shippingFee - order.input.discount - sumValues(order.payments)
-  );
+  return getLineSale(order) + order.input.shippingFee - order.input.discount - getPaidTotal(order);
 }
 
 export function isPaid(order: ModelOrder) {
-  return order.payments.length > 0 && getBalance(order) <= 0;
+  return listPaymentAmounts(order).length > 0 && getBalance(order) <= 0;
+}
+
+export function addModelTransfer(transfer: ModelTransfer) {
+  for (const order of [transfer.source, transfer.destination]) order.transfers.push(transfer);
+}
+
+export function removeModelTransfer(transfer: ModelTransfer) {
+  for (const order of [transfer.source, transfer.destination]) {
+    order.transfers = order.transfers.filter((other) => other !== transfer);
+  }
 }
 
 export function listLiveOrders({ orders }: Ledger) {
@@ -96,6 +123,7 @@ export async function expectLedgerToMatchModel(ledger: Ledger) {
       return {
         sale: getLineSale(order) + shippingFee - discount,
         cost: sumValues(costs) + otherFees + (shares.get(order) ?? 0),
+        paidTotal: getPaidTotal(order),
         amountDue: Math.max(getBalance(order), 0),
         paid: isPaid(order),
         box: order.boxId === null ? null : { id: order.boxId },

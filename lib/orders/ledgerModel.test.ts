@@ -2,20 +2,24 @@ import fc from 'fast-check';
 
 import { buildLine } from '../../dev/testing/ledger';
 import {
+  addModelTransfer,
   createLedger,
   expectLedgerToMatchModel,
   getBalance,
+  getPaidTotal,
   isPaid,
   listLiveOrders,
-  sumValues,
+  removeModelTransfer,
   type Ledger,
   type ModelOrder,
 } from '../../dev/testing/ledgerModel';
 import { revertBoxMove, setOrdersBox } from '../boxes/boxMembers';
 import { saveBox } from '../boxes/boxWrites';
+import { applyContactCredit } from '../payments/contactCredit';
 import { applyContactPayment } from '../payments/contactPayment';
-import { addPayment, addRefund, revertPaymentChange } from '../payments/payments';
+import { addPayment, addRefund, removePayment, revertPaymentChange } from '../payments/payments';
 import { setDefaultRate } from '../rates/rates';
+import { getOrder } from './getOrder';
 import { ORDER_DEFAULTS } from './order';
 import { deleteOrders, restoreOrders, revertOrderDeletion } from './orderDeletion';
 import { revertOrderFlag, setOrderFlag } from './orderFlags';
@@ -68,7 +72,7 @@ const saveSteps = fc
       update: () =>
         order
           ? (order.input = input)
-          : ledger.orders.push({ input, boxId: null, deleted: false, payments: [] }),
+          : ledger.orders.push({ input, boxId: null, deleted: false, payments: [], transfers: [] }),
     };
   });
 
@@ -84,10 +88,16 @@ function buildOrderSteps<Value>(
 
 const deleteSteps = buildOrderSteps(fc.constant(null), async ({ database }, order) => {
   const undo = await deleteOrders(database, [order.input.id]);
-  return {
-    undo: () => revertOrderDeletion(database, undo),
-    update: () => Object.assign(order, { deleted: true, boxId: null }),
-  };
+  function update() {
+    Object.assign(order, { deleted: true, boxId: null });
+    for (const transfer of order.transfers) {
+      // An outgoing transfer is kept too, because its source is now deleted.
+      if (!transfer.source.deleted && transfer.amount <= getPaidTotal(order)) {
+        removeModelTransfer(transfer);
+      }
+    }
+  }
+  return { undo: () => revertOrderDeletion(database, undo), update };
 });
 
 const restoreSteps = indexes.map((index): Step => async ({ database, orders }) => {
@@ -123,17 +133,23 @@ const defaultRateSteps = rates.map((exchangeRate): Step => async ({ database }) 
   return null;
 });
 
-const paymentSteps = buildOrderSteps(positiveAmounts, async ({ database }, order, amount) => {
+async function payOrder({ database }: Ledger, order: ModelOrder, amount: number) {
   const change = await addPayment(database, { orderId: order.input.id, amount });
   return {
     undo: () => revertPaymentChange(database, change),
     update: () => order.payments.push(amount),
   };
-});
+}
+
+const paymentSteps = buildOrderSteps(positiveAmounts, payOrder);
+
+const overpaymentSteps = buildOrderSteps(positiveAmounts, (ledger, order, credit) =>
+  payOrder(ledger, order, Math.max(getBalance(order), 0) + credit),
+);
 
 const refundSteps = buildOrderSteps(positiveAmounts, async ({ database }, order, amount) => {
   const refund = addRefund(database, { orderId: order.input.id, amount });
-  if (amount > sumValues(order.payments)) {
+  if (amount > getPaidTotal(order)) {
     await expect(refund).rejects.toMatchObject({ code: 'refundExceedsPayments' });
     return null;
   }
@@ -180,23 +196,40 @@ const contactPaymentSteps = buildOrderSteps(
   },
 );
 
-test('after any sequence of writes and undos, every stored total equals a fresh calculation', async () => {
-  const steps = fc.oneof(
-    { arbitrary: saveSteps, weight: 4 },
-    { arbitrary: moveSteps, weight: 4 },
-    ...[
-      deleteSteps,
-      restoreSteps,
-      feeSteps,
-      defaultRateSteps,
-      paymentSteps,
-      refundSteps,
-      paidSteps,
-      contactPaymentSteps,
-    ].map((arbitrary) => ({ arbitrary, weight: 1 })),
-  );
+const creditSteps = buildOrderSteps(fc.constant(null), async (ledger, { input: { contactId } }) => {
+  const change = await applyContactCredit(ledger.database, { contactId, saleCurrency: 'CNY' });
+  const orders = listLiveOrders(ledger).filter((order) => order.input.contactId === contactId);
+  function update() {
+    for (const source of orders) {
+      for (const destination of orders) {
+        const amount = Math.min(-getBalance(source), getBalance(destination));
+        if (amount > 0) addModelTransfer({ source, destination, amount });
+      }
+    }
+  }
+  return { undo: () => revertPaymentChange(ledger.database, change), update };
+});
+
+const transferRemovalSteps = buildOrderSteps(indexes, async ({ database }, order, index) => {
+  const transfer = pickItem(order.transfers, index);
+  if (!transfer) return null;
+  const { payments } = (await getOrder(database, order.input.id))!;
+  const transferRows = payments.filter(({ kind }) => kind === 'transfer');
+  const removal = removePayment(database, pickItem(transferRows, index)!);
+  if (transfer.amount > getPaidTotal(transfer.destination)) {
+    await expect(removal).rejects.toMatchObject({ code: 'refundExceedsPayments' });
+    return null;
+  }
+  const change = await removal;
+  return {
+    undo: () => revertPaymentChange(database, change),
+    update: () => removeModelTransfer(transfer),
+  };
+});
+
+function assertModelProperty(steps: fc.Arbitrary<Step>) {
   const isUndone = fc.nat(3).map((value) => value === 0);
-  await fc.assert(
+  return fc.assert(
     fc.asyncProperty(
       fc.array(fc.tuple(steps, isUndone), { minLength: 20, maxLength: 40 }),
       async (sequence) => {
@@ -212,4 +245,34 @@ test('after any sequence of writes and undos, every stored total equals a fresh 
     ),
     { seed: 1, numRuns: 20 },
   );
-});
+}
+
+test('after any sequence of writes and undos, every stored total equals a fresh calculation', () =>
+  assertModelProperty(
+    fc.oneof(
+      { arbitrary: saveSteps, weight: 4 },
+      { arbitrary: moveSteps, weight: 4 },
+      deleteSteps,
+      restoreSteps,
+      feeSteps,
+      defaultRateSteps,
+      paymentSteps,
+      refundSteps,
+      paidSteps,
+      contactPaymentSteps,
+      creditSteps,
+    ),
+  ));
+
+test('the totals also hold when credit is often moved, removed, refunded and returned', () =>
+  assertModelProperty(
+    fc.oneof(
+      { arbitrary: saveSteps, weight: 3 },
+      { arbitrary: overpaymentSteps, weight: 2 },
+      { arbitrary: creditSteps, weight: 3 },
+      transferRemovalSteps,
+      refundSteps,
+      deleteSteps,
+      restoreSteps,
+    ),
+  ));
