@@ -73,6 +73,17 @@ export function removeModelTransfer(transfer: ModelTransfer) {
   }
 }
 
+/** Removes each of `transfers` whose amount its destination still holds. */
+export function reverseModelTransfers(transfers: ModelTransfer[]) {
+  const reversible: ModelTransfer[] = [];
+  for (const transfer of transfers) {
+    const earlier = reversible.filter(({ destination }) => destination === transfer.destination);
+    const reversedTotal = sumValues([...earlier, transfer].map(({ amount }) => amount));
+    if (reversedTotal <= getPaidTotal(transfer.destination)) reversible.push(transfer);
+  }
+  reversible.forEach(removeModelTransfer);
+}
+
 export function listLiveOrders({ orders }: Ledger) {
   // The sort is stable, so orders of one date stay in the order of their numbers.
   return orders

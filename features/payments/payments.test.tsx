@@ -134,6 +134,18 @@ test('deleting an order that holds only moved credit says that the credit went b
   expect(await screen.findByText('Order deleted · Credit moved back')).toBeOnTheScreen();
 });
 
+test("changing an order's customer says that its credit went back", async () => {
+  const { services, database } = await createTestDevice();
+  const { destinationId } = await addCreditTransfer(database);
+  await addContact(database, { name: 'Chen Wei' });
+  await renderApp(services);
+  await navigate('OrderEditor', { orderId: destinationId });
+  await press(/Lin Yue/);
+  await press(/Chen Wei/);
+  await press('Save order');
+  expect(await screen.findByText('Credit moved back')).toBeOnTheScreen();
+});
+
 test('a contact who owes in two currencies can pay in either', async () => {
   const { services, database } = await createTestDevice();
   const { contactId } = await addOrder(database);

@@ -10,6 +10,7 @@ import {
   isPaid,
   listLiveOrders,
   removeModelTransfer,
+  reverseModelTransfers,
   type Ledger,
   type ModelOrder,
 } from '../../dev/testing/ledgerModel';
@@ -68,12 +69,15 @@ const saveSteps = fc
       ),
     };
     await saveOrder(ledger.database, input);
-    return {
-      update: () =>
-        order
-          ? (order.input = input)
-          : ledger.orders.push({ input, boxId: null, deleted: false, payments: [], transfers: [] }),
-    };
+    function update() {
+      if (!order) {
+        ledger.orders.push({ input, boxId: null, deleted: false, payments: [], transfers: [] });
+        return;
+      }
+      if (order.input.contactId !== input.contactId) reverseModelTransfers(order.transfers);
+      order.input = input;
+    }
+    return { update };
   });
 
 function buildOrderSteps<Value>(
@@ -81,7 +85,10 @@ function buildOrderSteps<Value>(
   run: (ledger: Ledger, order: ModelOrder, value: Value) => ReturnType<Step>,
 ) {
   return fc.tuple(indexes, values).map(([index, value]): Step => async (ledger) => {
-    const order = pickItem(listLiveOrders(ledger), index);
+    const orders = listLiveOrders(ledger);
+    // Few orders have a transfer, so half of the steps prefer them.
+    const preferred = orders.filter(({ transfers }) => index >= 50 && transfers.length > 0);
+    const order = pickItem(preferred, index) ?? pickItem(orders, index);
     return order ? run(ledger, order, value) : null;
   });
 }
@@ -90,12 +97,8 @@ const deleteSteps = buildOrderSteps(fc.constant(null), async ({ database }, orde
   const undo = await deleteOrders(database, [order.input.id]);
   function update() {
     Object.assign(order, { deleted: true, boxId: null });
-    for (const transfer of order.transfers) {
-      // An outgoing transfer is kept too, because its source is now deleted.
-      if (!transfer.source.deleted && transfer.amount <= getPaidTotal(order)) {
-        removeModelTransfer(transfer);
-      }
-    }
+    // Outgoing transfers are kept too, because their source is now deleted.
+    reverseModelTransfers(order.transfers.filter(({ source }) => !source.deleted));
   }
   return { undo: () => revertOrderDeletion(database, undo), update };
 });
@@ -147,7 +150,7 @@ const overpaymentSteps = buildOrderSteps(positiveAmounts, (ledger, order, credit
   payOrder(ledger, order, Math.max(getBalance(order), 0) + credit),
 );
 
-const refundSteps = buildOrderSteps(positiveAmounts, async ({ database }, order, amount) => {
+async function refundOrder({ database }: Ledger, order: ModelOrder, amount: number) {
   const refund = addRefund(database, { orderId: order.input.id, amount });
   if (amount > getPaidTotal(order)) {
     await expect(refund).rejects.toMatchObject({ code: 'refundExceedsPayments' });
@@ -162,7 +165,13 @@ const refundSteps = buildOrderSteps(positiveAmounts, async ({ database }, order,
       order.payments.push(-amount);
     },
   };
-});
+}
+
+const refundSteps = buildOrderSteps(positiveAmounts, refundOrder);
+
+const fullRefundSteps = buildOrderSteps(fc.constant(null), (ledger, order) =>
+  refundOrder(ledger, order, Math.max(getPaidTotal(order), 1)),
+);
 
 const paidSteps = buildOrderSteps(fc.constant(null), async ({ database }, order) => {
   const undo = await setOrderFlag(database, [order.input.id], 'paid', true);
@@ -227,11 +236,11 @@ const transferRemovalSteps = buildOrderSteps(indexes, async ({ database }, order
   };
 });
 
-function assertModelProperty(steps: fc.Arbitrary<Step>) {
+function assertModelProperty(steps: fc.Arbitrary<Step>, minStepCount: number) {
   const isUndone = fc.nat(3).map((value) => value === 0);
   return fc.assert(
     fc.asyncProperty(
-      fc.array(fc.tuple(steps, isUndone), { minLength: 20, maxLength: 40 }),
+      fc.array(fc.tuple(steps, isUndone), { minLength: minStepCount, maxLength: 2 * minStepCount }),
       async (sequence) => {
         const ledger = await createLedger();
         for (const [runStep, shouldUndo] of sequence) {
@@ -262,17 +271,19 @@ test('after any sequence of writes and undos, every stored total equals a fresh 
       contactPaymentSteps,
       creditSteps,
     ),
+    20,
   ));
 
 test('the totals also hold when credit is often moved, removed, refunded and returned', () =>
   assertModelProperty(
     fc.oneof(
-      { arbitrary: saveSteps, weight: 3 },
-      { arbitrary: overpaymentSteps, weight: 2 },
-      { arbitrary: creditSteps, weight: 3 },
+      { arbitrary: saveSteps, weight: 6 },
+      { arbitrary: overpaymentSteps, weight: 3 },
+      { arbitrary: creditSteps, weight: 4 },
+      { arbitrary: deleteSteps, weight: 2 },
       transferRemovalSteps,
-      refundSteps,
-      deleteSteps,
+      fullRefundSteps,
       restoreSteps,
     ),
+    40,
   ));

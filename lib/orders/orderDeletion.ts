@@ -5,7 +5,7 @@ import { JSON_LIST } from '../database/statements';
 import type { PaymentChange } from '../payments/payment';
 import { applyPaymentChange } from '../payments/paymentRows';
 import { invertPaymentChange } from '../payments/payments';
-import { findReversibleTransfers, includeCounterparts } from '../payments/transfers';
+import { findTransfersToReturn, includeCounterparts } from '../payments/transfers';
 
 export interface OrderDeletionUndo {
   orderIds: string[];
@@ -20,7 +20,7 @@ export function sumDeletedPayments(
   orderIds: readonly string[],
 ): Promise<{ saleCurrency: string; amount: number }[]> {
   return database.read(async (executor) => {
-    const transfers = await findReversibleTransfers(executor, orderIds);
+    const transfers = await findTransfersToReturn(executor, orderIds);
     return executor.getAllAsync(
       `SELECT sale_currency AS saleCurrency, sum(amount) AS amount
        FROM orders JOIN payments ON order_id = orders.id
@@ -46,7 +46,7 @@ export function deleteOrders(
     );
     const deletedIds = rows.map((row) => row.id);
     const boxMove = await moveOrders(executor, deletedIds, null);
-    const transfers = await findReversibleTransfers(executor, deletedIds);
+    const transfers = await findTransfersToReturn(executor, deletedIds);
     const payments = { added: [], removed: await includeCounterparts(executor, transfers) };
     await applyPaymentChange(executor, payments);
     const now = Date.now();

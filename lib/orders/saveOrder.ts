@@ -5,6 +5,7 @@ import type { Database } from '../database/database';
 import { LedgerError } from '../database/ledgerError';
 import { getFirstRow, insertRows, updateRows } from '../database/statements';
 import { switchOrdersPaid } from '../payments/paidSwitch';
+import { reverseOrderTransfers } from '../payments/transfers';
 import { readRequiredOrder, readOrder } from './getOrder';
 import { insertOrders } from './insertOrders';
 import type { Order, OrderInput } from './order';
@@ -16,7 +17,10 @@ import { buildOrderRows } from './orderRows';
  */
 export type PaidSwitch = 'on' | 'off' | 'unchanged';
 
-/** Creates the order with `input.id`, or updates it and keeps its number, payments and box. */
+/**
+ * Creates the order with `input.id`, or updates it and keeps its number, payments and box. A change
+ * of contact reverses its credit transfers.
+ */
 export function saveOrder(
   database: Database,
   input: OrderInput,
@@ -85,4 +89,5 @@ async function updateOrder(
   await updateRows(executor, 'orders', [orderRow]);
   await insertRows(executor, 'order_lines', lineRows);
   await refreshBoxes(executor, [savedOrder.box?.id ?? null]);
+  if (savedOrder.contactId !== input.contactId) await reverseOrderTransfers(executor, input.id);
 }

@@ -1,8 +1,9 @@
 import { addCreditTransfer } from '../../dev/testing/credit';
-import { createTestDatabase } from '../../dev/testing/ledger';
+import { addContact, createTestDatabase } from '../../dev/testing/ledger';
 import { getContact } from '../contacts/contactQueries';
 import { getOrder } from '../orders/getOrder';
 import { deleteOrders, revertOrderDeletion, sumDeletedPayments } from '../orders/orderDeletion';
+import { saveOrder } from '../orders/saveOrder';
 import { addPayment, addRefund, removePayment, revertPaymentChange } from './payments';
 
 let database;
@@ -23,6 +24,11 @@ async function readPaidTotals() {
 
 async function findPayment(orderId, kind) {
   return (await getOrder(database, orderId)).payments.find((payment) => payment.kind === kind);
+}
+
+async function changeCustomer(orderId) {
+  const { id: contactId } = await addContact(database, { name: 'Chen Wei' });
+  await saveOrder(database, { ...(await getOrder(database, orderId)), contactId });
 }
 
 test('each row of a transfer names the other order', async () => {
@@ -92,9 +98,36 @@ test('deleting both orders keeps the transfer', async () => {
   expect(await readPaidTotals()).toEqual([10_000, 2000]);
 });
 
+test('credit is not returned to a source order that was deleted earlier', async () => {
+  await deleteOrders(database, [sourceId]);
+  await deleteOrders(database, [destinationId]);
+  expect(await readPaidTotals()).toEqual([10_000, 2000]);
+});
+
 test('the amount that a deletion removes excludes returned credit', async () => {
   await addPayment(database, { orderId: destinationId, amount: 3000 });
   expect(await sumDeletedPayments(database, [destinationId])).toEqual([
     { saleCurrency: 'CNY', amount: 3000 },
   ]);
+});
+
+test('giving the destination order to another customer returns the credit', async () => {
+  await changeCustomer(destinationId);
+  expect(await readPaidTotals()).toEqual([12_000, 0]);
+});
+
+test('giving the source order to another customer takes its credit along', async () => {
+  await changeCustomer(sourceId);
+  expect(await readPaidTotals()).toEqual([12_000, 0]);
+});
+
+test('a change of customer keeps a transfer that has been refunded', async () => {
+  await addRefund(database, { orderId: destinationId, amount: 2000 });
+  await changeCustomer(destinationId);
+  expect(await readPaidTotals()).toEqual([10_000, 0]);
+});
+
+test('an edit for the same customer keeps the transfer', async () => {
+  await saveOrder(database, { ...(await getOrder(database, destinationId)), note: 'Gift wrap' });
+  expect(await readPaidTotals()).toEqual([10_000, 2000]);
 });

@@ -1,8 +1,13 @@
 import type { SqlExecutor } from '../database/connection';
 import { createId } from '../database/id';
-import { JSON_LIST } from '../database/statements';
+import { JSON_LIST, type SqlFragment } from '../database/statements';
 import type { Payment } from './payment';
-import { buildPayment, COUNTERPART_ORDER_NUMBER, PAYMENT_COLUMNS } from './paymentRows';
+import {
+  applyPaymentChange,
+  buildPayment,
+  COUNTERPART_ORDER_NUMBER,
+  PAYMENT_COLUMNS,
+} from './paymentRows';
 
 export interface OrderReference {
   orderId: string;
@@ -52,21 +57,18 @@ export async function includeCounterparts(
 }
 
 /**
- * Returns the incoming transfers that a deletion of `orderIds` reverses: those whose source order
- * remains, and whose amount the deleted order has neither refunded nor transferred onward.
+ * Returns the incoming rows that meet `condition`, oldest first, except those whose amount the
+ * destination order has refunded or transferred onward.
  */
-export async function findReversibleTransfers(
+async function selectReversibleTransfers(
   executor: SqlExecutor,
-  orderIds: readonly string[],
+  condition: SqlFragment,
 ): Promise<Payment[]> {
   const transfers = await executor.getAllAsync<Payment & { paidTotal: number }>(
     `SELECT ${PAYMENT_COLUMNS}, (SELECT paid_total FROM orders WHERE id = order_id) AS paidTotal
-     FROM payments
-     WHERE order_id IN ${JSON_LIST} AND kind = 'transfer' AND amount > 0
-       AND EXISTS (SELECT 1 FROM orders WHERE number = ${COUNTERPART_ORDER_NUMBER}
-         AND deleted_at IS NULL AND id NOT IN ${JSON_LIST})
+     FROM payments WHERE kind = 'transfer' AND amount > 0 AND ${condition.sql}
      ORDER BY created_at, id`,
-    [JSON.stringify(orderIds), JSON.stringify(orderIds)],
+    condition.parameters,
   );
   const remainingByOrderId = new Map<string, number>();
   const reversibleTransfers: Payment[] = [];
@@ -78,4 +80,26 @@ export async function findReversibleTransfers(
     reversibleTransfers.push(transfer);
   }
   return reversibleTransfers;
+}
+
+/** Returns the transfers that a deletion of `orderIds` reverses: those from an order that remains. */
+export function findTransfersToReturn(
+  executor: SqlExecutor,
+  orderIds: readonly string[],
+): Promise<Payment[]> {
+  return selectReversibleTransfers(executor, {
+    sql: `order_id IN ${JSON_LIST} AND EXISTS (SELECT 1 FROM orders
+      WHERE number = ${COUNTERPART_ORDER_NUMBER} AND deleted_at IS NULL AND id NOT IN ${JSON_LIST})`,
+    parameters: [JSON.stringify(orderIds), JSON.stringify(orderIds)],
+  });
+}
+
+/** Reverses the transfers to and from an order, so that no credit passes to another contact. */
+export async function reverseOrderTransfers(executor: SqlExecutor, orderId: string): Promise<void> {
+  const transfers = await selectReversibleTransfers(executor, {
+    sql: 'id IN (SELECT iif(amount > 0, id, counterpart_id) FROM payments WHERE order_id = ?)',
+    parameters: [orderId],
+  });
+  const removed = await includeCounterparts(executor, transfers);
+  await applyPaymentChange(executor, { added: [], removed });
 }

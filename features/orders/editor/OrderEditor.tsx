@@ -34,6 +34,10 @@ interface OrderEditorProps extends OrderEditorData {
   onSaved: (order: Order, draft: OrderDraft) => void;
 }
 
+function countTransfers(order: Order | null): number {
+  return order?.payments.filter(({ kind }) => kind === 'transfer').length ?? 0;
+}
+
 export function OrderEditor({
   draft,
   savedOrder,
@@ -83,6 +87,9 @@ export function OrderEditor({
     haptics.success();
     // The Undo of a removed line must not outlive the form.
     hideToast();
+    if (countTransfers(result.value) < countTransfers(savedOrder)) {
+      showToast({ message: t('payments.transfer.returned') });
+    }
     discardDraft();
     allowLeaving();
     onSaved(result.value, validDraft);
