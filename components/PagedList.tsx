@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../constants/theme';
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
+import { ListCell } from './ListCell';
 import { QueryFallback, type QueryStatus } from './states/QueryFallback';
 
 export interface PagedRows<Row> extends QueryStatus {
@@ -66,11 +67,13 @@ export function PagedList<Row>({
       ListEmptyComponent={rows ? empty : <QueryFallback query={query} />}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={Separator}
       contentContainerStyle={contentStyle}
       drawDistance={hasScrolled ? SCROLLED_DRAW_DISTANCE : INITIAL_DRAW_DISTANCE}
       onScroll={() => setHasScrolled(true)}
-      onEndReached={query.loadMore}
+      // A list without rows is at its end too. Loading more would replace its error with stale rows.
+      onEndReached={rows && query.loadMore}
       onEndReachedThreshold={1.5}
       // Anchoring to the first visible row would hide a row that is saved above it.
       maintainVisibleContentPosition={{ disabled: true }}
