@@ -32,6 +32,8 @@ export interface PagedListProps<Row> extends Pick<
 // the margin is narrow until the list first scrolls.
 const INITIAL_DRAW_DISTANCE = 40;
 const SCROLLED_DRAW_DISTANCE = 250;
+/** Rows kept for recycling are mounted too, and FlashList sets no limit on them. */
+const MAX_SPARE_ROW_COUNT = 2;
 
 function Separator(): ReactElement {
   return <View style={styles.separator} />;
@@ -71,6 +73,7 @@ export function PagedList<Row>({
       ItemSeparatorComponent={Separator}
       contentContainerStyle={contentStyle}
       drawDistance={hasScrolled ? SCROLLED_DRAW_DISTANCE : INITIAL_DRAW_DISTANCE}
+      maxItemsInRecyclePool={MAX_SPARE_ROW_COUNT}
       onScroll={() => setHasScrolled(true)}
       // A list without rows is at its end too. Loading more would replace its error with stale rows.
       onEndReached={rows && query.loadMore}
