@@ -29,7 +29,7 @@ import { saveOrder } from './saveOrder';
 /** Returns an undo, and a model update that runs only if the step is not undone. */
 type Step = (
   ledger: Ledger,
-) => Promise<{ undo?: () => Promise<void>; update: () => unknown } | null>;
+) => Promise<{ undo?: () => Promise<void>; updateModel: () => unknown } | null>;
 
 function pickItem<Item>(items: Item[], index: number) {
   return items[index % items.length];
@@ -69,7 +69,7 @@ const saveSteps = fc
       ),
     };
     await saveOrder(ledger.database, input);
-    function update() {
+    function updateModel() {
       if (!order) {
         ledger.orders.push({ input, boxId: null, deleted: false, payments: [], transfers: [] });
         return;
@@ -77,7 +77,7 @@ const saveSteps = fc
       if (order.input.contactId !== input.contactId) reverseModelTransfers(order.transfers);
       order.input = input;
     }
-    return { update };
+    return { updateModel };
   });
 
 function buildOrderSteps<Value>(
@@ -95,12 +95,12 @@ function buildOrderSteps<Value>(
 
 const deleteSteps = buildOrderSteps(fc.constant(null), async ({ database }, order) => {
   const undo = await deleteOrders(database, [order.input.id]);
-  function update() {
+  function updateModel() {
     Object.assign(order, { deleted: true, boxId: null });
     // Outgoing transfers are kept too, because their source is now deleted.
     reverseModelTransfers(order.transfers.filter(({ source }) => !source.deleted));
   }
-  return { undo: () => revertOrderDeletion(database, undo), update };
+  return { undo: () => revertOrderDeletion(database, undo), updateModel };
 });
 
 const restoreSteps = indexes.map((index): Step => async ({ database, orders }) => {
@@ -110,7 +110,7 @@ const restoreSteps = indexes.map((index): Step => async ({ database, orders }) =
   );
   if (!order) return null;
   await restoreOrders(database, [order.input.id]);
-  return { update: () => (order.deleted = false) };
+  return { updateModel: () => (order.deleted = false) };
 });
 
 const moveSteps = buildOrderSteps(
@@ -118,7 +118,7 @@ const moveSteps = buildOrderSteps(
   async ({ database, boxes }, order, boxIndex) => {
     const boxId = boxIndex === null ? null : pickItem(boxes, boxIndex)!.id;
     const undo = await setOrdersBox(database, [order.input.id], boxId);
-    return { undo: () => revertBoxMove(database, undo), update: () => (order.boxId = boxId) };
+    return { undo: () => revertBoxMove(database, undo), updateModel: () => (order.boxId = boxId) };
   },
 );
 
@@ -128,7 +128,7 @@ const feeSteps = fc
     const box = pickItem(boxes, index)!;
     const fee = { shippingFee, feeCurrency: 'JPY', feeExchangeRate };
     await saveBox(database, { ...box, ...fee });
-    return { update: () => Object.assign(box, fee) };
+    return { updateModel: () => Object.assign(box, fee) };
   });
 
 const defaultRateSteps = rates.map((exchangeRate): Step => async ({ database }) => {
@@ -140,7 +140,7 @@ async function payOrder({ database }: Ledger, order: ModelOrder, amount: number)
   const change = await addPayment(database, { orderId: order.input.id, amount });
   return {
     undo: () => revertPaymentChange(database, change),
-    update: () => order.payments.push(amount),
+    updateModel: () => order.payments.push(amount),
   };
 }
 
@@ -160,7 +160,7 @@ async function refundOrder({ database }: Ledger, order: ModelOrder, amount: numb
   const credit = Math.max(-getBalance(order), 0);
   return {
     undo: () => revertPaymentChange(database, change),
-    update: () => {
+    updateModel: () => {
       order.input.discount += Math.max(amount - credit, 0);
       order.payments.push(-amount);
     },
@@ -177,7 +177,7 @@ const paidSteps = buildOrderSteps(fc.constant(null), async ({ database }, order)
   const undo = await setOrderFlag(database, [order.input.id], 'paid', true);
   return {
     undo: () => revertOrderFlag(database, undo),
-    update: () => isPaid(order) || order.payments.push(getBalance(order)),
+    updateModel: () => isPaid(order) || order.payments.push(getBalance(order)),
   };
 });
 
@@ -192,7 +192,7 @@ const contactPaymentSteps = buildOrderSteps(
     const orders = listLiveOrders(ledger).filter((order) => order.input.contactId === contactId);
     const dueOrders = orders.filter((order) => getBalance(order) > 0);
     const lastOrder = dueOrders.pop() ?? orders[orders.length - 1]!;
-    function update() {
+    function updateModel() {
       let remainingAmount = amount;
       for (const order of [...dueOrders, lastOrder]) {
         const part =
@@ -201,14 +201,14 @@ const contactPaymentSteps = buildOrderSteps(
         remainingAmount -= part;
       }
     }
-    return { undo: () => revertPaymentChange(ledger.database, change), update };
+    return { undo: () => revertPaymentChange(ledger.database, change), updateModel };
   },
 );
 
 const creditSteps = buildOrderSteps(fc.constant(null), async (ledger, { input: { contactId } }) => {
   const change = await applyContactCredit(ledger.database, { contactId, saleCurrency: 'CNY' });
   const orders = listLiveOrders(ledger).filter((order) => order.input.contactId === contactId);
-  function update() {
+  function updateModel() {
     for (const source of orders) {
       for (const destination of orders) {
         const amount = Math.min(-getBalance(source), getBalance(destination));
@@ -216,7 +216,7 @@ const creditSteps = buildOrderSteps(fc.constant(null), async (ledger, { input: {
       }
     }
   }
-  return { undo: () => revertPaymentChange(ledger.database, change), update };
+  return { undo: () => revertPaymentChange(ledger.database, change), updateModel };
 });
 
 const transferRemovalSteps = buildOrderSteps(indexes, async ({ database }, order, index) => {
@@ -232,7 +232,7 @@ const transferRemovalSteps = buildOrderSteps(indexes, async ({ database }, order
   const change = await removal;
   return {
     undo: () => revertPaymentChange(database, change),
-    update: () => removeModelTransfer(transfer),
+    updateModel: () => removeModelTransfer(transfer),
   };
 });
 
@@ -246,7 +246,7 @@ function assertModelProperty(steps: fc.Arbitrary<Step>, minStepCount: number) {
         for (const [runStep, shouldUndo] of sequence) {
           const result = await runStep(ledger);
           if (shouldUndo && result?.undo) await result.undo();
-          else result?.update();
+          else result?.updateModel();
           await expectLedgerToMatchModel(ledger);
         }
         await ledger.database.close();
