@@ -1,5 +1,5 @@
 import { parseAmount, parseOptionalAmount } from '../../lib/money/amount';
-import { formatAmountInput } from '../../lib/money/format';
+import { formatOptionalAmount } from '../../lib/money/format';
 import type { ParseResult } from '../../lib/money/parseResult';
 import { parsePercent } from '../../lib/money/percent';
 import { parseRate } from '../../lib/money/rate';
@@ -42,7 +42,7 @@ export function getDefaultRateEntry(
 }
 
 export function formatPurchasePrice({ purchasePrice, purchaseCurrency }: Product): string {
-  return purchasePrice === null ? '' : formatAmountInput(purchasePrice, purchaseCurrency);
+  return formatOptionalAmount(purchasePrice, purchaseCurrency);
 }
 
 function parseShare(text: string): ParseResult<number> {

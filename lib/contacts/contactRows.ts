@@ -4,6 +4,7 @@ import { groupRows, insertRows, JSON_LIST, type SqlRow } from '../database/state
 import { cleanOptionalText, cleanRequiredText, TEXT_LIMITS } from '../database/validation';
 import { AGENT_LEVELS } from '../products/product';
 import { buildContactNameKeys } from '../search/initials';
+import { CURRENT_CURRENCY_FIRST } from '../settings/settings';
 import type { Contact, ContactInput, ContactTotals, ContactWithTotals } from './contact';
 
 type ContactRow = Omit<Contact, 'archived'> & { archived: number };
@@ -52,7 +53,7 @@ export async function attachContactTotals(
        amount_due AS amountDue, amount_due - (sale_total - paid_total) AS credit,
        sale_total - paid_total AS balance
      FROM contact_totals WHERE contact_id IN ${JSON_LIST}
-     ORDER BY sale_currency <> (SELECT sale_currency FROM ledger_settings), sale_currency`,
+     ${CURRENT_CURRENCY_FIRST}`,
     [JSON.stringify(contacts.map((contact) => contact.id))],
   );
   const rowsByContact = groupRows(rows, (row) => row.contactId);

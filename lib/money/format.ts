@@ -13,6 +13,11 @@ export function formatAmountInput(amount: number, currency: string): string {
   return formatFixedDecimal(BigInt(amount), getCurrency(currency).exponent);
 }
 
+/** An empty amount is an empty text. */
+export function formatOptionalAmount(amount: number | null, currency: string): string {
+  return amount === null ? '' : formatAmountInput(amount, currency);
+}
+
 /** "¥1,648.00", "JP¥3,200", "−¥8.00". With `signed`, a positive amount starts with "+". */
 export function formatMoney(
   amount: number,

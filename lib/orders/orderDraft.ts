@@ -1,7 +1,7 @@
 import type { Contact } from '../contacts/contact';
 import { createId } from '../database/id';
 import { getToday, type LocalDate } from '../dates/localDate';
-import { formatAmountInput } from '../money/format';
+import { formatOptionalAmount } from '../money/format';
 import type { PriceLevel } from '../products/product';
 import { findDefaultRate, type DefaultRate } from '../rates/rates';
 import type { PrefilledLine } from './linePrefill';
@@ -54,10 +54,6 @@ export interface OrderDraft {
   recipientPhone: string;
   recipientAddress: string;
   note: string;
-}
-
-export function formatOptionalAmount(amount: number | null, currency: string): string {
-  return amount === null ? '' : formatAmountInput(amount, currency);
 }
 
 export function buildDraftContact({ id, name, agentLevel }: Contact): DraftContact {

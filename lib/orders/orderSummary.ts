@@ -2,6 +2,7 @@ import type { SqlExecutor } from '../database/connection';
 import type { Database } from '../database/database';
 import { joinFragments, JSON_LIST, type SqlFragment } from '../database/statements';
 import type { LocalDate } from '../dates/localDate';
+import { CURRENT_CURRENCY_FIRST } from '../settings/settings';
 import { buildFlagConditions, type OrderFilter } from './orderFilter';
 import { readPartitions } from './orderPartitions';
 import { hasSearchText, selectAllMatchingOrders } from './orderSearch';
@@ -29,9 +30,6 @@ export interface SelectionTotals extends CurrencySummary {
   /** Selected orders that are in a box. */
   boxedCount: number;
 }
-
-const CURRENT_CURRENCY_FIRST =
-  'ORDER BY saleCurrency <> (SELECT sale_currency FROM ledger_settings), saleCurrency';
 
 /** `source` has the columns `sale_currency`, `order_count` and `amount_due`. */
 async function readSummary(executor: SqlExecutor, source: SqlFragment): Promise<OrderSummary> {
@@ -97,7 +95,7 @@ export function getDayTotals(database: Database, date: LocalDate): Promise<DayTo
   );
 }
 
-/** Totals of a multi-selection per sale currency, for example to name the payments on deletion. */
+/** Totals of a multi-selection per sale currency. */
 export function summarizeSelection(
   database: Database,
   orderIds: readonly string[],

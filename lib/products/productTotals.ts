@@ -1,5 +1,6 @@
 import type { Database } from '../database/database';
 import { getRequiredRow } from '../database/statements';
+import { CURRENT_CURRENCY_FIRST } from '../settings/settings';
 
 /** Sums of a product's order lines in one sale currency. Fees and discounts belong to orders. */
 export interface ProductTotals {
@@ -26,7 +27,7 @@ export function getProductSales(database: Database, productId: string): Promise<
        WHERE sale_currency IN (SELECT sale_currency FROM currency_totals)
          AND period IN (SELECT substr(order_date, 1, 4) FROM order_day_totals) AND product_id = ?
        GROUP BY sale_currency
-       ORDER BY sale_currency <> (SELECT sale_currency FROM ledger_settings), sale_currency`,
+       ${CURRENT_CURRENCY_FIRST}`,
       [productId],
     );
     const { missingCostCount } = await getRequiredRow<{ missingCostCount: number }>(

@@ -26,6 +26,10 @@ type SettingsRow = Omit<LedgerSettings, 'currenciesConfirmed' | 'levelPercentage
   levelPercentages: string;
 };
 
+/** Sorts rows with a `saleCurrency` column: the current sale currency, then the others by code. */
+export const CURRENT_CURRENCY_FIRST =
+  'ORDER BY saleCurrency <> (SELECT sale_currency FROM ledger_settings), saleCurrency';
+
 export async function readSettings(executor: SqlExecutor): Promise<LedgerSettings> {
   const row = await getRequiredRow<SettingsRow>(
     executor,

@@ -1,6 +1,6 @@
 import type { Database } from '../../../lib/database/database';
+import { formatOptionalAmount } from '../../../lib/money/format';
 import { prefillLine, type PrefillContext } from '../../../lib/orders/linePrefill';
-import { formatOptionalAmount } from '../../../lib/orders/orderDraft';
 import type { PriceLevel, Product } from '../../../lib/products/product';
 import { getProducts } from '../../../lib/products/productQueries';
 import { findDefaultRate } from '../../../lib/rates/rates';

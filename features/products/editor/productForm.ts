@@ -1,5 +1,5 @@
 import { parseAmount } from '../../../lib/money/amount';
-import { formatAmountInput } from '../../../lib/money/format';
+import { formatOptionalAmount } from '../../../lib/money/format';
 import type { AgentLevel, ProductInput } from '../../../lib/products/product';
 import { buildInitials } from '../../../lib/search/initials';
 
@@ -22,10 +22,6 @@ export function getAgentPriceName(level: AgentLevel): `agentPrices.${number}` {
   return `agentPrices.${level - 1}`;
 }
 
-function formatPriceInput(price: number | null, currency: string): string {
-  return price === null ? '' : formatAmountInput(price, currency);
-}
-
 /** Returns null for blank or invalid text; the field's own rule reports the latter. */
 export function readPrice(text: string, currency: string): number | null {
   const result = parseAmount(text, currency);
@@ -41,10 +37,10 @@ export function buildProductFormValues(
     initials: product.customInitials ?? buildInitials(product.name),
     hasCustomInitials: product.customInitials !== null,
     photoKey: product.photoKey,
-    purchasePrice: formatPriceInput(product.purchasePrice, product.purchaseCurrency),
+    purchasePrice: formatOptionalAmount(product.purchasePrice, product.purchaseCurrency),
     purchaseCurrency: product.purchaseCurrency,
-    retailPrice: formatPriceInput(product.retailPrice, saleCurrency),
-    agentPrices: product.agentPrices.map((price) => formatPriceInput(price, saleCurrency)),
+    retailPrice: formatOptionalAmount(product.retailPrice, saleCurrency),
+    agentPrices: product.agentPrices.map((price) => formatOptionalAmount(price, saleCurrency)),
     stockNote: product.stockNote ?? '',
   };
 }
