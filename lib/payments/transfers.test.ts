@@ -1,6 +1,10 @@
 import { addCreditTransfer } from '../../dev/testing/credit';
+import { importFile, readAllOrders } from '../../dev/testing/import';
 import { addContact, createTestDatabase } from '../../dev/testing/ledger';
+import { buildExportLabels } from '../../features/export/exportLabels';
+import { createI18n } from '../../locales';
 import { getContact } from '../contacts/contactQueries';
+import { exportLedger } from '../export/exportLedger';
 import { getOrder } from '../orders/getOrder';
 import { deleteOrders, revertOrderDeletion, sumDeletedPayments } from '../orders/orderDeletion';
 import { saveOrder } from '../orders/saveOrder';
@@ -130,4 +134,17 @@ test('a change of customer keeps a transfer that has been refunded', async () =>
 test('an edit for the same customer keeps the transfer', async () => {
   await saveOrder(database, { ...(await getOrder(database, destinationId)), note: 'Gift wrap' });
   expect(await readPaidTotals()).toEqual([10_000, 2000]);
+});
+
+test('an export imports with the same amounts paid', async () => {
+  const parts = [];
+  await exportLedger(database, {
+    kind: 'orders',
+    labels: buildExportLabels('orders', createI18n('en').t),
+    savePart: async (part) => void parts.push(part),
+  });
+  const target = await createTestDatabase();
+  await importFile(target, 'orders', parts[0].bytes);
+  const paidTotals = (await readAllOrders(target)).map((order) => order.paidTotal);
+  expect(paidTotals.sort((left, right) => right - left)).toEqual([10_000, 2000]);
 });

@@ -8,6 +8,7 @@ import {
   listOrderNumbers,
   restoreLatest,
 } from '../../dev/testing/backupPhone';
+import { addCreditTransfer } from '../../dev/testing/credit';
 import { addContact, addOrder } from '../../dev/testing/ledger';
 import { readBackupState } from '../../lib/backup/backupState';
 import { listRestoreCopies } from '../../lib/backup/restoreCopies';
@@ -67,6 +68,7 @@ test('any generated ledger survives backup and restore unchanged', async () => {
       async (ledgerSize, texts) => {
         const source = await createPhone();
         await generateLedger(source.database, ledgerSize);
+        await addCreditTransfer(source.database);
         for (const [index, note] of texts.entries()) {
           const contact = await addContact(source.database, { name: `x${note}`, note });
           const order = await addOrder(source.database, {
