@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,6 +18,7 @@ export function DialogHost(): ReactElement | null {
   const insets = useSafeAreaInsets();
   const { t } = useTranslation();
   const dialog = useDialogStore((state) => state.dialog);
+  const scrollRef = useRef<ScrollView>(null);
   if (!dialog) return null;
   const {
     title,
@@ -32,7 +33,12 @@ export function DialogHost(): ReactElement | null {
     <Overlay onClose={() => settle(null)}>
       <View style={[styles.frame, { marginTop: insets.top, marginBottom: insets.bottom }]}>
         <View style={styles.dialog}>
-          <ScrollView contentContainerStyle={styles.content}>
+          <ScrollView
+            ref={scrollRef}
+            persistentScrollbar
+            onContentSizeChange={() => scrollRef.current?.flashScrollIndicators()}
+            contentContainerStyle={styles.content}
+          >
             <IconTile icon={icon} tone={tone} size={60} />
             <Text role="heading" variant="title" align="center" style={styles.title}>
               {title}
