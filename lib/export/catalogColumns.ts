@@ -33,6 +33,7 @@ export function buildProductColumns(
     { field: 'initials', getCell: ({ customInitials }) => customInitials },
     { field: 'stockNote', width: WIDE_COLUMN, getCell: ({ stockNote }) => stockNote },
     { field: 'archived', getCell: ({ archived }) => buildFlagCell(archived, labels) },
+    { field: 'recordId', width: 18, getCell: ({ id }) => id },
   ];
 }
 
@@ -45,5 +46,6 @@ export function buildContactColumns(labels: ExportLabels): ExportColumn<Contact>
     { field: 'address', width: WIDE_COLUMN, getCell: ({ address }) => address },
     { field: 'note', width: WIDE_COLUMN, getCell: ({ note }) => note },
     { field: 'archived', getCell: ({ archived }) => buildFlagCell(archived, labels) },
+    { field: 'recordId', width: 18, getCell: ({ id }) => id },
   ];
 }

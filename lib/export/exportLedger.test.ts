@@ -10,6 +10,7 @@ import { readImportFile } from '../import/readImportFile';
 import { deleteOrders } from '../orders/orderDeletion';
 import { saveOrder } from '../orders/saveOrder';
 import { readAllProducts } from '../products/productRows';
+import { saveProduct } from '../products/productWrites';
 import { readXlsx } from '../spreadsheet/readXlsx';
 import { exportLedger } from './exportLedger';
 import { buildTemplate } from './template';
@@ -142,6 +143,28 @@ test('an exported row that was copied and renumbered is a new order', async () =
     `99,2026-03-14,Lin,Soap,1,5,${id}`,
   ]);
   expect(addedCounts.orders).toBe(1);
+});
+
+test.each([
+  ['products', addProduct, saveProduct],
+  ['contacts', addContact, saveContact],
+])('an export of %s does not repeat one that was renamed since', async (kind, add, save) => {
+  const database = await createTestDatabase();
+  const record = await add(database);
+  const [{ bytes }] = await exportParts(database, kind);
+  await save(database, { ...record, name: 'Other' });
+  expect((await importFile(database, kind, bytes)).addedCounts[kind]).toBe(0);
+});
+
+test('an exported product row that was copied and renamed is a new product', async () => {
+  const database = await createTestDatabase();
+  const { id } = await addProduct(database, { name: 'Soap' });
+  const { addedCounts } = await importFile(database, 'products', [
+    'Name,Price,Tallybox ID',
+    `Shampoo,9,${id}`,
+    `Soap,5,${id}`,
+  ]);
+  expect(addedCounts.products).toBe(1);
 });
 
 test('progress is reported, and is below 1, before the workbook is written', async () => {

@@ -93,6 +93,6 @@ export function buildOrderColumns(labels: ExportLabels): OrderColumn[] {
     buildOrderColumn('recipientAddress', (order) => order.recipientAddress, WIDE_COLUMN),
     buildOrderColumn('note', (order) => order.note, WIDE_COLUMN),
     { field: 'sourceNumber', getCell: ({ sourceNumber }) => sourceNumber },
-    { field: 'orderId', width: 18, getCell: ({ order }) => order.id },
+    { field: 'recordId', width: 18, getCell: ({ order }) => order.id },
   ];
 }

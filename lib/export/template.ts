@@ -9,7 +9,7 @@ const OMITTED_FIELDS: Field[] = [
   'saleCurrency',
   'priceLevel',
   'sourceNumber',
-  'orderId',
+  'recordId',
   'recipientName',
   'recipientPhone',
   'recipientAddress',

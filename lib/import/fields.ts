@@ -21,8 +21,18 @@ export const FIELDS = {
     'initials',
     'stockNote',
     'archived',
+    'recordId',
   ],
-  contacts: ['contactName', 'phone', 'address', 'contactKind', 'agentLevel', 'note', 'archived'],
+  contacts: [
+    'contactName',
+    'phone',
+    'address',
+    'contactKind',
+    'agentLevel',
+    'note',
+    'archived',
+    'recordId',
+  ],
   orders: [
     'orderNumber',
     'orderDate',
@@ -52,7 +62,7 @@ export const FIELDS = {
     'recipientAddress',
     'note',
     'sourceNumber',
-    'orderId',
+    'recordId',
   ],
 } as const;
 

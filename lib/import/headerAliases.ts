@@ -50,7 +50,7 @@ export const HEADER_ALIASES: Record<Field, string> = {
   orderNumber:
     'order no|order number|order id|order nr|order ref|order|invoice no|invoice number|invoice id|invoice|订单号|订单编号|单号|訂單號|訂單編號',
   sourceNumber: 'original order no|原订单号',
-  orderId: 'tallybox id',
+  recordId: 'tallybox id',
   orderDate:
     'order date|date|invoice date|order time|date ordered|created at|订单日期|下单日期|日期|下单时间|订单时间|销售日期|时间|訂單日期',
   customer: `${CUSTOMER_NAME}|姓名|name|contact|agent|代理|customer id|客户编号`,

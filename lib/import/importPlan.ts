@@ -8,6 +8,7 @@ import {
   findContact,
   findContactByName,
   readContactIndex,
+  readExportedCatalogIds,
   readExportedOrderNumbers,
   readOrderKeys,
   readProductIndex,
@@ -16,6 +17,7 @@ import {
 import { buildContactKey } from './sourceKeys';
 import { buildNameKey, memoizeByText } from './text';
 import type {
+  CatalogRecord,
   ContactRecord,
   ImportRecords,
   OrderRecord,
@@ -40,7 +42,7 @@ export interface ImportPlan {
 }
 
 /** Namesakes within the file are all kept, unless their rows are equal in every field. */
-async function selectNewRecords<Item extends { rowNumber: number; name: string }>(
+async function selectNewRecords<Item extends CatalogRecord>(
   records: Item[],
   isInLedger: (record: Item) => boolean,
   onProgress?: ProgressListener,
@@ -124,11 +126,13 @@ export async function planImport(
   onProgress?: ProgressListener,
 ): Promise<ImportPlan> {
   if (kind === 'orders') return planOrders(executor, records, onProgress);
+  const exportedIds = await readExportedCatalogIds(executor, kind, records);
   if (kind === 'products') {
     const productIds = await readProductIndex(executor);
     const { newRecords, duplicateRowNumbers } = await selectNewRecords(
       records,
-      ({ name }) => productIds.has(buildNameKey(name)),
+      ({ name, exportedId = '' }) =>
+        exportedIds.has(exportedId) || productIds.has(buildNameKey(name)),
       onProgress,
     );
     return { products: newRecords, contacts: [], orders: [], duplicateRowNumbers };
@@ -136,7 +140,8 @@ export async function planImport(
   const contactIndex = await readContactIndex(executor);
   const { newRecords, duplicateRowNumbers } = await selectNewRecords(
     records,
-    (contact) => findContact(contactIndex, contact) !== undefined,
+    (contact) =>
+      exportedIds.has(contact.exportedId ?? '') || findContact(contactIndex, contact) !== undefined,
     onProgress,
   );
   return { products: [], contacts: newRecords, orders: [], duplicateRowNumbers };

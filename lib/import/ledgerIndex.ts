@@ -3,7 +3,7 @@ import type { SqlExecutor } from '../database/connection';
 import { JSON_LIST } from '../database/statements';
 import { buildContactKey, buildOrderKey, buildPhoneKey, splitContactKey } from './sourceKeys';
 import { buildNameKey } from './text';
-import type { OrderRecord } from './types';
+import type { CatalogRecord, OrderRecord } from './types';
 
 export type KnownContact = Pick<ContactInput, 'id' | 'phone' | 'address'>;
 
@@ -99,4 +99,21 @@ export async function readExportedOrderNumbers(
     [JSON.stringify(orders.flatMap(({ exportedOrder }) => exportedOrder?.id ?? []))],
   );
   return new Map(rows.map(({ id, number }) => [id, String(number)]));
+}
+
+/**
+ * Returns the exported ids that `table` has. An id on several rows is left out, because the seller
+ * has copied a row to start a new record.
+ */
+export async function readExportedCatalogIds(
+  executor: SqlExecutor,
+  table: 'products' | 'contacts',
+  records: readonly CatalogRecord[],
+): Promise<Set<string>> {
+  const rows = await executor.getAllAsync<{ id: string }>(
+    `SELECT id FROM ${table}
+     WHERE id IN (SELECT value FROM json_each(?) GROUP BY value HAVING count(*) = 1)`,
+    [JSON.stringify(records.flatMap(({ exportedId }) => exportedId ?? []))],
+  );
+  return new Set(rows.map(({ id }) => id));
 }

@@ -89,6 +89,7 @@ function readProduct(
     stockNote: reader.readText('stockNote', TEXT_LIMITS.note),
     photoKey: null,
     archived: reader.readFlag('archived') ?? false,
+    exportedId: reader.getText('recordId') || undefined,
   };
 }
 
@@ -111,6 +112,7 @@ function readContact(reader: RowReader): ContactRecord {
     agentLevel: kind === 'agent' ? agentLevel : null,
     note: reader.readText('note', TEXT_LIMITS.note),
     archived: reader.readFlag('archived') ?? false,
+    exportedId: reader.getText('recordId') || undefined,
   };
 }
 

@@ -53,7 +53,7 @@ function readOrder(group: OrderGroup, context: OrderContext): OrderRecord | null
   const lines = readLines(readers, saleCurrency, context);
   const { phone, address, ...details } = readOrderDetails(readers, saleCurrency, context);
   const sourceNumber = firstReader.readIdentifier('sourceNumber', TEXT_LIMITS.name) ?? group.number;
-  const orderId = firstReader.getText('orderId');
+  const orderId = firstReader.getText('recordId');
   checkLineTotals(readers, { ...details, lines, saleCurrency });
   if (date === null || customerName === null || readers.some(({ rejection }) => rejection)) {
     return null;

@@ -32,8 +32,16 @@ export interface ImportQuestions {
 /** The value of each flag in `ImportQuestions.missingFlags`, for every order of the file. */
 export type FlagAnswers = Partial<Record<OrderFlag, boolean>>;
 
-export type ProductRecord = Omit<ProductInput, 'id'> & { rowNumber: number; archived: boolean };
-export type ContactRecord = Omit<ContactInput, 'id'> & { rowNumber: number; archived: boolean };
+export interface CatalogRecord {
+  rowNumber: number;
+  name: string;
+  archived: boolean;
+  /** For a row of an export: the record's id in the ledger that it came from. */
+  exportedId?: string;
+}
+
+export type ProductRecord = Omit<ProductInput, 'id'> & CatalogRecord;
+export type ContactRecord = Omit<ContactInput, 'id'> & CatalogRecord;
 export type LineRecord = Omit<OrderLineInput, 'productId'>;
 
 export interface OrderRecord extends Omit<OrderInput, 'id' | 'contactId' | 'lines'> {

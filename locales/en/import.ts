@@ -234,7 +234,7 @@ export default {
     note: 'Note',
     orderNumber: 'Order no.',
     sourceNumber: 'Original order no.',
-    orderId: 'Tallybox ID',
+    recordId: 'Tallybox ID',
     orderDate: 'Date',
     customer: 'Customer',
     product: 'Product',

@@ -222,7 +222,7 @@ export default {
     note: '备注',
     orderNumber: '订单号',
     sourceNumber: '原订单号',
-    orderId: 'Tallybox ID',
+    recordId: 'Tallybox ID',
     orderDate: '日期',
     customer: '客户',
     product: '商品',
