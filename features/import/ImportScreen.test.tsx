@@ -91,6 +91,15 @@ test('Undo removes what was just imported', async () => {
   expect(await readNames(database, 'products')).toEqual([]);
 });
 
+test('Undo in the history is busy until the undo has ended', async () => {
+  await pickFile('products', encodeLines('Name', 'Soap'));
+  await press('Preview');
+  await press('Import 1 product');
+  await press('Import another file');
+  await press('Undo');
+  expect(screen.getByLabelText('Undo', { includeHiddenElements: true })).toBeBusy();
+});
+
 test('an oversized file is refused without being loaded', async () => {
   const readBytes = jest.fn();
   const pick = async () => ({ name: 'large.csv', size: MAX_FILE_BYTES + 1, readBytes });

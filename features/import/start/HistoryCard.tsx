@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { LinkButton } from '../../../components/LinkButton';
 import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import { useDateFormat } from '../../../hooks/useDateFormat';
@@ -32,7 +32,13 @@ export function HistoryCard({ onUndo }: { onUndo: UndoHandler }): ReactElement |
             {...KIND_TILES[kind]}
             title={fileName}
             subtitle={`${formatRecordCount(kind, recordCount, t)} · ${formatDateTime(createdAt)}`}
-            trailing={<LinkButton label={t('common.undo')} onPress={() => onUndo(id, fileName)} />}
+            trailing={
+              <Button
+                variant="plain"
+                label={t('common.undo')}
+                onPress={() => onUndo(id, fileName)}
+              />
+            }
           />
         ))
       )}
