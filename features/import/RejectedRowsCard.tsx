@@ -18,10 +18,12 @@ function RejectedRowItem({ row }: { row: RejectedRow }): ReactElement {
   const hasOwnFault = row.reason !== 'orderRejected' && row.reason !== 'captionRow';
   return (
     <Row accessible align="flex-start">
-      <Badge
-        tone={hasOwnFault ? 'danger' : 'neutral'}
-        label={t('import.row', { rowNumber: row.rowNumber })}
-      />
+      <Row style={styles.rowNumber}>
+        <Badge
+          tone={hasOwnFault ? 'danger' : 'neutral'}
+          label={t('import.row', { rowNumber: row.rowNumber })}
+        />
+      </Row>
       <Text variant="detail" color={hasOwnFault ? 'text' : 'muted'} style={styles.reason}>
         {describeRejection(row, t)}
       </Text>
@@ -66,4 +68,7 @@ export function RejectedRowsCard({ rows }: { rows: RejectedRow[] }): ReactElemen
   );
 }
 
-const styles = StyleSheet.create({ reason: { flex: 1, paddingTop: 2 } });
+const styles = StyleSheet.create({
+  rowNumber: { minWidth: 62 },
+  reason: { flex: 1, paddingTop: 2 },
+});
