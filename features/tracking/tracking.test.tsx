@@ -124,6 +124,31 @@ test('a server without a provider says so', async () => {
   expect(screen.queryByText('No information yet')).toBeNull();
 });
 
+test('the phone typed in the box editor is used for its SF Express parcel', async () => {
+  const { services, database } = await createTestDevice();
+  const box = await addBox(database);
+  await renderApp(services);
+  await navigate('BoxDetail', { boxId: box.id });
+  await press(en.boxes.detail.addTracking);
+  await fill('Tracking number', NUMBER);
+  await fill('Recipient’s phone', '139 0000 7716');
+  await press('Save box');
+  await screen.findByText('No information yet');
+  expect(services.tracking.requests).toEqual([
+    { trackingNumber: NUMBER, carrierCode: 'sf', phoneSuffix: '7716' },
+  ]);
+});
+
+test('an order looks up its box’s parcel with the phone of the box', async () => {
+  const { services, database } = await createTestDevice();
+  const order = await addOrder(database, { recipientPhone: '13800138042' });
+  await addBox(database, { orderIds: [order.id], trackingNumber: NUMBER, recipientPhone: '7716' });
+  await renderApp(services);
+  await navigate('OrderDetail', { orderId: order.id });
+  await screen.findByText('No information yet');
+  expect(services.tracking.requests).toMatchObject([{ phoneSuffix: '7716' }]);
+});
+
 test('a changed carrier is saved and used for the next lookup', async () => {
   const { services, database, order } = await openOrderInTransit();
   await press('Carrier: SF Express');

@@ -17,6 +17,8 @@ export interface BoxInput {
   feeExchangeRate: string | null;
   trackingNumber: string | null;
   carrierCode: string | null;
+  /** Some carriers track a parcel only with its last digits. */
+  recipientPhone: string | null;
 }
 
 /** Amounts other than `shippingFee` are in the sale currency. */
@@ -88,5 +90,6 @@ export function buildBoxInput(
     feeExchangeRate: null,
     trackingNumber: null,
     carrierCode: null,
+    recipientPhone: null,
   };
 }

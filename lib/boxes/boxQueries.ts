@@ -26,7 +26,8 @@ function selectBoxes(
   return executor.getAllAsync<Box>(
     `SELECT id, name, sale_currency AS saleCurrency, shipping_fee AS shippingFee,
        fee_currency AS feeCurrency, fee_exchange_rate AS feeExchangeRate,
-       tracking_number AS trackingNumber, carrier_code AS carrierCode, ${BOX_STATUS} AS status,
+       tracking_number AS trackingNumber, carrier_code AS carrierCode,
+       recipient_phone AS recipientPhone, ${BOX_STATUS} AS status,
        converted_fee AS convertedFee, ifnull(order_count, 0) AS orderCount,
        ifnull(supplier_paid_count, 0) AS supplierPaidCount,
        ifnull(shipped_count, 0) AS shippedCount, ifnull(item_count, 0) AS itemCount,

@@ -62,6 +62,7 @@ function buildBoxRow(input: BoxInput, updatedAt: number): SqlRow & { id: string 
       TEXT_LIMITS.trackingNumber,
     ),
     carrier_code: input.carrierCode,
+    recipient_phone: cleanOptionalText(input.recipientPhone, 'recipientPhone', TEXT_LIMITS.phone),
     updated_at: updatedAt,
   };
 }

@@ -26,7 +26,8 @@ function readOrderRows(executor: SqlExecutor, ids: readonly string[]): Promise<O
        ${STORED_STATE_COLUMNS},
        (SELECT label FROM custom_statuses WHERE id = orders.status_id) AS statusLabel,
        (SELECT json_object('id', id, 'name', name, 'trackingNumber', tracking_number,
-          'carrierCode', carrier_code) FROM boxes WHERE id = orders.box_id) AS boxJson
+          'carrierCode', carrier_code, 'recipientPhone', boxes.recipient_phone)
+         FROM boxes WHERE id = orders.box_id) AS boxJson
      FROM orders WHERE id IN ${JSON_LIST} ORDER BY order_date, number`,
     [JSON.stringify(ids)],
   );

@@ -74,6 +74,7 @@ export interface OrderBox {
   name: string;
   trackingNumber: string | null;
   carrierCode: string | null;
+  recipientPhone: string | null;
 }
 
 /** A saved order. It is also a valid `OrderInput`. */

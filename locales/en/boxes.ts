@@ -81,6 +81,7 @@ export default {
     convertedFeeHint: '{{amount}}, split between the orders by item value.',
     feeTooLarge: 'At this rate the fee is too large',
     tracking: 'Tracking',
+    phoneHint: 'SF Express needs its last four digits for tracking.',
     save: 'Save box',
   },
   orderPicker: {

@@ -80,6 +80,7 @@ export default {
     convertedFeeHint: '折合 {{amount}}，按商品金额分摊到各订单。',
     feeTooLarge: '按这个汇率折算后金额过大',
     tracking: '物流',
+    phoneHint: '查询顺丰物流需要号码后四位。',
     save: '保存拼箱',
   },
   orderPicker: {

@@ -29,8 +29,8 @@ function BoxDetailView({ box }: { box: BoxDetail }): ReactElement {
   const writeLedger = useLedgerWrite();
   const refreshTracking = useRefreshTracking();
   const { showBoxMenu, renameSheet } = useBoxMenu(() => navigation.goBack());
-  const { id: boxId, trackingNumber, carrierCode } = box;
-  const parcel = trackingNumber === null ? null : { trackingNumber, carrierCode };
+  const { id: boxId, trackingNumber, carrierCode, recipientPhone } = box;
+  const parcel = trackingNumber === null ? null : { trackingNumber, carrierCode, recipientPhone };
   const isEmpty = box.orderCount === 0;
 
   function editBox(): void {

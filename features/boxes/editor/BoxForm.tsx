@@ -147,6 +147,14 @@ export function BoxForm(props: BoxFormProps): ReactElement {
             <TrackingNumberField value={field.value} onChangeText={field.onChange} />
           )}
         />
+        <FormTextField
+          control={control}
+          name="recipientPhone"
+          label={t('orders.editor.recipientPhone')}
+          hint={t('boxes.editor.phoneHint')}
+          inputMode="tel"
+          validate={(text) => getTextError(t, text, TEXT_LIMITS.phone)}
+        />
       </Card>
     </ScrollScreen>
   );

@@ -8,6 +8,7 @@ export interface BoxFormValues {
   shippingFee: string;
   feeCurrency: string;
   trackingNumber: string;
+  recipientPhone: string;
 }
 
 export function buildFormValues(box: BoxInput): BoxFormValues {
@@ -16,6 +17,7 @@ export function buildFormValues(box: BoxInput): BoxFormValues {
     shippingFee: box.shippingFee === 0 ? '' : formatAmountInput(box.shippingFee, box.feeCurrency),
     feeCurrency: box.feeCurrency,
     trackingNumber: box.trackingNumber ?? '',
+    recipientPhone: box.recipientPhone ?? '',
   };
 }
 
@@ -44,5 +46,6 @@ export function applyFormValues(
     trackingNumber,
     // The chosen carrier belongs to the previous number.
     carrierCode: trackingNumber === box.trackingNumber ? box.carrierCode : null,
+    recipientPhone: values.recipientPhone,
   };
 }

@@ -40,6 +40,7 @@ export function useOrderParcels(order: Order): OrderParcels {
       title: t('orders.detail.boxParcel', { name: box.name }),
       trackingNumber: box.trackingNumber,
       carrierCode: box.carrierCode,
+      recipientPhone: box.recipientPhone,
       onChangeCarrier: (carrierCode) =>
         writeLedger((database) =>
           setBoxTracking(database, box.id, { trackingNumber: box.trackingNumber, carrierCode }),

@@ -18,6 +18,7 @@ export const ORDERS_SCHEMA: SchemaModule = {
       converted_fee INTEGER NOT NULL CHECK (converted_fee >= 0),
       tracking_number TEXT,
       carrier_code TEXT,
+      recipient_phone TEXT,
       created_at INTEGER NOT NULL,
       updated_at INTEGER NOT NULL
     ) STRICT;
