@@ -95,5 +95,7 @@ export function usePagedLedgerQuery<Row, Cursor>(
   });
   const rows = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
   // Cancelling a reload that is in flight would keep the stale pages.
-  return { rows, isError, refetch, loadMore: () => void fetchNextPage({ cancelRefetch: false }) };
+  const loadMore = (): void => void fetchNextPage({ cancelRefetch: false });
+  // `enabled` does not stop fetchNextPage.
+  return { rows, isError, refetch, loadMore: isActive ? loadMore : undefined };
 }
