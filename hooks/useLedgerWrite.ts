@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '../components/overlays/toastStore';
+import { showToast, showToastWhileSlow } from '../components/overlays/toastStore';
 import type { Database } from '../lib/database/database';
 import { describeWriteError } from './describeWriteError';
 import { useDatabase } from './useDatabase';
@@ -36,7 +36,7 @@ export function useLedgerWrite(): LedgerWriter {
       { message, undo }: WriteOptions<Value> = {},
     ): Promise<WriteResult<Value>> {
       try {
-        const value = await write(database);
+        const value = await showToastWhileSlow(write(database), t('common.saving'));
         void invalidateLedger(queryClient);
         if (message) {
           haptics.success();

@@ -1,12 +1,12 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, ActivityIndicator } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, shadows, spacing } from '../../constants/theme';
 import { useIsTextLarge } from '../../hooks/useIsTextLarge';
-import { createThemedStyles } from '../../hooks/useTheme';
+import { createThemedStyles, useTheme } from '../../hooks/useTheme';
 import { Icon } from '../Icon';
 import { LinkButton } from '../LinkButton';
 import { Text } from '../Text';
@@ -21,6 +21,7 @@ const LARGE_TEXT_BOTTOM_OFFSET = 150;
 
 export function ToastHost(): ReactElement | null {
   const styles = useStyles();
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const bottomOffset = useIsTextLarge() ? LARGE_TEXT_BOTTOM_OFFSET : BOTTOM_OFFSET;
   const toast = useToastStore((state) => state.toast);
@@ -28,6 +29,7 @@ export function ToastHost(): ReactElement | null {
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
+    if (toast.tone === 'busy') return;
     const needsAttention = toast.action !== undefined || toast.tone === 'danger';
     const timer = setTimeout(hideToast, needsAttention ? LONG_DURATION_MS : SHORT_DURATION_MS);
     return () => clearTimeout(timer);
@@ -41,10 +43,14 @@ export function ToastHost(): ReactElement | null {
       style={[styles.anchor, { bottom: insets.bottom + bottomOffset }]}
     >
       <Animated.View entering={FadeInDown.duration(180)} style={styles.toast}>
-        <Icon
-          name={tone === 'danger' ? 'alert-circle' : 'checkmark-circle'}
-          color={tone === 'danger' ? 'toastAction' : 'onHeader'}
-        />
+        {tone === 'busy' ? (
+          <ActivityIndicator color={colors.onHeader} />
+        ) : (
+          <Icon
+            name={tone === 'danger' ? 'alert-circle' : 'checkmark-circle'}
+            color={tone === 'danger' ? 'toastAction' : 'onHeader'}
+          />
+        )}
         <Text variant="detail" weight="medium" color="onHeader" style={styles.message}>
           {message}
         </Text>

@@ -2,7 +2,8 @@ import { create } from 'zustand';
 
 export interface ToastRequest {
   message: string;
-  tone?: 'success' | 'danger';
+  /** A `busy` toast stays until it is hidden or replaced. */
+  tone?: 'success' | 'danger' | 'busy';
   action?: { label: string; onPress: () => unknown };
 }
 
@@ -15,4 +16,19 @@ export function showToast(toast: ToastRequest): void {
 
 export function hideToast(): void {
   useToastStore.setState({ toast: null });
+}
+
+const BUSY_DELAY_MS = 600;
+
+/** Shows `message` while `operation` is pending, unless it settles quickly. */
+export function showToastWhileSlow<Result>(
+  operation: Promise<Result>,
+  message: string,
+): Promise<Result> {
+  const toast: ToastRequest = { tone: 'busy', message };
+  const timer = setTimeout(() => showToast(toast), BUSY_DELAY_MS);
+  return operation.finally(() => {
+    clearTimeout(timer);
+    if (useToastStore.getState().toast === toast) hideToast();
+  });
 }

@@ -55,6 +55,7 @@ export default {
   loadFailedMessage: 'Nothing was changed. Try again.',
   noMatchTitle: 'Nothing matches',
   noMatchMessage: 'Check the spelling or remove a filter.',
+  saving: 'Saving…',
   saveFailed:
     'Could not save. Nothing was changed. Check that the phone has free space, then try again.',
   discardTitle: 'Discard your changes?',

@@ -55,6 +55,7 @@ export default {
   loadFailedMessage: '你的记录没有被改动，请重试。',
   noMatchTitle: '没有匹配的结果',
   noMatchMessage: '换个关键词，或去掉一个筛选条件。',
+  saving: '正在保存…',
   saveFailed: '保存失败，数据没有改动。请确认手机还有存储空间后重试。',
   discardTitle: '放弃这些修改？',
   discardMessage: '你输入的内容还没有保存。',
