@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createTestDevice, findControl, press, renderApp } from '../dev/testing/renderApp';
+import { createTestDevice, findControl, pressControl, renderApp } from '../dev/testing/renderApp';
 
 test('the app opens on the Orders tab', async () => {
   const { services } = await createTestDevice();
@@ -18,7 +18,7 @@ test('a ledger that fails to open can be retried', async () => {
   const { services } = await createTestDevice();
   jest.spyOn(services.databases, 'open').mockRejectedValueOnce(new Error('disk I/O error'));
   await renderApp(services);
-  await press('Retry');
+  await pressControl('Retry');
   expect(await findControl('Boxes')).toBeOnTheScreen();
 });
 

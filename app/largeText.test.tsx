@@ -4,7 +4,7 @@ import { Dimensions, ScrollView } from 'react-native';
 import { requestChoice } from '../components/overlays/dialogStore';
 import { addOrder } from '../dev/testing/ledger';
 import { startOrder } from '../dev/testing/orderEditor';
-import { createTestDevice, findControl, press, renderApp } from '../dev/testing/renderApp';
+import { createTestDevice, findControl, pressControl, renderApp } from '../dev/testing/renderApp';
 
 beforeAll(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 2 } }));
 
@@ -29,7 +29,7 @@ test("a dialog's choices do not scroll away with its message", async () => {
 
 test('a name in the ranking gets a row of its own', async () => {
   await renderWithOrder();
-  await press('Statistics');
+  await pressControl('Statistics');
   expect(await screen.findByText('Lip balm')).toHaveStyle({ flexBasis: '100%' });
 });
 

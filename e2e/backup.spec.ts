@@ -4,7 +4,7 @@ import { expect, test, type Browser, type Page } from '@playwright/test';
 
 import { DERIVED_TABLES, SOURCE_TABLES } from '../lib/database/schema';
 import { SERVER_URL } from './support/addresses';
-import { navigate, openApp, queryLedger } from './support/preview';
+import { openRoute, openApp, queryLedger } from './support/preview';
 
 const pressButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).last().click();
@@ -21,7 +21,7 @@ async function openPhone(browser: Browser, kind: 'demo' | 'empty') {
 }
 
 async function signIn(page: Page, email: string) {
-  await navigate(page, 'Backup');
+  await openRoute(page, 'Backup');
   await pressButton(page, 'Sign in');
   await page.getByRole('textbox', { name: 'Email address' }).fill(email);
   await pressButton(page, 'Send code');
@@ -78,7 +78,7 @@ test('a new phone restores identical orders, totals and photos, and can undo tha
   expect(await hashPhotos(newPhone)).toEqual(expectedPhotos);
 
   await openApp(newPhone);
-  await navigate(newPhone, 'Backup');
+  await openRoute(newPhone, 'Backup');
   await pressButton(newPhone, /Undo restore/);
   await newPhone.getByRole('dialog').getByRole('button', { name: 'Undo restore' }).click();
   await expect(

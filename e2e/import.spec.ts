@@ -1,6 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { navigate, openApp, queryLedger } from './support/preview';
+import { openRoute, openApp, queryLedger } from './support/preview';
 
 const ORDER_TOTALS = `SELECT count(*) AS orderCount, sum(sale_total) AS sale, sum(goods_cost) AS goodsCost,
   sum(item_count) AS itemCount FROM orders WHERE deleted_at IS NULL`;
@@ -21,14 +21,14 @@ test('a CSV file is imported once, and can be undone after a restart', async ({ 
     '订单号;日期;客户;商品;数量;单价;已收款;已付货款;已发货\nB1;20.05.2026;林悦;口红;2;19,50;是;是;是',
   );
   await openApp(page, { ledger: { kind: 'empty', language: 'en' } });
-  await navigate(page, 'Import');
+  await openRoute(page, 'Import');
   await previewFile(page, 'orders.csv', csv);
   await pressButton(page, 'Import 1 order');
   await pressButton(page, 'See orders');
   await expect(page.getByRole('button', { name: /林悦.*¥39\.00/ })).toBeVisible();
 
   await openApp(page);
-  await navigate(page, 'Import');
+  await openRoute(page, 'Import');
   await previewFile(page, 'orders.csv', csv);
   await expect(page.getByRole('button', { name: 'Nothing new to import' })).toBeDisabled();
 
@@ -42,7 +42,7 @@ test('a CSV file is imported once, and can be undone after a restart', async ({ 
 test('exported orders import into an empty ledger with the same totals', async ({ page }) => {
   await openApp(page, { ledger: { kind: 'demo', language: 'en' } });
   const expectedTotals = await queryLedger(page, ORDER_TOTALS);
-  await navigate(page, 'Export');
+  await openRoute(page, 'Export');
   await pressButton(page, /^Export [\d,]+ orders$/);
   await page.waitForFunction(() => tallyboxDev.services.sharing.sharedFiles.length > 0);
   const bytes = await page.evaluate(() =>
@@ -50,7 +50,7 @@ test('exported orders import into an empty ledger with the same totals', async (
   );
 
   await openApp(page, { ledger: { kind: 'empty', language: 'en' } });
-  await navigate(page, 'Import');
+  await openRoute(page, 'Import');
   await previewFile(page, 'orders.xlsx', Buffer.from(bytes));
   await pressButton(page, /^Import [\d,]+ orders$/);
   await expect(page.getByText(/orders imported$/)).toBeVisible();

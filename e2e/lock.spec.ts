@@ -2,13 +2,13 @@ import { expect, type Page, test } from '@playwright/test';
 
 import { SERVER_URL } from './support/addresses';
 import { drawPattern } from './support/pattern';
-import { navigate, openApp } from './support/preview';
+import { openRoute, openApp } from './support/preview';
 import { signInToNewAccount } from './support/serverSession';
 
 const PATTERN = [0, 3, 4, 8];
 
 async function setPattern(page: Page) {
-  await navigate(page, 'PatternSetup');
+  await openRoute(page, 'PatternSetup');
   await drawPattern(page, PATTERN);
   await expect(page.getByRole('heading', { name: 'Draw it again' })).toBeVisible();
   await drawPattern(page, PATTERN);
@@ -36,7 +36,7 @@ test('a drawn pattern locks the app on launch and after two minutes away', async
 test('a forgotten pattern is reset with a mailed code and the cloud backup', async ({ page }) => {
   await openApp(page, { ledger: { kind: 'demo', language: 'en' } });
   await signInToNewAccount(page);
-  await navigate(page, 'Backup');
+  await openRoute(page, 'Backup');
   const upload = page.waitForResponse(`${SERVER_URL}/backup`);
   await page.getByRole('button', { name: 'Back up now' }).click();
   expect((await upload).ok()).toBe(true);

@@ -1,7 +1,7 @@
 import { expect, test, type Browser, type Locator, type Page } from '@playwright/test';
 
 import { SERVER_URL } from './support/addresses';
-import { navigate, openApp, queryLedger } from './support/preview';
+import { openRoute, openApp, queryLedger } from './support/preview';
 import { signInToNewAccount } from './support/serverSession';
 
 function findButton(page: Page, name: string | RegExp): Locator {
@@ -18,7 +18,7 @@ async function openNewProfile(browser: Browser): Promise<Page> {
 
 /** Publishes every product at level 2, and returns the request's body and the reply. */
 async function publishAllProducts(page: Page) {
-  await navigate(page, 'PriceLists');
+  await openRoute(page, 'PriceLists');
   await findButton(page, 'New price list').click();
   await page.getByRole('tab', { name: 'L2' }).click();
   await findButton(page, 'Select all').click();
@@ -58,7 +58,7 @@ test('acceptance 11: an agent sees level 2 prices only, in the app and on the we
 
   await test.step('a fresh install and the web page show the price and the photo', async () => {
     await openApp(agent);
-    await navigate(agent, 'PriceListLookup');
+    await openRoute(agent, 'PriceListLookup');
     await agent.getByRole('textbox', { name: 'Code or link' }).fill(` ${code.toLowerCase()} `);
     await findButton(agent, 'Open list').click();
     await expect(findText(agent, /^¥/)).toHaveText(['¥82.00']);
@@ -75,7 +75,7 @@ test('acceptance 11: an agent sees level 2 prices only, in the app and on the we
   await test.step('a republish appears live', async () => {
     await queryLedger(seller, 'UPDATE products SET agent_price_2 = 8500');
     await openApp(seller);
-    await navigate(seller, 'PriceLists');
+    await openRoute(seller, 'PriceLists');
     await findButton(seller, /Out of date/).click();
     await findButton(seller, /Sends your current prices/).click();
     await findButton(seller, 'Republish').click();

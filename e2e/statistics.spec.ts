@@ -1,6 +1,6 @@
 import { expect, test, type Locator, type Page } from '@playwright/test';
 
-import { navigate, openApp, queryLedger } from './support/preview';
+import { openRoute, openApp, queryLedger } from './support/preview';
 
 function findButton(page: Page, name: string | RegExp): Locator {
   return page.getByRole('button', { name, exact: true }).last();
@@ -11,7 +11,7 @@ async function openNewestReceipt(page: Page): Promise<void> {
     page,
     'SELECT id FROM orders ORDER BY number DESC LIMIT 1',
   );
-  await navigate(page, 'OrderDetail', { orderId: order?.id });
+  await openRoute(page, 'OrderDetail', { orderId: order?.id });
   await findButton(page, 'Receipt').click();
 }
 
@@ -75,7 +75,7 @@ test('the image of a 100-line receipt is whole and light in dark mode', async ({
 
 test('a calculated price is saved into a new product', async ({ page }) => {
   await openApp(page, { ledger: { kind: 'demo', language: 'en' } });
-  await navigate(page, 'Calculator');
+  await openRoute(page, 'Calculator');
   await page.getByRole('textbox', { name: 'Purchase price' }).fill('1400');
   await findButton(page, 'Apply to product').click();
   await page.getByRole('textbox', { name: 'Product name' }).fill('Bath salts');

@@ -8,7 +8,7 @@ import { Button } from '../Button';
 import { useDateStore, type DateRequest } from './dateStore';
 import { Sheet } from './Sheet';
 
-function DatePrompt({ initialDate, title, settle }: DateRequest): ReactElement {
+function DatePrompt({ initialDate, title, settleRequest }: DateRequest): ReactElement {
   const { datePicker } = useServices();
   const { scheme } = useTheme();
   const language = useLanguage();
@@ -19,16 +19,16 @@ function DatePrompt({ initialDate, title, settle }: DateRequest): ReactElement {
       value={date}
       language={language}
       colorScheme={scheme}
-      onChange={datePicker.isInline ? setDate : settle}
-      onCancel={() => settle(null)}
+      onChange={datePicker.isInline ? setDate : settleRequest}
+      onCancel={() => settleRequest(null)}
     />
   );
   if (!datePicker.isInline) return picker;
   return (
     <Sheet
       title={title ?? t('common.chooseDate')}
-      onClose={() => settle(null)}
-      footer={<Button grow label={t('common.done')} onPress={() => settle(date)} />}
+      onClose={() => settleRequest(null)}
+      footer={<Button grow label={t('common.done')} onPress={() => settleRequest(date)} />}
     >
       {picker}
     </Sheet>

@@ -27,10 +27,10 @@ export function DialogHost(): ReactElement | null {
     tone = 'info',
     choices,
     cancelLabel = t('common.cancel'),
-    settle,
+    settleRequest,
   } = dialog;
   return (
-    <Overlay onClose={() => settle(null)}>
+    <Overlay onClose={() => settleRequest(null)}>
       <View style={[styles.frame, { marginTop: insets.top, marginBottom: insets.bottom }]}>
         <View style={styles.dialog}>
           <ScrollView
@@ -51,10 +51,15 @@ export function DialogHost(): ReactElement | null {
           </ScrollView>
           <Column gap={8} style={styles.choices}>
             {choices.map(({ label, variant }, index) => (
-              <Button key={label} label={label} variant={variant} onPress={() => settle(index)} />
+              <Button
+                key={label}
+                label={label}
+                variant={variant}
+                onPress={() => settleRequest(index)}
+              />
             ))}
             {cancelLabel !== null && (
-              <Button label={cancelLabel} variant="plain" onPress={() => settle(null)} />
+              <Button label={cancelLabel} variant="plain" onPress={() => settleRequest(null)} />
             )}
           </Column>
         </View>

@@ -4,7 +4,7 @@ export interface DateRequest {
   /** A local day, `YYYY-MM-DD`. */
   initialDate: string;
   title?: string;
-  settle: (date: string | null) => void;
+  settleRequest: (date: string | null) => void;
 }
 
 export const useDateStore = create<{ request: DateRequest | null }>(() => ({ request: null }));
@@ -12,10 +12,10 @@ export const useDateStore = create<{ request: DateRequest | null }>(() => ({ req
 /** Opens the platform's date picker. Resolves with the chosen local day, or null when cancelled. */
 export function requestDate(initialDate: string, title?: string): Promise<string | null> {
   return new Promise((resolve) => {
-    function settle(date: string | null): void {
+    function settleRequest(date: string | null): void {
       useDateStore.setState({ request: null });
       resolve(date);
     }
-    useDateStore.setState({ request: { initialDate, title, settle } });
+    useDateStore.setState({ request: { initialDate, title, settleRequest } });
   });
 }

@@ -19,20 +19,20 @@ interface ChoiceRequest<Value> extends DialogContent {
 
 interface OpenDialog extends ChoiceRequest<unknown> {
   /** Receives the index of the choice, or null when the dialog is cancelled. */
-  settle: (choiceIndex: number | null) => void;
+  settleRequest: (choiceIndex: number | null) => void;
 }
 
 export const useDialogStore = create<{ dialog: OpenDialog | null }>(() => ({ dialog: null }));
 
 /** Resolves with the chosen value, or null when the dialog is cancelled. */
 export function requestChoice<const Value>(request: ChoiceRequest<Value>): Promise<Value | null> {
-  useDialogStore.getState().dialog?.settle(null);
+  useDialogStore.getState().dialog?.settleRequest(null);
   return new Promise((resolve) => {
-    function settle(choiceIndex: number | null): void {
+    function settleRequest(choiceIndex: number | null): void {
       useDialogStore.setState({ dialog: null });
       resolve(choiceIndex === null ? null : (request.choices[choiceIndex]?.value ?? null));
     }
-    useDialogStore.setState({ dialog: { ...request, settle } });
+    useDialogStore.setState({ dialog: { ...request, settleRequest } });
   });
 }
 

@@ -50,13 +50,13 @@ export function createFakeBackupServices(
     mailedAddresses: new Set(),
   },
 ): FakeBackupServices {
-  async function connect(options?: RequestOptions): Promise<void> {
+  async function simulateConnection(options?: RequestOptions): Promise<void> {
     if (!(await network.isOnline())) throw new ApiError('offline');
     if (options?.signal?.aborted) throw new ApiError('cancelled');
   }
 
   async function findAccount(token: string, options?: RequestOptions): Promise<FakeAccount> {
-    await connect(options);
+    await simulateConnection(options);
     const account = server.accounts.get(server.sessions.get(token) ?? '');
     if (!account) throw createRefusal(401, 'session_expired');
     return account;
@@ -75,12 +75,12 @@ export function createFakeBackupServices(
     createSession,
 
     async requestCode(email) {
-      await connect();
+      await simulateConnection();
       server.mailedAddresses.add(email);
     },
 
     async verifyCode(email, code) {
-      await connect();
+      await simulateConnection();
       if (code !== FAKE_SIGN_IN_CODE || !server.mailedAddresses.delete(email))
         throw createRefusal(401, 'invalid_code');
       return createSession(email);

@@ -2,18 +2,21 @@ import { SERVER_URL } from '../../e2e/support/addresses';
 import { signInToNewAccount } from '../../e2e/support/serverSession';
 import type { SceneContext } from './scene';
 
-export async function openPreview({ navigate, press, t }: SceneContext, level = 2): Promise<void> {
-  await navigate('PriceListEditor');
-  await press(t('priceLists.editor.levelOption', { level }));
-  await press(t('priceLists.editor.selectAll'));
-  await press(t('priceLists.editor.preview'));
+export async function openPreview(
+  { openRoute, pressControl, t }: SceneContext,
+  level = 2,
+): Promise<void> {
+  await openRoute('PriceListEditor');
+  await pressControl(t('priceLists.editor.levelOption', { level }));
+  await pressControl(t('priceLists.editor.selectAll'));
+  await pressControl(t('priceLists.editor.preview'));
 }
 
 /** Publishes every product, and returns the code from the result screen. */
 export async function publishList(context: SceneContext, level = 2): Promise<string> {
-  const { page, press, queryLedger, t } = context;
+  const { page, pressControl, queryLedger, t } = context;
   await openPreview(context, level);
-  await press(new RegExp(`^${t('priceLists.preview.publish')}$`));
+  await pressControl(new RegExp(`^${t('priceLists.preview.publish')}$`));
   await page.getByText(t('priceLists.detail.codeHint')).last().waitFor();
   const [list] = await queryLedger<{ code: string }>(
     'SELECT code FROM price_lists ORDER BY published_at DESC',

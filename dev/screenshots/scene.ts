@@ -11,17 +11,17 @@ export interface SceneContext {
   language: Language;
   /** Translates a key into the language of the current variant. */
   t: TFunction;
-  navigate: (route: string, params?: object) => Promise<void>;
+  openRoute: (route: string, params?: object) => Promise<void>;
   /** Presses the visible, topmost button, tab, switch or option whose name contains `name`. */
-  press: (name: string | RegExp) => Promise<void>;
+  pressControl: (name: string | RegExp) => Promise<void>;
   /** Types into the visible field that is labelled `label`. */
-  fill: (label: string, text: string) => Promise<void>;
+  fillField: (label: string, text: string) => Promise<void>;
   queryLedger: <Row>(sql: string, parameters?: SqlValue[]) => Promise<Row[]>;
   /** `pending` keeps later reads loading; `error` and `corrupt` fail them. */
   setReadFault: (fault: DatabaseFault) => Promise<void>;
   setOnline: (isOnline: boolean) => Promise<void>;
   /** Restarts the app with its stored data. */
-  restart: () => Promise<void>;
+  restartApp: () => Promise<void>;
 }
 
 /** Each file in scenes/ exports `scenes: Scene[]`. */

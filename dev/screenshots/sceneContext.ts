@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { navigate, openApp, queryLedger } from '../../e2e/support/preview';
+import { openRoute, openApp, queryLedger } from '../../e2e/support/preview';
 import { createI18n, type Language } from '../../locales';
 import { waitUntilStable } from './inspectPage';
 import type { SceneContext } from './scene';
@@ -12,21 +12,21 @@ export function createSceneContext(page: Page, language: Language): SceneContext
     page,
     language,
     t: createI18n(language).t,
-    async navigate(route, params) {
-      await navigate(page, route, params);
+    async openRoute(route, params) {
+      await openRoute(page, route, params);
       await waitUntilStable(page);
     },
-    async press(name) {
+    async pressControl(name) {
       await findPressable(page, name).click();
       await waitUntilStable(page);
     },
-    fill: (label, text) => findField(page, label).fill(text),
+    fillField: (label, text) => findField(page, label).fill(text),
     queryLedger: (sql, parameters) => queryLedger(page, sql, parameters),
     setReadFault: (fault) =>
       page.evaluate((value) => tallyboxDev.services.databases.setReadFault(value), fault),
     setOnline: (isOnline) =>
       page.evaluate((value) => tallyboxDev.services.network.setOnline(value), isOnline),
-    restart: () => openApp(page),
+    restartApp: () => openApp(page),
   };
 }
 

@@ -1,7 +1,7 @@
 import { getOrder } from '../../lib/orders/getOrder';
 import { listOrders } from '../../lib/orders/listOrders';
 import { addContact, addProduct } from './ledger';
-import { createTestDevice, findControl, press, renderApp } from './renderApp';
+import { createTestDevice, findControl, pressControl, renderApp } from './renderApp';
 
 export const LEVEL_3_PRICES = [null, null, 8000, null, null, null];
 
@@ -16,15 +16,15 @@ export async function startOrder({
   await addContact(database, contact);
   await prepare(database);
   await renderApp(services);
-  await press('New order');
-  await press('Lin Yue');
-  await press('Add Lip balm');
+  await pressControl('New order');
+  await pressControl('Lin Yue');
+  await pressControl('Add Lip balm');
   return { services, database };
 }
 
 /** Saves the open editor and returns the newest order. */
 export async function saveAndRead(database) {
-  await press('Save order');
+  await pressControl('Save order');
   await findControl('Receipt');
   return getOrder(database, (await listOrders(database)).items[0].id);
 }

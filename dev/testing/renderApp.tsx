@@ -35,7 +35,7 @@ afterEach(() => {
   mountedApp = null;
 });
 
-export async function navigate(route: string, parameters?: object) {
+export async function openRoute(route: string, parameters?: object) {
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
   await act(async () => navigationRef.navigate(route, parameters));
 }
@@ -47,21 +47,21 @@ export function findControl(name: string | RegExp) {
   return screen.findByRole(CONTROL_ROLES, { name });
 }
 
-export async function press(name: string | RegExp) {
+export async function pressControl(name: string | RegExp) {
   const control = await findControl(name);
   await act(async () => {
     fireEvent.press(control);
   });
 }
 
-export async function longPress(name: string | RegExp) {
+export async function longPressControl(name: string | RegExp) {
   const control = await findControl(name);
   await act(async () => {
     fireEvent(control, 'longPress');
   });
 }
 
-export async function fill(label: string | RegExp, text: string) {
+export async function fillField(label: string | RegExp, text: string) {
   const input = await screen.findByLabelText(label);
   await act(async () => {
     fireEvent.changeText(input, text);

@@ -32,7 +32,7 @@ export async function openApp(page: Page, options: OpenAppOptions = {}): Promise
   await page.waitForSelector('body[data-app-ready]', { state: 'attached' });
 }
 
-export async function navigate(page: Page, route: string, params?: object): Promise<void> {
+export async function openRoute(page: Page, route: string, params?: object): Promise<void> {
   await page.waitForFunction(() => tallyboxDev.isNavigationReady());
   await page.evaluate((target) => tallyboxDev.navigate(target.route, target.params), {
     route,

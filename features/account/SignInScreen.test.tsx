@@ -4,10 +4,10 @@ import { FAKE_SIGN_IN_CODE } from '../../dev/fakes/backup';
 import { createPhone, getAccount, listOrderNumbers } from '../../dev/testing/backupPhone';
 import {
   createTestDevice,
-  fill,
+  fillField,
   findControl,
-  navigate,
-  press,
+  openRoute,
+  pressControl,
   renderApp,
 } from '../../dev/testing/renderApp';
 import { SELLER_EMAIL } from '../../dev/testing/session';
@@ -20,9 +20,9 @@ afterEach(() => jest.restoreAllMocks());
 
 async function requestCode(services, email = SELLER_EMAIL) {
   await renderApp(services);
-  await navigate('SignIn');
-  await fill('Email address', email);
-  await press('Send code');
+  await openRoute('SignIn');
+  await fillField('Email address', email);
+  await pressControl('Send code');
 }
 
 const waitForStatus = (status) => waitFor(() => expect(useSession.getState().status).toBe(status));
@@ -31,7 +31,7 @@ describe('signing in', () => {
   test('the session is kept in the secure store and survives a restart', async () => {
     const { services } = await createTestDevice();
     await requestCode(services, ' Seller@Example.com ');
-    await fill('Six-digit code', FAKE_SIGN_IN_CODE);
+    await fillField('Six-digit code', FAKE_SIGN_IN_CODE);
     await screen.findByText('No orders yet');
     await renderApp(services);
     await screen.findByText('No orders yet');
@@ -43,10 +43,10 @@ describe('signing in', () => {
   test('a wrong code shows "Code not valid", and a pasted one then works', async () => {
     const { services } = await createTestDevice();
     await requestCode(services);
-    await fill('Six-digit code', '000000');
+    await fillField('Six-digit code', '000000');
     expect(await screen.findByText('Code not valid')).toBeOnTheScreen();
     services.clipboard.text = `Your code is ${FAKE_SIGN_IN_CODE}.`;
-    await press('Paste');
+    await pressControl('Paste');
     await screen.findByText('No orders yet');
     expect(useSession.getState().status).toBe('signedIn');
   });
@@ -57,7 +57,7 @@ describe('signing in', () => {
     expect(await screen.findByText(/^New code in \d+ s$/)).toBeOnTheScreen();
     const realNow = Date.now;
     jest.spyOn(Date, 'now').mockImplementation(() => realNow() + 60_000);
-    await press('Send a new code');
+    await pressControl('Send a new code');
     expect(await screen.findByText(/A new code is on its way/)).toBeOnTheScreen();
   });
 
@@ -86,9 +86,9 @@ describe('signing in', () => {
     const phone = await createPhone({ sharesServerWith: oldPhone });
     phone.services.secureStore.items.clear();
     await requestCode(phone.services);
-    await fill('Six-digit code', FAKE_SIGN_IN_CODE);
+    await fillField('Six-digit code', FAKE_SIGN_IN_CODE);
     expect(await screen.findByText('Restore your ledger?')).toBeOnTheScreen();
-    await press('Restore');
+    await pressControl('Restore');
     await screen.findByText('Ledger restored');
     expect(await listOrderNumbers(phone)).toEqual([1, 2, 3]);
   });
@@ -97,7 +97,7 @@ describe('signing in', () => {
 describe('the account', () => {
   async function openBackupScreen(phone) {
     await renderApp(phone.services);
-    await navigate('Backup');
+    await openRoute('Backup');
   }
 
   test('an expired session asks for sign-in and keeps the ledger', async () => {
@@ -113,9 +113,9 @@ describe('the account', () => {
     const phone = await createPhone({ orderCount: 1 });
     getAccount(phone).livePriceListCount = 2;
     await openBackupScreen(phone);
-    await press(/^Sign out/);
+    await pressControl(/^Sign out/);
     expect(await screen.findByText(/2 price lists are still live/)).toBeOnTheScreen();
-    await press('Sign out');
+    await pressControl('Sign out');
     await waitFor(() => expect(phone.services.backup.server.sessions.size).toBe(0));
     expect(useSession.getState()).toEqual({
       status: 'signedOut',
@@ -128,9 +128,9 @@ describe('the account', () => {
     const phone = await createPhone();
     await openBackupScreen(phone);
     await act(async () => phone.services.network.setOnline(false));
-    await press(/^Sign out/);
+    await pressControl(/^Sign out/);
     await screen.findByText('Sign out?');
-    await press('Sign out');
+    await pressControl('Sign out');
     await waitForStatus('signedOut');
   });
 
@@ -138,8 +138,8 @@ describe('the account', () => {
     const phone = await createPhone({ orderCount: 1 });
     await backUpLedger(phone);
     await openBackupScreen(phone);
-    await press(/^Delete account/);
-    await press('Delete for good');
+    await pressControl(/^Delete account/);
+    await pressControl('Delete for good');
     await screen.findByText(/^Account deleted/);
     expect(getAccount(phone)).toBeUndefined();
     expect(await readBackupState(phone.database)).toMatchObject({

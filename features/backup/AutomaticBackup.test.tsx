@@ -1,7 +1,7 @@
 import { act, waitFor } from '@testing-library/react-native';
 
 import { createPhone, listBackedUpOrderCounts } from '../../dev/testing/backupPhone';
-import { navigate, press, renderApp } from '../../dev/testing/renderApp';
+import { openRoute, pressControl, renderApp } from '../../dev/testing/renderApp';
 import { START_DELAY_MS } from './AutomaticBackup';
 
 beforeEach(() => jest.useFakeTimers());
@@ -17,8 +17,8 @@ test('the app backs up by itself shortly after launch', async () => {
 test('the seller can turn that off', async () => {
   const phone = await createPhone({ orderCount: 1 });
   await renderApp(phone.services);
-  await navigate('Backup');
-  await press('Back up automatically');
+  await openRoute('Backup');
+  await pressControl('Back up automatically');
   await renderApp(phone.services);
   await act(() => jest.advanceTimersByTimeAsync(2 * START_DELAY_MS));
   expect(listBackedUpOrderCounts(phone)).toEqual([]);

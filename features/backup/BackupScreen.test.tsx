@@ -7,7 +7,7 @@ import {
   listOrderNumbers,
 } from '../../dev/testing/backupPhone';
 import { addOrder, addProduct } from '../../dev/testing/ledger';
-import { createTestDevice, navigate, press, renderApp } from '../../dev/testing/renderApp';
+import { createTestDevice, openRoute, pressControl, renderApp } from '../../dev/testing/renderApp';
 import { storeSession } from '../../dev/testing/session';
 import { REMINDER_DELAY_MS } from '../../lib/backup/backupPolicy';
 import { ApiError } from '../../services/api/apiError';
@@ -17,14 +17,14 @@ import { PHOTO_DIRECTORY } from '../../services/photos/photos';
 
 async function openBackupScreen({ services }) {
   await renderApp(services);
-  await navigate('Backup');
+  await openRoute('Backup');
 }
 
 async function restoreLatestFromHistory() {
-  await press(/^Restore from a backup/);
-  await press(/Latest/);
+  await pressControl(/^Restore from a backup/);
+  await pressControl(/Latest/);
   await screen.findByText('Restore this backup?');
-  await press('Restore');
+  await pressControl('Restore');
 }
 
 describe('Back up now', () => {
@@ -38,7 +38,7 @@ describe('Back up now', () => {
       await addOrder(device.database);
       device.services.network.setOnline(false);
       await openBackupScreen(device);
-      await press('Back up now');
+      await pressControl('Back up now');
       expect(await screen.findByText('No connection; try later')).toBeOnTheScreen();
       expect(screen.getByText('Never')).toBeOnTheScreen();
     },
@@ -47,7 +47,7 @@ describe('Back up now', () => {
   test('it uploads the ledger and shows the time', async () => {
     const phone = await createPhone({ orderCount: 2 });
     await openBackupScreen(phone);
-    await press('Back up now');
+    await pressControl('Back up now');
     expect(await screen.findByText('Everything is backed up')).toBeOnTheScreen();
     expect(screen.getByText(/^Today \d\d:\d\d$/)).toBeOnTheScreen();
     expect(listBackedUpOrderCounts(phone)).toEqual([2]);
@@ -57,7 +57,7 @@ describe('Back up now', () => {
     const phone = await createPhone({ orderCount: 1 });
     jest.spyOn(phone.services.backup, 'uploadSnapshot').mockRejectedValue(new ApiError('timeout'));
     await openBackupScreen(phone);
-    await press('Back up now');
+    await pressControl('Back up now');
     expect(await screen.findByText(/took too long/)).toBeOnTheScreen();
     expect(screen.getByText('Never')).toBeOnTheScreen();
   });
@@ -73,11 +73,11 @@ describe('Back up now', () => {
           ),
       );
     await openBackupScreen(phone);
-    await press('Back up now');
+    await pressControl('Back up now');
     expect(
       await screen.findByRole('progressbar', { name: 'Uploading your ledger' }),
     ).toBeOnTheScreen();
-    await press('Cancel');
+    await pressControl('Cancel');
     await screen.findByText('Back up now');
     expect(screen.queryByRole('alert')).toBeNull();
   });
@@ -87,17 +87,17 @@ describe('Back up now', () => {
     await backUpLedger(oldPhone);
     const phone = await createPhone({ sharesServerWith: oldPhone });
     await openBackupScreen(phone);
-    await press('Back up now');
+    await pressControl('Back up now');
     expect(await screen.findByText(/^Backed up: Today/)).toBeOnTheScreen();
-    await press('Keep this phone’s ledger');
-    await press('Back up this phone');
+    await pressControl('Keep this phone’s ledger');
+    await pressControl('Back up this phone');
     await screen.findByText('Backed up');
     expect(listBackedUpOrderCounts(phone)).toEqual([0, 3]);
 
-    await press(/^Restore from a backup/);
-    await press(/3\sorders/);
+    await pressControl(/^Restore from a backup/);
+    await pressControl(/3\sorders/);
     await screen.findByText('Restore this backup?');
-    await press('Restore');
+    await pressControl('Restore');
     await screen.findByText('Ledger restored');
     expect(await listOrderNumbers(phone)).toEqual([1, 2, 3]);
   });
@@ -108,10 +108,10 @@ describe('Back up now', () => {
     const otherAccount = { ...phone, email: 'other@example.com' };
     await storeSession(phone.services, otherAccount.email);
     await openBackupScreen(phone);
-    await press('Back up now');
+    await pressControl('Back up now');
     await screen.findByText('Back up to another account?');
     expect(listBackedUpOrderCounts(otherAccount)).toEqual([]);
-    await press('Back up to this account');
+    await pressControl('Back up to this account');
     await screen.findByText('Everything is backed up');
     expect(listBackedUpOrderCounts(otherAccount)).toEqual([1]);
   });
@@ -128,9 +128,9 @@ describe('Restore', () => {
     await screen.findByText('Ledger restored');
     expect(await listOrderNumbers(phone)).toHaveLength(3);
 
-    await press(/^Undo restore/);
+    await pressControl(/^Undo restore/);
     await screen.findByText('Go back to this ledger?');
-    await press('Undo restore');
+    await pressControl('Undo restore');
     await screen.findByText('Changes to back up');
     expect(await listOrderNumbers(phone)).toHaveLength(5);
   });
@@ -152,7 +152,7 @@ describe('Restore', () => {
     expect(await screen.findByText(/^1 photo could not be downloaded/)).toBeOnTheScreen();
     expect(await phone.services.files.list(PHOTO_DIRECTORY)).toHaveLength(2);
 
-    await press('Retry');
+    await pressControl('Retry');
     await waitFor(() => expect(screen.queryByText(/could not be downloaded/)).toBeNull());
     expect(await phone.services.files.list(PHOTO_DIRECTORY)).toHaveLength(3);
   });
@@ -196,7 +196,7 @@ test.each([
 
 test('an empty history does not say to tap a backup', async () => {
   await renderApp((await createPhone()).services);
-  await navigate('BackupHistory');
+  await openRoute('BackupHistory');
   await screen.findByText('No backups yet');
   expect(screen.queryByText('Tap a backup to restore it')).toBeNull();
 });

@@ -4,7 +4,7 @@ import { Image } from 'expo-image';
 
 import { createPhone, restoreLatest } from '../../dev/testing/backupPhone';
 import { addProduct } from '../../dev/testing/ledger';
-import { findControl, press, renderApp } from '../../dev/testing/renderApp';
+import { findControl, pressControl, renderApp } from '../../dev/testing/renderApp';
 import { backUpLedger } from '../../services/backup/backUpLedger';
 import { runPhotoDownload } from './backupTasks';
 
@@ -16,7 +16,7 @@ test('a thumbnail on screen is loaded again once its photo has been downloaded',
   const phone = await createPhone({ sharesServerWith: oldPhone });
   await restoreLatest(phone);
   await renderApp(phone.services);
-  await press('Products');
+  await pressControl('Products');
   await findControl(/Lip balm/);
   const failedImage = screen.UNSAFE_getByType(Image).instance;
 

@@ -3,11 +3,11 @@ import { fireEvent, screen, waitForElementToBeRemoved } from '@testing-library/r
 import { addBox, addContact, addOrder, addProduct } from '../../dev/testing/ledger';
 import {
   createTestDevice,
-  fill,
+  fillField,
   findControl,
-  longPress,
-  navigate,
-  press,
+  longPressControl,
+  openRoute,
+  pressControl,
   renderApp,
 } from '../../dev/testing/renderApp';
 import { getBox, listBoxes } from '../../lib/boxes/boxQueries';
@@ -31,7 +31,7 @@ async function openBoxWithOrders() {
   const { services, database, orderIds } = await createDeviceWithOrders();
   const box = await addBox(database, { shippingFee: 3000, orderIds });
   await renderApp(services);
-  await navigate('BoxDetail', { boxId: box.id });
+  await openRoute('BoxDetail', { boxId: box.id });
   return { services, database };
 }
 
@@ -43,18 +43,18 @@ async function readNewestBox(database: Database) {
 test('acceptance 6: three orders in a box share 30.00 by value, and Mark shipped ships all three', async () => {
   const { services, database } = await createDeviceWithOrders();
   await renderApp(services);
-  await press(/^Boxes/);
-  await press('Start a box');
-  await press(/^Fee currency/);
-  await press(/CNY/);
-  await fill('Shipping fee', '30.00');
-  await press('Save box');
+  await pressControl(/^Boxes/);
+  await pressControl('Start a box');
+  await pressControl(/^Fee currency/);
+  await pressControl(/CNY/);
+  await fillField('Shipping fee', '30.00');
+  await pressControl('Save box');
   expect(await screen.findByText(/¥30.00 shipping fee is unallocated/)).toBeVisible();
 
-  await press('Add orders');
-  for (const name of [/Ann/, /Bo,/, /Cy/]) await press(name);
-  await press('Add 3 orders');
-  await press('Mark shipped');
+  await pressControl('Add orders');
+  for (const name of [/Ann/, /Bo,/, /Cy/]) await pressControl(name);
+  await pressControl('Add 3 orders');
+  await pressControl('Mark shipped');
 
   expect(await screen.findByText('3 orders marked shipped')).toBeVisible();
   expect(await findControl(/Ann.*Shipping share ¥5.00/)).toBeVisible();
@@ -70,18 +70,18 @@ test('acceptance 6: three orders in a box share 30.00 by value, and Mark shipped
 describe('box detail', () => {
   test('Mark purchased can be undone', async () => {
     const { database } = await openBoxWithOrders();
-    await press('Mark purchased');
+    await pressControl('Mark purchased');
     expect(await findControl('Purchased')).toBeDisabled();
-    await press('Undo');
+    await pressControl('Undo');
     expect(await findControl('Mark purchased')).toBeEnabled();
     expect((await readNewestBox(database))?.supplierPaidCount).toBe(0);
   });
 
   test('the shared purchase list has ticks and costs, and no customer or sale price', async () => {
     const { services } = await openBoxWithOrders();
-    await press(/Lip balm/);
+    await pressControl(/Lip balm/);
     await screen.findByText('1 of 1 bought');
-    await press('Share purchase list');
+    await pressControl('Share purchase list');
     expect(services.sharing.sharedTexts).toEqual([
       'Purchase list: Tokyo box\n\n☑ Lip balm ×6 (JP¥1,100 each)\n\nTotal: JP¥6,600',
     ]);
@@ -89,20 +89,20 @@ describe('box detail', () => {
 
   test('removing an order gives its share to the others', async () => {
     await openBoxWithOrders();
-    await press('Actions for order 3');
-    await press('Remove from box');
+    await pressControl('Actions for order 3');
+    await pressControl('Remove from box');
     expect(await findControl(/Bo.*Shipping share ¥20.00/)).toBeVisible();
   });
 
   test('deleting names the change in profit, and Undo brings the box back', async () => {
     const { database } = await openBoxWithOrders();
-    await press('More actions');
-    await press('Delete box');
+    await pressControl('More actions');
+    await pressControl('Delete box');
     expect(await screen.findByText(/their profit rises by ¥30.00/)).toBeVisible();
-    await press('Delete');
+    await pressControl('Delete');
     await screen.findByText('Box deleted');
     expect(await readNewestBox(database)).toBeUndefined();
-    await press('Undo');
+    await pressControl('Undo');
     expect((await readNewestBox(database))?.orderCount).toBe(3);
   });
 });
@@ -117,34 +117,34 @@ describe('box editor', () => {
         exchangeRate: defaultRate,
       });
     await renderApp(services);
-    await navigate('BoxEditor');
+    await openRoute('BoxEditor');
     return database;
   }
 
   test('a fee in another currency asks for its missing rate', async () => {
     const database = await openNewBox();
-    await fill('Shipping fee', '2,500');
-    await press('Save box');
+    await fillField('Shipping fee', '2,500');
+    await pressControl('Save box');
     expect(await screen.findByText('Enter the exchange rate')).toBeVisible();
-    await fill('1 JPY =', '0,048');
-    await press('Save box');
+    await fillField('1 JPY =', '0,048');
+    await pressControl('Save box');
     await screen.findByText('This box is empty');
     expect(await readNewestBox(database)).toMatchObject({ name: 'Box 1', convertedFee: 12_000 });
   });
 
   test('a rate far from the default is not saved without confirmation', async () => {
     const database = await openNewBox('0.048');
-    await fill('Shipping fee', '2500');
-    await fill('1 JPY =', '0.48');
-    await press('Save box');
-    await press('Keep editing');
+    await fillField('Shipping fee', '2500');
+    await fillField('1 JPY =', '0.48');
+    await pressControl('Save box');
+    await pressControl('Keep editing');
     expect(await readNewestBox(database)).toBeUndefined();
   });
 
   test('a bad fee gets a message at its field and stays as typed', async () => {
     await openNewBox();
-    await fill('Shipping fee', '12.5');
-    await press('Save box');
+    await fillField('Shipping fee', '12.5');
+    await pressControl('Save box');
     expect(await screen.findByText('JPY amounts have no decimals')).toBeVisible();
     expect(screen.getByLabelText('Shipping fee')).toHaveDisplayValue('12.5');
   });
@@ -159,7 +159,7 @@ describe('boxes tab', () => {
       orderIds: [(await addOrder(database, { shipped: true })).id],
     });
     await renderApp(services);
-    await press(/^Boxes/);
+    await pressControl(/^Boxes/);
     await findControl(/^Empty box/);
     fireEvent.press(screen.getByLabelText('Shipped'));
     await waitForElementToBeRemoved(() => screen.queryByText('Empty box'));
@@ -170,11 +170,11 @@ describe('boxes tab', () => {
     const { services, database } = await createTestDevice();
     await addBox(database);
     await renderApp(services);
-    await press(/^Boxes/);
-    await longPress(/^Tokyo box/);
-    await press('Rename');
-    await fill('Box name', 'Osaka box');
-    await press('Save');
+    await pressControl(/^Boxes/);
+    await longPressControl(/^Tokyo box/);
+    await pressControl('Rename');
+    await fillField('Box name', 'Osaka box');
+    await pressControl('Save');
     expect(await findControl(/^Osaka box/)).toBeVisible();
   });
 });
@@ -184,10 +184,10 @@ describe('box picker', () => {
     const { services, database, orderIds } = await createDeviceWithOrders();
     await addBox(database, { name: 'Tokyo box 12' });
     await renderApp(services);
-    await longPress(/Ann/);
-    await press('Add to box');
-    await press('New box');
-    await press('Save');
+    await longPressControl(/Ann/);
+    await pressControl('Add to box');
+    await pressControl('New box');
+    await pressControl('Save');
     expect(await screen.findByText('1 order added to Tokyo box 13')).toBeVisible();
     expect((await readNewestBox(database))?.orders).toMatchObject([{ id: orderIds[0] }]);
   });
@@ -196,10 +196,10 @@ describe('box picker', () => {
     const { services, database } = await createDeviceWithOrders();
     await addOrder(database, { saleCurrency: 'HKD' });
     await renderApp(services);
-    await longPress(/Ann/);
-    await press('Select several');
-    await press('Select all');
-    await press('Add to box');
+    await longPressControl(/Ann/);
+    await pressControl('Select several');
+    await pressControl('Select all');
+    await pressControl('Add to box');
     expect(await screen.findByText('These orders are in different currencies')).toBeVisible();
   });
 });

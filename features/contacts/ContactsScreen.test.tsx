@@ -3,10 +3,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { addContact, addOrder } from '../../dev/testing/ledger';
 import {
   createTestDevice,
-  fill,
+  fillField,
   findControl,
-  navigate,
-  press,
+  openRoute,
+  pressControl,
   renderApp,
 } from '../../dev/testing/renderApp';
 import type { ContactInput } from '../../lib/contacts/contact';
@@ -15,7 +15,7 @@ import type { Database } from '../../lib/database/database';
 
 async function openContacts(services) {
   await renderApp(services);
-  await press('Contacts');
+  await pressControl('Contacts');
 }
 
 async function openDetail(
@@ -26,7 +26,7 @@ async function openDetail(
   const contactId = (await addContact(database, overrides)).id;
   await addOrders?.(database, contactId);
   await renderApp(services);
-  await navigate('ContactDetail', { contactId });
+  await openRoute('ContactDetail', { contactId });
   await screen.findAllByText(addOrders ? /Lip balm/ : 'Their orders will appear here.');
   return { services, database, contactId };
 }
@@ -42,11 +42,11 @@ describe('Contacts tab', () => {
     await openContacts(services);
 
     // FlashList reorders mounted rows by position only, so the sort is chosen while none is shown.
-    await press('Agents');
+    await pressControl('Agents');
     await screen.findByText('No agents yet');
-    await press('Sort: Name');
-    await press('Amount owed');
-    await press('Customers');
+    await pressControl('Sort: Name');
+    await pressControl('Amount owed');
+    await pressControl('Customers');
 
     await waitFor(() => {
       const [firstRow, secondRow] = screen.getAllByRole('button', { name: /1 order/ });
@@ -60,8 +60,8 @@ describe('Contacts tab', () => {
     await addContact(database, { name: '曾小雨', agentLevel: 2 });
     await openContacts(services);
 
-    await fill('Name or initials', 'zxy');
-    await press('Show agents');
+    await fillField('Name or initials', 'zxy');
+    await pressControl('Show agents');
 
     expect(await findControl(/曾小雨/)).toHaveTextContent(/Level 2/);
   });
@@ -69,12 +69,12 @@ describe('Contacts tab', () => {
   it('adds an agent with a level', async () => {
     const { services, database } = await createTestDevice();
     await openContacts(services);
-    await press('Agents');
-    await press('New agent');
+    await pressControl('Agents');
+    await pressControl('New agent');
 
-    await fill('Name', ' Wang Fang ');
-    await press('3');
-    await press('Save agent');
+    await fillField('Name', ' Wang Fang ');
+    await pressControl('3');
+    await pressControl('Save agent');
 
     await screen.findByText('Agent · level 3 prices');
     expect((await listContacts(database)).items).toMatchObject([
@@ -86,20 +86,20 @@ describe('Contacts tab', () => {
 describe('contact editor', () => {
   it('warns of a duplicate name', async () => {
     await openDetail({ name: 'Lin Yue' });
-    await navigate('ContactEditor');
+    await openRoute('ContactEditor');
 
-    await fill('Name', 'lin yue');
+    await fillField('Name', 'lin yue');
 
     expect(await screen.findByText('You already have a contact with this name')).toBeOnTheScreen();
   });
 
   it('asks before it discards typed text', async () => {
     await openDetail({});
-    await press('Edit');
-    await fill('Address', '18 Garden Road');
+    await pressControl('Edit');
+    await fillField('Address', '18 Garden Road');
 
-    await press('Close');
-    await press('Keep editing');
+    await pressControl('Close');
+    await pressControl('Keep editing');
 
     expect(await screen.findByLabelText('Address')).toHaveDisplayValue('18 Garden Road');
   });
@@ -127,7 +127,7 @@ describe('contact detail', () => {
   it('calls the phone number', async () => {
     const { services } = await openDetail({ phone: '138 0000 1024' });
 
-    await press('Call 138 0000 1024');
+    await pressControl('Call 138 0000 1024');
 
     expect(services.links.openedUrls).toEqual(['tel:13800001024']);
   });
@@ -135,7 +135,7 @@ describe('contact detail', () => {
   it('copies the address with the name and phone', async () => {
     const { services } = await openDetail({ phone: '13800001024', address: '18 Garden Road' });
 
-    await press('Copy address');
+    await pressControl('Copy address');
 
     expect(services.clipboard.text).toBe('Lin Yue, 13800001024, 18 Garden Road');
   });
@@ -143,9 +143,9 @@ describe('contact detail', () => {
   it('changes a customer to an agent', async () => {
     const { database, contactId } = await openDetail({ phone: '13800001024' });
 
-    await press('More actions');
-    await press('Change to agent');
-    await press('Level 4');
+    await pressControl('More actions');
+    await pressControl('Change to agent');
+    await pressControl('Level 4');
 
     await screen.findByText('Agent · level 4 prices');
     expect(await getContact(database, contactId)).toMatchObject({
@@ -157,11 +157,11 @@ describe('contact detail', () => {
 
   it('restores the level when a change to customer is undone', async () => {
     await openDetail({ agentLevel: 2 });
-    await press('More actions');
-    await press('Change to customer');
+    await pressControl('More actions');
+    await pressControl('Change to customer');
     await screen.findByText('Customer');
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(await screen.findByText('Agent · level 2 prices')).toBeOnTheScreen();
   });
@@ -171,9 +171,9 @@ describe('contact detail', () => {
       addOrder(database, { contactId }),
     );
 
-    await press('More actions');
-    await press('Delete');
-    await press('Archive');
+    await pressControl('More actions');
+    await pressControl('Delete');
+    await pressControl('Archive');
 
     await findControl('Restore');
     expect(await getContact(database, contactId)).toMatchObject({ archived: true });
@@ -182,8 +182,8 @@ describe('contact detail', () => {
   it('deletes a contact without orders', async () => {
     const { database, contactId } = await openDetail({});
 
-    await press('More actions');
-    await press('Delete');
+    await pressControl('More actions');
+    await pressControl('Delete');
 
     await screen.findByText('Lin Yue deleted');
     expect(await getContact(database, contactId)).toBeNull();

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { addOrder } from '../../dev/testing/ledger';
-import { createTestDevice, navigate, press, renderApp } from '../../dev/testing/renderApp';
+import { createTestDevice, openRoute, pressControl, renderApp } from '../../dev/testing/renderApp';
 import { readXlsx } from '../../lib/spreadsheet/readXlsx';
 
 async function openExport(parameters?) {
@@ -9,13 +9,13 @@ async function openExport(parameters?) {
   await addOrder(database, { paid: true });
   await addOrder(database);
   await renderApp(services);
-  await navigate('Export', parameters);
+  await openRoute('Export', parameters);
   return services;
 }
 
 test('the orders of the current filter are shared as a workbook', async () => {
   const { sharing } = await openExport({ orderFilter: { paid: false } });
-  await press('Export 1 order');
+  await pressControl('Export 1 order');
   await waitFor(() => expect(sharing.sharedFiles).toHaveLength(1));
   const [{ rows }] = await readXlsx(sharing.sharedFiles[0].bytes);
   expect(rows.map(({ cells }) => cells[0])).toEqual(['Order no.', 2]);
@@ -24,7 +24,7 @@ test('the orders of the current filter are shared as a workbook', async () => {
 test('a failed write is shown and nothing is shared', async () => {
   const { files, sharing } = await openExport();
   jest.spyOn(files, 'writeBytes').mockRejectedValue(new Error('ENOSPC'));
-  await press('Export 2 orders');
+  await pressControl('Export 2 orders');
   await screen.findByText(/could not be shared/);
   expect(sharing.sharedFiles).toEqual([]);
 });

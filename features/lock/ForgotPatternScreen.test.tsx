@@ -3,7 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { FAKE_SIGN_IN_CODE } from '../../dev/fakes/backup';
 import { addContact, addOrder } from '../../dev/testing/ledger';
 import { storePattern } from '../../dev/testing/lock';
-import { createTestDevice, fill, navigate, press, renderApp } from '../../dev/testing/renderApp';
+import {
+  createTestDevice,
+  fillField,
+  openRoute,
+  pressControl,
+  renderApp,
+} from '../../dev/testing/renderApp';
 import { SELLER_EMAIL, storeSession } from '../../dev/testing/session';
 import { ApiError } from '../../services/api/apiError';
 import { backUpLedger } from '../../services/backup/backUpLedger';
@@ -27,13 +33,13 @@ async function createOwnedDevice({ hasBackup }) {
 async function openForgotPattern(services) {
   await storePattern(services);
   await renderApp(services);
-  await press('Forgot pattern?');
+  await pressControl('Forgot pattern?');
 }
 
 async function enterCode(services, code = FAKE_SIGN_IN_CODE) {
   await openForgotPattern(services);
-  await press('Send code');
-  await fill('Six-digit code', code);
+  await pressControl('Send code');
+  await fillField('Six-digit code', code);
 }
 
 async function expectStillLocked(services) {
@@ -52,12 +58,12 @@ test('a new code restores the backup and removes the pattern', async () => {
 test('Undo restore brings back what was newer than the backup', async () => {
   await enterCode(await createOwnedDevice({ hasBackup: true }));
   await screen.findByText(/Lin Yue/);
-  await navigate('Backup');
-  await press(/Undo restore/);
+  await openRoute('Backup');
+  await pressControl(/Undo restore/);
   await screen.findByText('Go back to this ledger?');
-  await press('Undo restore');
+  await pressControl('Undo restore');
   await screen.findByText('Ledger restored');
-  await navigate('Tabs');
+  await openRoute('Tabs');
   expect(await screen.findByText(/Chen Jing/)).toBeOnTheScreen();
 });
 
@@ -78,7 +84,7 @@ test('after sign-out the code goes to the last address, which is shown masked', 
   const session = { status: 'signedOut', email: SELLER_EMAIL, token: null };
   await services.secureStore.setItem(SESSION_STORAGE_KEY, JSON.stringify(session));
   await openForgotPattern(services);
-  await press('Send code');
+  await pressControl('Send code');
   await screen.findByText('s•••@example.com');
   expect([...services.backup.server.mailedAddresses]).toEqual([SELLER_EMAIL]);
 });
@@ -87,7 +93,7 @@ test('offline, no code is sent and the reason is shown', async () => {
   const services = await createOwnedDevice({ hasBackup: false });
   services.network.setOnline(false);
   await openForgotPattern(services);
-  await press('Send code');
+  await pressControl('Send code');
   expect(await screen.findByText(/No connection; try later/)).toBeOnTheScreen();
 });
 
@@ -97,7 +103,7 @@ test('a failed download stays locked and can be retried', async () => {
   await enterCode(services);
   await screen.findByText('The backup was not restored');
   await expectStillLocked(services);
-  await press('Retry');
+  await pressControl('Retry');
   expect(await screen.findByText(/Lin Yue/)).toBeOnTheScreen();
 });
 
@@ -106,7 +112,7 @@ test('a damaged backup does not keep the verified owner out', async () => {
   const [backup] = services.backup.server.accounts.get(SELLER_EMAIL).backups;
   backup.snapshot = backup.snapshot.slice(0, 200);
   await enterCode(services);
-  await press('Unlock and keep this phone’s ledger');
+  await pressControl('Unlock and keep this phone’s ledger');
   expect(await screen.findByText(/Chen Jing/)).toBeOnTheScreen();
 });
 

@@ -15,10 +15,10 @@ import {
 } from '../../dev/testing/lock';
 import {
   createTestDevice,
-  fill,
-  longPress,
-  navigate,
-  press,
+  fillField,
+  longPressControl,
+  openRoute,
+  pressControl,
   renderApp,
 } from '../../dev/testing/renderApp';
 import { useLockStore } from './lockStore';
@@ -97,7 +97,7 @@ test('an unreadable secure store shows an error and no ledger', async () => {
   expect(screen.queryByText(CUSTOMER)).toBeNull();
 
   getItem.mockRestore();
-  await press('Retry');
+  await pressControl('Retry');
   expect(await screen.findByText(UNLOCK_MESSAGE)).toBeOnTheScreen();
 });
 
@@ -164,16 +164,16 @@ test('short and interrupted strokes are not attempts', async () => {
 
 test('the dots can be entered as buttons', async () => {
   await launchLocked();
-  await press('Tap the dots instead of drawing');
+  await pressControl('Tap the dots instead of drawing');
   for (const name of ['Top left', 'Middle left', 'Centre', 'Bottom right'])
-    await press(`${name} dot`);
-  await press('Confirm');
+    await pressControl(`${name} dot`);
+  await pressControl('Confirm');
   expect(await screen.findByText(CUSTOMER)).toBeOnTheScreen();
 });
 
 test('Android Back is consumed while locked', async () => {
   const services = await launchUnlocked();
-  await navigate('LockSettings');
+  await openRoute('LockSettings');
   const platform = jest.replaceProperty(Platform, 'OS', 'android');
   const addListener = jest.spyOn(BackHandler, 'addEventListener');
   await leaveApp(services, 61_000);
@@ -187,7 +187,7 @@ test('Android Back is consumed while locked', async () => {
 
 test('the lock covers an open long-press menu', async () => {
   const services = await launchUnlocked();
-  await longPress(CUSTOMER);
+  await longPressControl(CUSTOMER);
   await screen.findByText('Delete');
   await leaveApp(services, 61_000);
   expectLocked();
@@ -197,7 +197,7 @@ test('the lock covers an open long-press menu', async () => {
 test('a link that arrives while locked opens only after the unlock', async () => {
   const services = await launchUnlocked();
   await leaveApp(services, 61_000);
-  await navigate('PriceListViewer', { code: 'ABCD2345' });
+  await openRoute('PriceListViewer', { code: 'ABCD2345' });
   expectLocked();
   await drawPattern(PATTERN);
   expect(navigationRef.getCurrentRoute().name).toBe('PriceListViewer');
@@ -230,8 +230,8 @@ test('the app switcher shows a cover instead of the ledger', async () => {
 
 test('unlocking opens Orders', async () => {
   const services = await launchUnlocked();
-  await navigate('Tabs', { screen: 'Boxes' });
-  await navigate('LockSettings');
+  await openRoute('Tabs', { screen: 'Boxes' });
+  await openRoute('LockSettings');
   await leaveApp(services, 61_000);
   await drawPattern(PATTERN);
   expect(navigationRef.getCurrentRoute().name).toBe('Orders');
@@ -239,8 +239,8 @@ test('unlocking opens Orders', async () => {
 
 test('unlocking returns to an open editor with its input', async () => {
   const services = await launchUnlocked();
-  await navigate('ContactEditor');
-  await fill('Name', 'Chen Jing');
+  await openRoute('ContactEditor');
+  await fillField('Name', 'Chen Jing');
   await leaveApp(services, 61_000);
   expect(screen.queryByDisplayValue('Chen Jing')).toBeNull();
   await drawPattern(PATTERN);

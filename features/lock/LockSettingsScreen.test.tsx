@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import { drawPattern, OTHER_PATTERN, PATTERN, storePattern } from '../../dev/testing/lock';
-import { createTestDevice, navigate, press, renderApp } from '../../dev/testing/renderApp';
+import { createTestDevice, openRoute, pressControl, renderApp } from '../../dev/testing/renderApp';
 import { storeSession } from '../../dev/testing/session';
 
 async function openSetup() {
   const { services } = await createTestDevice();
   await storeSession(services);
   await renderApp(services);
-  await navigate('LockSettings');
-  await press('Set pattern');
+  await openRoute('LockSettings');
+  await pressControl('Set pattern');
   return services;
 }
 
@@ -18,7 +18,7 @@ async function openSettingsWithPattern() {
   await storePattern(services);
   await renderApp(services);
   await drawPattern(PATTERN);
-  await navigate('LockSettings');
+  await openRoute('LockSettings');
   return services;
 }
 
@@ -60,16 +60,16 @@ test('a failed save is shown', async () => {
 test('a phone that was never signed in is warned before a pattern is set', async () => {
   const { services } = await createTestDevice();
   await renderApp(services);
-  await navigate('LockSettings');
-  await press('Set pattern');
+  await openRoute('LockSettings');
+  await pressControl('Set pattern');
   await screen.findByText(/no way back into your ledger/);
-  await press('Set pattern anyway');
+  await pressControl('Set pattern anyway');
   expect(await screen.findByText('Draw a new pattern')).toBeOnTheScreen();
 });
 
 test('a changed pattern replaces the old one', async () => {
   const services = await openSettingsWithPattern();
-  await press('Change pattern');
+  await pressControl('Change pattern');
   await drawPattern(PATTERN);
   await screen.findByText('Draw a new pattern');
   await drawPattern(OTHER_PATTERN);
@@ -84,7 +84,7 @@ test('a changed pattern replaces the old one', async () => {
 
 test('the current pattern removes the lock', async () => {
   const services = await openSettingsWithPattern();
-  await press('Remove pattern');
+  await pressControl('Remove pattern');
   await drawPattern(PATTERN);
   await screen.findByText('Pattern removed');
   expect(await services.secureStore.getItem('lock')).toBeNull();
@@ -93,9 +93,9 @@ test('the current pattern removes the lock', async () => {
 
 test('a wrong pattern and Cancel keep the lock', async () => {
   const services = await openSettingsWithPattern();
-  await press('Remove pattern');
+  await pressControl('Remove pattern');
   await drawPattern(OTHER_PATTERN);
   await screen.findByText('Wrong pattern. 4 tries left.');
-  await press('Cancel');
+  await pressControl('Cancel');
   expect(await services.secureStore.getItem('lock')).not.toBeNull();
 });

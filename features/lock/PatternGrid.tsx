@@ -49,7 +49,9 @@ export function PatternGrid({
     .onBegin(handleTouch)
     .onUpdate(handleTouch)
     // A stroke that the system interrupts, as for an incoming call, is not an attempt.
-    .onFinalize((_event, isCompleted) => (isCompleted ? void input.submit() : input.clear()));
+    .onFinalize((_event, isCompleted) =>
+      isCompleted ? void input.submitPattern() : input.clearStroke(),
+    );
 
   return (
     <View style={isDisabled && styles.disabled}>

@@ -62,7 +62,7 @@ export function PatternPrompt({
           icon={isTapMode ? 'analytics-outline' : 'accessibility-outline'}
           label={t(isTapMode ? 'lock.useDragMode' : 'lock.useTapMode')}
           onPress={() => {
-            input.clear();
+            input.clearStroke();
             useLockStore.setState({ isTapMode: !isTapMode });
           }}
         />
@@ -98,13 +98,13 @@ export function PatternPrompt({
         />
         {isTapMode && (
           <Row style={styles.tapActions}>
-            <Button grow variant="secondary" label={t('lock.clear')} onPress={input.clear} />
+            <Button grow variant="secondary" label={t('lock.clear')} onPress={input.clearStroke} />
             <Button
               grow
               variant="accent"
               label={t('lock.submit')}
               disabled={isDisabled}
-              onPress={input.submit}
+              onPress={input.submitPattern}
             />
           </Row>
         )}

@@ -11,7 +11,7 @@ import {
   PATTERN,
   storePattern,
 } from '../../dev/testing/lock';
-import { fill, findControl, press, renderApp } from '../../dev/testing/renderApp';
+import { fillField, findControl, pressControl, renderApp } from '../../dev/testing/renderApp';
 import { listRestoreCopies } from '../../lib/backup/restoreCopies';
 import { ApiError } from '../../services/api/apiError';
 import { backUpLedger } from '../../services/backup/backUpLedger';
@@ -32,14 +32,14 @@ async function launchLocked() {
 }
 
 async function requestCode() {
-  await press('Forgot pattern?');
-  await press('Send code');
+  await pressControl('Forgot pattern?');
+  await pressControl('Send code');
 }
 
 async function failRestore({ services }) {
   jest.spyOn(services.backup, 'downloadBackup').mockRejectedValue(new ApiError('unreachable'));
   await requestCode();
-  await fill('Six-digit code', FAKE_SIGN_IN_CODE);
+  await fillField('Six-digit code', FAKE_SIGN_IN_CODE);
   await screen.findByText('The backup was not restored');
 }
 
@@ -59,14 +59,14 @@ test('Retry on the crash screen asks for the pattern', async () => {
   consoleError.mockRestore();
   await act(async () => showToast({ message: 'Saved' }));
   await leaveApp(phone);
-  await press('Retry');
+  await pressControl('Retry');
   expect(await screen.findByText(UNLOCK_MESSAGE)).toBeOnTheScreen();
 });
 
 test('a download that always fails does not keep the verified owner out', async () => {
   const phone = await launchLocked();
   await failRestore(phone);
-  await press(KEEP_LEDGER);
+  await pressControl(KEEP_LEDGER);
   await findControl('Boxes');
   expect(await listOrderNumbers(phone)).toHaveLength(2);
 });
@@ -89,8 +89,8 @@ test('a repeated reset leaves the newer orders as the copy for Undo restore', as
   const phone = await launchLocked();
   jest.spyOn(phone.services.secureStore, 'removeItem').mockRejectedValueOnce(new Error('I/O'));
   await requestCode();
-  await fill('Six-digit code', FAKE_SIGN_IN_CODE);
-  await press('Retry');
+  await fillField('Six-digit code', FAKE_SIGN_IN_CODE);
+  await pressControl('Retry');
   await findControl('Boxes');
   const [copy] = await phone.database.read(listRestoreCopies);
   expect(copy.recordCounts.orders).toBe(2);

@@ -21,7 +21,7 @@ function lockApp(): void {
   settleConfirmation?.(false);
   // The keyboard and Android's date dialog are system windows, which the lock cannot cover.
   Keyboard.dismiss();
-  useDateStore.getState().request?.settle(null);
-  useDialogStore.getState().dialog?.settle(null);
+  useDateStore.getState().request?.settleRequest(null);
+  useDialogStore.getState().dialog?.settleRequest(null);
   hideMenu();
 }

@@ -1,7 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { drawPattern, OTHER_PATTERN, PATTERN, storePattern } from '../../dev/testing/lock';
-import { createTestDevice, fill, navigate, press, renderApp } from '../../dev/testing/renderApp';
+import {
+  createTestDevice,
+  fillField,
+  openRoute,
+  pressControl,
+  renderApp,
+} from '../../dev/testing/renderApp';
 import { storeSession } from '../../dev/testing/session';
 
 test('signing in to another account needs the current pattern', async () => {
@@ -10,9 +16,9 @@ test('signing in to another account needs the current pattern', async () => {
   await storePattern(services);
   await renderApp(services);
   await drawPattern(PATTERN);
-  await navigate('SignIn');
-  await fill(/^Email/, 'other@example.com');
-  await press(/^Send/);
+  await openRoute('SignIn');
+  await fillField(/^Email/, 'other@example.com');
+  await pressControl(/^Send/);
 
   await screen.findByText('Draw your current pattern');
   expect(services.backup.server.mailedAddresses.size).toBe(0);
@@ -30,9 +36,9 @@ test.each([
   await storePattern(services);
   await renderApp(services);
   await drawPattern(PATTERN);
-  await navigate('Backup');
-  await press(rowLabel);
-  await press(confirmLabel);
+  await openRoute('Backup');
+  await pressControl(rowLabel);
+  await pressControl(confirmLabel);
 
   await drawPattern(OTHER_PATTERN);
   expect(services.backup.server.sessions.size).toBe(1);

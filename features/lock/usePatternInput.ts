@@ -17,8 +17,8 @@ interface Stroke {
 export interface PatternInput extends Stroke {
   movePointer: (point: GridPoint) => void;
   tapDot: (dotIndex: number) => void;
-  clear: () => void;
-  submit: () => Promise<void>;
+  clearStroke: () => void;
+  submitPattern: () => Promise<void>;
 }
 
 const EMPTY_STROKE: Stroke = { pattern: [], pointer: null, phase: 'entering' };
@@ -44,14 +44,14 @@ export function usePatternInput(onSubmit: PatternHandler): PatternInput {
     updateStroke({ pattern, pointer, phase: 'entering' });
   }
 
-  function clear(): void {
+  function clearStroke(): void {
     if (latestStroke.current.phase !== 'checking') updateStroke(EMPTY_STROKE);
   }
 
-  async function submit(): Promise<void> {
+  async function submitPattern(): Promise<void> {
     const { pattern, phase } = latestStroke.current;
     if (phase !== 'entering') return;
-    if (pattern.length === 0) return clear();
+    if (pattern.length === 0) return clearStroke();
     updateStroke({ pattern, pointer: null, phase: 'checking' });
     const isAccepted = await onSubmit(pattern);
     if (isAccepted) haptics.success();
@@ -74,7 +74,7 @@ export function usePatternInput(onSubmit: PatternHandler): PatternInput {
         joinDotsAlongStroke(pattern, pointer ?? point, point),
       ),
     tapDot: (dotIndex) => extendStroke(null, ({ pattern }) => joinDot(pattern, dotIndex)),
-    clear,
-    submit,
+    clearStroke,
+    submitPattern,
   };
 }

@@ -3,10 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { addBox, addOrder } from '../../dev/testing/ledger';
 import {
   createTestDevice,
-  fill,
+  fillField,
   findControl,
-  navigate,
-  press,
+  openRoute,
+  pressControl,
   renderApp,
 } from '../../dev/testing/renderApp';
 
@@ -21,48 +21,48 @@ async function openLedger() {
 }
 
 async function tripleFirstOrder() {
-  await press(/^Order 1, /);
-  await press('Edit');
-  await fill('Quantity of Lip balm', '3');
-  await press('Save order');
+  await pressControl(/^Order 1, /);
+  await pressControl('Edit');
+  await fillField('Quantity of Lip balm', '3');
+  await pressControl('Save order');
   await findControl('Receipt');
-  await press('Back');
+  await pressControl('Back');
 }
 
 test("a box shows another member's new share after an order is edited from it", async () => {
   const { boxId } = await openLedger();
-  await navigate('BoxDetail', { boxId });
+  await openRoute('BoxDetail', { boxId });
   await tripleFirstOrder();
   expect(await findControl(/^Order 2, .*¥10\.00/)).toBeOnTheScreen();
 });
 
 test('a contact shows the new profit, box share included, after an order is edited from it', async () => {
   const { contactId } = await openLedger();
-  await navigate('ContactDetail', { contactId });
+  await openRoute('ContactDetail', { contactId });
   await tripleFirstOrder();
   expect(await screen.findAllByText('+¥90.00')).toHaveLength(2);
 });
 
 test('Statistics shows an edit that was made while it was covered', async () => {
   await openLedger();
-  await press('Statistics');
+  await pressControl('Statistics');
   await screen.findByLabelText(/^Profit ¥40\.00/);
-  await press('Orders');
+  await pressControl('Orders');
   await tripleFirstOrder();
-  await press('Statistics');
+  await pressControl('Statistics');
   expect(await screen.findByLabelText(/^Profit ¥120\.00/)).toBeOnTheScreen();
 });
 
 test('a receipt that is opened again shows a payment recorded since', async () => {
   await openLedger();
-  await press(/^Order 1, /);
-  await press('Receipt');
+  await pressControl(/^Order 1, /);
+  await pressControl('Receipt');
   await screen.findByText('Amount due');
-  await press('Back');
-  await press('Record payment');
-  await fill('Amount', '30');
-  await press('Save payment');
-  await press('Receipt');
+  await pressControl('Back');
+  await pressControl('Record payment');
+  await fillField('Amount', '30');
+  await pressControl('Save payment');
+  await pressControl('Receipt');
   await findControl('Share text');
   expect(await screen.findByText('¥70.00')).toBeOnTheScreen();
 });

@@ -5,10 +5,10 @@ import { addCreditTransfer } from '../../dev/testing/credit';
 import { addContact, addOrder } from '../../dev/testing/ledger';
 import {
   createTestDevice,
-  fill,
+  fillField,
   findControl,
-  navigate,
-  press,
+  openRoute,
+  pressControl,
   renderApp,
 } from '../../dev/testing/renderApp';
 import { getOrder } from '../../lib/orders/getOrder';
@@ -20,34 +20,34 @@ async function openOrder(route, paidAmount = 0) {
   const { id } = await addOrder(database);
   if (paidAmount > 0) await addPayment(database, { orderId: id, amount: paidAmount });
   await renderApp(services);
-  await navigate(route, { orderId: id });
+  await openRoute(route, { orderId: id });
   return { readOrder: () => getOrder(database, id) };
 }
 
 test('a deposit shows the remaining amount due', async () => {
   await openOrder('OrderDetail');
-  await press('Record payment');
-  await fill('Amount', '30');
-  await press('Save payment');
+  await pressControl('Record payment');
+  await fillField('Amount', '30');
+  await pressControl('Save payment');
   expect(await screen.findByText('¥70.00 due')).toBeOnTheScreen();
 });
 
 test('a payment date picked over the payment sheet in Los Angeles is saved as picked', async () => {
   setClock('2026-03-11T05:00:00Z', 'America/Los_Angeles');
   const { readOrder } = await openOrder('OrderDetail');
-  await press('Record payment');
-  await fill('Amount', '30');
-  await press(/^Date, /);
-  await press('2026-03-08');
-  await press('Done');
-  await press('Save payment');
+  await pressControl('Record payment');
+  await fillField('Amount', '30');
+  await pressControl(/^Date, /);
+  await pressControl('2026-03-08');
+  await pressControl('Done');
+  await pressControl('Save payment');
   await screen.findByText('¥70.00 due');
   expect((await readOrder()).payments).toMatchObject([{ paymentDate: '2026-03-08' }]);
 });
 
 test('switching Paid on records the amount due', async () => {
   const { readOrder } = await openOrder('OrderDetail', 3000);
-  await press('Paid');
+  await pressControl('Paid');
   await waitFor(async () =>
     expect((await readOrder()).payments.map(({ amount }) => amount)).toEqual([3000, 7000]),
   );
@@ -55,24 +55,24 @@ test('switching Paid on records the amount due', async () => {
 
 test('switching Paid off opens the payments when deposits cover the order', async () => {
   await openOrder('OrderDetail', 10_000);
-  await press('Paid');
+  await pressControl('Paid');
   expect(await findControl('Remove Payment ¥100.00')).toBeOnTheScreen();
 });
 
 test('a refund lowers the profit and creates no debt', async () => {
   const { readOrder } = await openOrder('OrderPayments', 10_000);
-  await press('Refund');
-  await fill('Amount', '15');
-  await press('Save refund');
+  await pressControl('Refund');
+  await fillField('Amount', '15');
+  await pressControl('Save refund');
   await screen.findByText('Refund ¥15.00');
   expect(await readOrder()).toMatchObject({ profit: 2500, amountDue: 0 });
 });
 
 test('a refund above what was received gets a message', async () => {
   await openOrder('OrderPayments', 3000);
-  await press('Refund');
-  await fill('Amount', '30.01');
-  await press('Save refund');
+  await pressControl('Refund');
+  await fillField('Amount', '30.01');
+  await pressControl('Save refund');
   expect(await screen.findByText('Only ¥30.00 has been received')).toBeOnTheScreen();
 });
 
@@ -82,10 +82,10 @@ test('one payment settles the oldest orders as its preview shows', async () => {
   const newerOrder = await addOrder(database, { contactId, orderDate: '2026-03-02' });
   const olderOrder = await addOrder(database, { contactId, orderDate: '2026-03-01' });
   await renderApp(services);
-  await navigate('ReceivePayment', { contactId });
-  await fill('Amount', '130');
+  await openRoute('ReceivePayment', { contactId });
+  await fillField('Amount', '130');
   await screen.findByText('¥70.00 due');
-  await press('Save payment');
+  await pressControl('Save payment');
   await screen.findByText('¥130.00 received');
   expect(await getOrder(database, olderOrder.id)).toMatchObject({ paid: true });
   expect(await getOrder(database, newerOrder.id)).toMatchObject({ amountDue: 7000 });
@@ -98,19 +98,19 @@ async function openContactWithCredit() {
   await addPayment(database, { orderId: id, amount: 12_000 });
   const unpaidOrder = await addOrder(database, { contactId, orderDate: '2026-03-02' });
   await renderApp(services);
-  await navigate('ContactDetail', { contactId });
+  await openRoute('ContactDetail', { contactId });
   return { readUnpaidOrder: () => getOrder(database, unpaidOrder.id) };
 }
 
 test('Receive payment suggests the balance that the statement asks for', async () => {
   await openContactWithCredit();
-  await press('Receive payment');
+  await pressControl('Receive payment');
   expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('80.00');
 });
 
 test("a contact's credit is applied to the unpaid orders", async () => {
   const { readUnpaidOrder } = await openContactWithCredit();
-  await press('Use credit');
+  await pressControl('Use credit');
   await screen.findByText('¥20.00 of credit used');
   expect((await readUnpaidOrder()).amountDue).toBe(8000);
 });
@@ -119,7 +119,7 @@ async function openTransferOrder(route, orderKey) {
   const { services, database } = await createTestDevice();
   const orderIds = await addCreditTransfer(database);
   await renderApp(services);
-  await navigate(route, { orderId: orderIds[orderKey] });
+  await openRoute(route, { orderId: orderIds[orderKey] });
 }
 
 test('the payment list names the order that credit moved to', async () => {
@@ -129,8 +129,8 @@ test('the payment list names the order that credit moved to', async () => {
 
 test('deleting an order that holds only moved credit says that the credit went back', async () => {
   await openTransferOrder('OrderDetail', 'destinationId');
-  await press(/^More/);
-  await press('Delete');
+  await pressControl(/^More/);
+  await pressControl('Delete');
   expect(await screen.findByText('Order deleted · Credit moved back')).toBeOnTheScreen();
 });
 
@@ -139,10 +139,10 @@ test("changing an order's customer says that its credit went back", async () => 
   const { destinationId } = await addCreditTransfer(database);
   await addContact(database, { name: 'Chen Wei' });
   await renderApp(services);
-  await navigate('OrderEditor', { orderId: destinationId });
-  await press(/Lin Yue/);
-  await press(/Chen Wei/);
-  await press('Save order');
+  await openRoute('OrderEditor', { orderId: destinationId });
+  await pressControl(/Lin Yue/);
+  await pressControl(/Chen Wei/);
+  await pressControl('Save order');
   expect(await screen.findByText('Credit moved back')).toBeOnTheScreen();
 });
 
@@ -151,18 +151,18 @@ test('a contact who owes in two currencies can pay in either', async () => {
   const { contactId } = await addOrder(database);
   const dollarOrder = await addOrder(database, { contactId, saleCurrency: 'USD' });
   await renderApp(services);
-  await navigate('ContactDetail', { contactId });
-  await press('Receive payment');
-  await press(/^USD/);
-  await press('Save payment');
+  await openRoute('ContactDetail', { contactId });
+  await pressControl('Receive payment');
+  await pressControl(/^USD/);
+  await pressControl('Save payment');
   await waitFor(async () => expect((await getOrder(database, dollarOrder.id)).paid).toBe(true));
 });
 
 test('closing the payment sheet asks before it drops a typed amount', async () => {
   await openOrder('OrderDetail');
-  await press('Record payment');
-  await fill('Amount', '30');
-  await press('Close');
-  await press('Keep editing');
+  await pressControl('Record payment');
+  await fillField('Amount', '30');
+  await pressControl('Close');
+  await pressControl('Keep editing');
   expect(await screen.findByLabelText('Amount')).toHaveDisplayValue('30');
 });

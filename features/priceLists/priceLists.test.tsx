@@ -3,10 +3,10 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { addProduct } from '../../dev/testing/ledger';
 import {
   createTestDevice,
-  fill,
+  fillField,
   findControl,
-  navigate,
-  press,
+  openRoute,
+  pressControl,
   renderApp,
 } from '../../dev/testing/renderApp';
 import { storeSession } from '../../dev/testing/session';
@@ -29,22 +29,22 @@ async function createSeller({ isSignedIn = true, hasPhoto = false } = {}) {
 }
 
 async function openPreview() {
-  await navigate('PriceListEditor');
-  await press('L2');
-  await press('Select all');
-  await press('Preview');
+  await openRoute('PriceListEditor');
+  await pressControl('L2');
+  await pressControl('Select all');
+  await pressControl('Preview');
   await screen.findByText(/Agents see only/);
 }
 
 async function publishList() {
   await openPreview();
-  await press('Publish');
+  await pressControl('Publish');
   await findControl('Copy code');
 }
 
 async function revokeList() {
-  await press(/Stops the code/);
-  await press('Revoke list');
+  await pressControl(/Stops the code/);
+  await pressControl('Revoke list');
 }
 
 test('acceptance 11: a list published at level 2 shows level 2 prices only, and is no longer available after Revoke', async () => {
@@ -52,17 +52,17 @@ test('acceptance 11: a list published at level 2 shows level 2 prices only, and 
   await renderApp(services);
   await publishList();
 
-  await navigate('PriceListLookup');
-  await fill('Code or link', 'fake 2222');
-  await press('Open list');
+  await openRoute('PriceListLookup');
+  await fillField('Code or link', 'fake 2222');
+  await pressControl('Open list');
   expect(await screen.findByText('¥82.00')).toBeOnTheScreen();
   expect(screen.getAllByText(/¥/)).toHaveLength(1);
 
-  await press('Back');
-  await press('Back');
+  await pressControl('Back');
+  await pressControl('Back');
   await revokeList();
   await screen.findByText('Revoked');
-  await navigate('PriceListViewer', { code: CODE });
+  await openRoute('PriceListViewer', { code: CODE });
   expect(await screen.findByText('List no longer available')).toBeOnTheScreen();
 });
 
@@ -82,8 +82,8 @@ test('the result copies the code, and shares the link without the level', async 
   const { services } = await createSeller();
   await renderApp(services);
   await publishList();
-  await press('Copy code');
-  await press('Share with agents');
+  await pressControl('Copy code');
+  await pressControl('Share with agents');
   expect(services.clipboard.text).toBe(CODE);
   expect(services.sharing.sharedTexts).toEqual([
     `Price list\nhttps://tallybox.test/l/${CODE}\nOr enter the code ${CODE} in Tallybox.`,
@@ -105,7 +105,7 @@ test('publishing asks for sign-in first', async () => {
   const { services } = await createSeller({ isSignedIn: false });
   await renderApp(services);
   await openPreview();
-  await press('Sign in to publish');
+  await pressControl('Sign in to publish');
   expect(await screen.findByLabelText('Email address')).toBeOnTheScreen();
 });
 
@@ -114,10 +114,10 @@ test('a failed publication keeps the selection for another attempt', async () =>
   await renderApp(services);
   await openPreview();
   act(() => services.network.setOnline(false));
-  await press('Publish');
+  await pressControl('Publish');
   await screen.findByText('Not published. No connection; try later');
   act(() => services.network.setOnline(true));
-  await press('Publish');
+  await pressControl('Publish');
   await findControl('Copy code');
   expect(lists.size).toBe(1);
 });
@@ -130,8 +130,8 @@ test('a failure after the seller has left the preview is still shown', async () 
     .mockReturnValue(new Promise((_, reject) => (rejectRequest = reject)));
   await renderApp(services);
   await openPreview();
-  await press('Publish');
-  await press('Back');
+  await pressControl('Publish');
+  await pressControl('Back');
   await act(async () => rejectRequest(new ApiError('timeout')));
   expect(await screen.findByText(/The server did not confirm/)).toBeOnTheScreen();
 });
@@ -144,10 +144,10 @@ test('cancelling the photo upload publishes nothing', async () => {
     .mockReturnValue(new Promise((resolve) => (finishUpload = resolve)));
   await renderApp(services);
   await openPreview();
-  await press('Publish');
+  await pressControl('Publish');
   await screen.findByText('Uploading photos: 0 of 1');
   await waitFor(() => expect(uploadPhoto).toHaveBeenCalled());
-  await press('Cancel');
+  await pressControl('Cancel');
   await act(async () => finishUpload());
   await findControl('Publish');
   expect(lists.size).toBe(0);
@@ -159,11 +159,11 @@ test('a changed price marks the list out of date until it is republished under t
   await publishList();
   await saveProduct(database, { ...product, agentPrices: [null, 8500, null, null, null, null] });
   await renderApp(services);
-  await navigate('PriceLists');
-  await press(/Out of date/);
-  await press(/Sends your current prices/);
+  await openRoute('PriceLists');
+  await pressControl(/Out of date/);
+  await pressControl(/Sends your current prices/);
   await screen.findByText('¥85.00');
-  await press('Republish');
+  await pressControl('Republish');
   await screen.findByText('Live');
   expect([...lists.keys()]).toEqual([CODE]);
   expect(lists.get(CODE)?.input.items[0]?.price).toBe(8500);
@@ -174,11 +174,11 @@ test('a list that was revoked elsewhere is published again under a new code', as
   await renderApp(services);
   await publishList();
   lists.clear();
-  await press(/Sends your current prices/);
+  await pressControl(/Sends your current prices/);
   await screen.findByText('¥82.00');
-  await press('Republish');
+  await pressControl('Republish');
   await screen.findByText(/has been revoked/);
-  await press('Publish');
+  await pressControl('Publish');
   expect(await screen.findByText('FAKE 2223')).toBeOnTheScreen();
 });
 
@@ -201,8 +201,8 @@ test('a live list that a restored ledger lacks can be revoked', async () => {
     items: [{ name: 'Old', price: 1, photoKey: null }],
   });
   await renderApp(services);
-  await navigate('PriceLists');
-  await press(/Autumn/);
+  await openRoute('PriceLists');
+  await pressControl(/Autumn/);
   await revokeList();
   await screen.findByText('Revoked');
   expect(lists.size).toBe(0);
@@ -214,7 +214,7 @@ test('another account is not offered Revoke', async () => {
   await publishList();
   await storeSession(services, 'other@example.com');
   await renderApp(services);
-  await navigate('PriceListDetail', { code: CODE });
+  await openRoute('PriceListDetail', { code: CODE });
   await screen.findByText(/Sign in as seller@example.com/);
   expect(screen.queryByText('Revoke')).toBeNull();
 });
@@ -235,14 +235,14 @@ describe('with many products', () => {
     const { lists } = await startWithProducts(2000);
     await publishList();
     expect(lists.get(CODE)?.input.items).toHaveLength(2000);
-    await press(/See what agents see/);
+    await pressControl(/See what agents see/);
     expect((await screen.findAllByText(/^Product \d+$/)).length).toBeLessThan(30);
   });
 
   test('2,001 are refused before the preview', async () => {
     await startWithProducts(2001);
-    await navigate('PriceListEditor');
-    await press('Select all');
+    await openRoute('PriceListEditor');
+    await pressControl('Select all');
     await screen.findByText(/A list holds up to 2,000 products/);
     expect(await findControl('Preview')).toBeDisabled();
   });

@@ -3,11 +3,11 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { addOrder, addProduct } from '../../dev/testing/ledger';
 import {
   createTestDevice,
-  fill,
+  fillField,
   findControl,
-  longPress,
-  navigate,
-  press,
+  longPressControl,
+  openRoute,
+  pressControl,
   renderApp,
 } from '../../dev/testing/renderApp';
 import { getProduct } from '../../lib/products/productQueries';
@@ -17,7 +17,7 @@ const LEVEL_3_ONLY = [null, null, 8000, null, null, null];
 
 async function openProducts(services) {
   await renderApp(services);
-  await press('Products');
+  await pressControl('Products');
 }
 
 describe('Products tab', () => {
@@ -25,14 +25,14 @@ describe('Products tab', () => {
     const { services, database } = await createTestDevice();
     await addProduct(database, { name: 'Face serum' });
     await openProducts(services);
-    await press('New product');
-    await fill('Name', 'Lip balm');
-    await press('Save product');
+    await pressControl('New product');
+    await fillField('Name', 'Lip balm');
+    await pressControl('Save product');
     await screen.findByText('Orders with this product will appear here.');
-    await press('Back');
+    await pressControl('Back');
     await findControl(/Face serum/);
 
-    await fill(/^Name or initials/, 'lb');
+    await fillField(/^Name or initials/, 'lb');
 
     await waitFor(() => expect(screen.queryByText(/Face serum/)).toBeNull());
     expect(await findControl(/Lip balm/)).toBeOnTheScreen();
@@ -58,8 +58,8 @@ describe('Products tab', () => {
     await addProduct(database, { name: 'Sunscreen' });
     await openProducts(services);
 
-    await press('Price: Retail');
-    await press('Level 3');
+    await pressControl('Price: Retail');
+    await pressControl('Level 3');
 
     expect(await findControl(/Lip balm/)).toHaveTextContent(/Level 3.*¥80\.00/);
     expect(await findControl(/Sunscreen/)).toHaveTextContent(/Using retail.*¥100\.00/);
@@ -70,8 +70,8 @@ describe('Products tab', () => {
     await addProduct(database);
     await openProducts(services);
 
-    await longPress(/Lip balm/);
-    await press(/Copy name and price/);
+    await longPressControl(/Lip balm/);
+    await pressControl(/Copy name and price/);
 
     expect(services.clipboard.text).toBe('Lip balm ¥100.00');
   });
@@ -80,11 +80,11 @@ describe('Products tab', () => {
     const { services, database } = await createTestDevice();
     const product = await addProduct(database);
     await openProducts(services);
-    await longPress(/Lip balm/);
-    await press('Delete');
+    await longPressControl(/Lip balm/);
+    await pressControl('Delete');
     await screen.findByText('No products yet');
 
-    await press('Undo');
+    await pressControl('Undo');
 
     await findControl(/Lip balm/);
     expect(await getProduct(database, product.id)).toEqual(product);
@@ -95,11 +95,11 @@ describe('Products tab', () => {
     const product = await addProduct(database, { name: 'Sunscreen' });
     await addOrder(database, { lines: [{ product }] });
     await openProducts(services);
-    await longPress(/Sunscreen/);
+    await longPressControl(/Sunscreen/);
 
-    await press('Delete');
+    await pressControl('Delete');
     await screen.findByText('Orders use this product, so it cannot be deleted.');
-    await press('Archive');
+    await pressControl('Archive');
 
     await screen.findByText('No products yet');
     expect(await getProduct(database, product.id)).toMatchObject({ archived: true });
@@ -114,7 +114,7 @@ describe('product detail', () => {
     await addOrder(database, { lines: [{ name: 'Eye mask' }] });
     await renderApp(services);
 
-    await navigate('ProductDetail', { productId: product.id });
+    await openRoute('ProductDetail', { productId: product.id });
 
     await findControl(/Sunscreen ×3/);
     expect(screen.getByText('3 items')).toBeOnTheScreen();
@@ -125,12 +125,12 @@ describe('product detail', () => {
     const { services, database } = await createTestDevice();
     const product = await addProduct(database, { purchaseCurrency: 'USD', purchasePrice: 1000 });
     await renderApp(services);
-    await navigate('ProductDetail', { productId: product.id });
+    await openRoute('ProductDetail', { productId: product.id });
 
     await screen.findByText('Orders with this product will appear here.');
-    await press('Set rate');
-    await fill('1 USD =', '7.2');
-    await press('Save rate');
+    await pressControl('Set rate');
+    await fillField('1 USD =', '7.2');
+    await pressControl('Save rate');
 
     expect(await screen.findByText('+¥28.00')).toBeOnTheScreen();
   });

@@ -3,10 +3,10 @@ import { screen } from '@testing-library/react-native';
 import { addOrder, addProduct } from '../../dev/testing/ledger';
 import {
   createTestDevice,
-  fill,
+  fillField,
   findControl,
-  navigate,
-  press,
+  openRoute,
+  pressControl,
   renderApp,
 } from '../../dev/testing/renderApp';
 import type { Database } from '../../lib/database/database';
@@ -28,7 +28,7 @@ async function openRates<Records>(addRecords?: (database: Database) => Promise<R
   const { services, database } = await createTestDevice();
   const records = (await addRecords?.(database)) as Records;
   await renderApp(services);
-  await navigate('Rates');
+  await openRoute('Rates');
   return { database, records };
 }
 
@@ -40,8 +40,8 @@ describe('first set-up', () => {
   it('stores the rate, confirms the currencies and returns to Orders', async () => {
     const { database } = await openRates();
 
-    await fill('1 JPY =', '0,048');
-    await press('Confirm');
+    await fillField('1 JPY =', '0,048');
+    await pressControl('Confirm');
 
     await screen.findByText('No orders yet');
     expect((await getSettings(database)).currenciesConfirmed).toBe(true);
@@ -50,11 +50,11 @@ describe('first set-up', () => {
 
   it('needs no rate when the seller buys in the sale currency', async () => {
     const { database } = await openRates();
-    await press(/You sell in/);
-    await press(/Japanese Yen/);
+    await pressControl(/You sell in/);
+    await pressControl(/Japanese Yen/);
     await screen.findByText('You buy and sell in JPY, so no rate is needed.');
 
-    await press('Confirm');
+    await pressControl('Confirm');
 
     await screen.findByText('No orders yet');
     expect(await getSettings(database)).toMatchObject({
@@ -66,8 +66,8 @@ describe('first set-up', () => {
   it('refuses an ambiguous rate at the field', async () => {
     const { database } = await openRates();
 
-    await fill('1 JPY =', '1,350');
-    await press('Confirm');
+    await fillField('1 JPY =', '1,350');
+    await pressControl('Confirm');
 
     expect(await screen.findByText(/This can be read two ways/)).toBeOnTheScreen();
     expect(await listDefaultRates(database)).toEqual([]);
@@ -80,11 +80,11 @@ describe('default rates', () => {
     ['Per 1 CNY', '1 CNY =', '20', '¥50.00', '0.05'],
   ])('stores a rate typed %s per unit', async (mode, label, text, example, exchangeRate) => {
     const { database } = await openRates(addJpyRate);
-    await press(mode);
+    await pressControl(mode);
 
-    await fill(label, text);
+    await fillField(label, text);
     expect(screen.getByText(`JP¥1,000 comes to ${example}`)).toBeOnTheScreen();
-    await press('Save rate');
+    await pressControl('Save rate');
 
     await screen.findByText('Updated: Today');
     expect(await listDefaultRates(database)).toMatchObject([{ exchangeRate }]);
@@ -93,9 +93,9 @@ describe('default rates', () => {
   it('keeps the last rate when a far one is not confirmed', async () => {
     const { database } = await openRates(addJpyRate);
 
-    await fill('1 JPY =', '0.48');
-    await press('Save rate');
-    await press('Keep editing');
+    await fillField('1 JPY =', '0.48');
+    await pressControl('Save rate');
+    await pressControl('Keep editing');
 
     expect(await screen.findByLabelText('1 JPY =')).toHaveDisplayValue('0.48');
     expect(await listDefaultRates(database)).toEqual([JPY_RATE]);
@@ -104,9 +104,9 @@ describe('default rates', () => {
   it('saves a far rate once it is confirmed', async () => {
     const { database } = await openRates(addJpyRate);
 
-    await fill('1 JPY =', '0.07');
-    await press('Save rate');
-    await press('Use the new rate');
+    await fillField('1 JPY =', '0.07');
+    await pressControl('Save rate');
+    await pressControl('Use the new rate');
 
     await screen.findByText('JPY rate saved');
     expect(await listDefaultRates(database)).toMatchObject([{ exchangeRate: '0.07' }]);
@@ -114,11 +114,11 @@ describe('default rates', () => {
 
   it('shows every decimal of a rate that was added for another currency', async () => {
     await openRates(addJpyRate);
-    await press('Add a currency');
-    await press(/KRW/);
+    await pressControl('Add a currency');
+    await pressControl(/KRW/);
 
-    await fill('1 KRW =', '0.005234');
-    await press('Save rate');
+    await fillField('1 KRW =', '0.005234');
+    await pressControl('Save rate');
 
     expect(await findControl(/1 KRW = 0\.005234 CNY/)).toBeOnTheScreen();
   });
@@ -133,17 +133,17 @@ describe('change of sale currency', () => {
       });
       return { product, order: await addOrder(database, { lines: [{ product }] }) };
     });
-    await press(/You sell in/);
-    await press(/HKD/);
+    await pressControl(/You sell in/);
+    await pressControl(/HKD/);
     return { database, ...records };
   }
 
   it('converts product prices as previewed and leaves saved orders alone', async () => {
     const { database, product, order } = await startChange();
 
-    await fill('1 CNY =', '1.08');
+    await fillField('1 CNY =', '1.08');
     expect(screen.getByText('HK$108.00')).toBeOnTheScreen();
-    await press('Switch to HKD');
+    await pressControl('Switch to HKD');
 
     await screen.findByText('Not set');
     expect(await getProduct(database, product.id)).toMatchObject({
@@ -157,7 +157,7 @@ describe('change of sale currency', () => {
   it('changes nothing without a rate', async () => {
     const { database } = await startChange();
 
-    await press('Switch to HKD');
+    await pressControl('Switch to HKD');
 
     expect(await screen.findByText('Enter the exchange rate')).toBeOnTheScreen();
     expect((await getSettings(database)).saleCurrency).toBe('CNY');

@@ -5,7 +5,13 @@ import { colorsByScheme } from '../../constants/colors';
 import { addCreditTransfer } from '../../dev/testing/credit';
 import { addContact, addOrder, addProduct } from '../../dev/testing/ledger';
 import { addReceiptOrder } from '../../dev/testing/receipts';
-import { createTestDevice, fill, navigate, press, renderApp } from '../../dev/testing/renderApp';
+import {
+  createTestDevice,
+  fillField,
+  openRoute,
+  pressControl,
+  renderApp,
+} from '../../dev/testing/renderApp';
 import { savePreferences } from '../../hooks/usePreferences';
 import { addPayment } from '../../lib/payments/payments';
 import { getSettings, updateSettings } from '../../lib/settings/settings';
@@ -19,7 +25,7 @@ beforeEach(async () => {
 
 async function openReceipt(order) {
   await renderApp(services);
-  await navigate('Receipt', { orderId: order.id });
+  await openRoute('Receipt', { orderId: order.id });
   await screen.findByText('Amount due');
 }
 
@@ -43,7 +49,7 @@ test('acceptance 8: a receipt shows no cost or profit', async () => {
 
 test('acceptance 8: the share sheet opens with the receipt as text', async () => {
   await openReceipt(await addReceiptOrder(database));
-  await press('Share text');
+  await pressControl('Share text');
   expect(services.sharing.sharedTexts.map((text) => text.split('\n'))).toEqual([
     [
       'Momo · Receipt',
@@ -75,14 +81,14 @@ test.each([
   ['destinationId', 'Credit from order 1: −¥20.00'],
 ])('the receipt of the transfer %s reads "%s"', async (orderKey, expectedLine) => {
   await openReceipt({ id: (await addCreditTransfer(database))[orderKey] });
-  await press('Share text');
+  await pressControl('Share text');
   expect(services.sharing.sharedTexts[0]).toContain(expectedLine);
 });
 
 test('a receipt of 100 lines is shared as one image', async () => {
   await openReceipt(await addLongOrder(100));
   expect(screen.getByText('Lip balm · No. 100')).toBeOnTheScreen();
-  await press('Share image');
+  await pressControl('Share image');
   await waitFor(() =>
     expect(services.sharing.sharedFiles).toMatchObject([
       { name: 'receipt-1.png', mimeType: 'image/png' },
@@ -93,7 +99,7 @@ test('a receipt of 100 lines is shared as one image', async () => {
 test('a receipt that is too long for an image is shared in full as text', async () => {
   await openReceipt(await addLongOrder(151));
   expect(screen.queryByLabelText('Share image')).toBeNull();
-  await press('Share text');
+  await pressControl('Share text');
   expect(services.sharing.sharedTexts[0]).toContain('No. 151');
 });
 
@@ -108,7 +114,7 @@ test('the receipt is light in dark mode', async () => {
 test('a failed capture is reported', async () => {
   jest.spyOn(services.viewCapture, 'capture').mockRejectedValue(new Error('out of memory'));
   await openReceipt(await addOrder(database));
-  await press('Share image');
+  await pressControl('Share image');
   expect(await screen.findByText(/could not be shared/)).toBeOnTheScreen();
 });
 
@@ -121,13 +127,13 @@ test('a paid receipt does not ask for payment', async () => {
 
 test('shop details that are set from a receipt appear on it', async () => {
   await openReceipt(await addOrder(database));
-  await press('Set up');
-  await fill('Shop name', ' Momo ');
-  await fill('Payment instructions', 'Alipay: momo');
-  await press('Add a payment QR code');
-  await press('Choose from library');
+  await pressControl('Set up');
+  await fillField('Shop name', ' Momo ');
+  await fillField('Payment instructions', 'Alipay: momo');
+  await pressControl('Add a payment QR code');
+  await pressControl('Choose from library');
   await screen.findByText('Change the payment QR code');
-  await press('Save');
+  await pressControl('Save');
   expect(await screen.findByText('Scan to pay')).toBeOnTheScreen();
   expect(await getSettings(database)).toMatchObject({
     shopName: 'Momo',
@@ -141,8 +147,8 @@ test('a statement shares every unpaid order and their sum', async () => {
   await addPayment(database, { orderId: order.id, amount: 3000 });
   await addOrder(database, { contactId, orderDate: '2026-03-02' });
   await renderApp(services);
-  await navigate('Statement', { contactId });
-  await press('Share text');
+  await openRoute('Statement', { contactId });
+  await pressControl('Share text');
   expect(services.sharing.sharedTexts[0]).toContain(
     [
       'Order 1 · 1 Mar 2026: ¥70.00',

@@ -3,7 +3,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 
 import { createPhone, listBackedUpOrderCounts } from '../../dev/testing/backupPhone';
 import { drawPattern, PATTERN, storePattern } from '../../dev/testing/lock';
-import { findControl, navigate, press, renderApp } from '../../dev/testing/renderApp';
+import { findControl, openRoute, pressControl, renderApp } from '../../dev/testing/renderApp';
 import { LEDGER_DATABASE_NAME } from '../../lib/database/databaseName';
 import { backUpLedger } from '../../services/backup/backUpLedger';
 import { DAMAGED_LEDGER_DIRECTORY, listDamagedFiles } from '../../services/backup/damagedLedgers';
@@ -32,7 +32,7 @@ async function createDamagedPhone(tableName = 'sqlite_schema') {
 async function startEmptyLedger(tableName?) {
   const phone = await createDamagedPhone(tableName);
   await renderApp(phone.services);
-  await press(START_EMPTY);
+  await pressControl(START_EMPTY);
   await screen.findByText('No orders yet');
   return phone;
 }
@@ -43,11 +43,11 @@ test.each([
   ['after launch', 'orders'],
 ])('damage that is found %s leads on to a restore', async (_name, tableName) => {
   await startEmptyLedger(tableName);
-  await navigate('BackupHistory');
-  await press(/Latest/);
-  await press('Restore');
+  await openRoute('BackupHistory');
+  await pressControl(/Latest/);
+  await pressControl('Restore');
   await screen.findByText('Ledger restored');
-  await navigate('Tabs');
+  await openRoute('Tabs');
   expect(await findControl(/Lin Yue/)).toBeOnTheScreen();
 });
 
@@ -61,7 +61,7 @@ test('the pattern still locks the empty ledger', async () => {
   const { services } = await createDamagedPhone();
   await storePattern(services);
   await renderApp(services);
-  await press(START_EMPTY);
+  await pressControl(START_EMPTY);
   await screen.findByText('Draw your pattern to unlock');
   expect(screen.queryByText('No orders yet')).toBeNull();
   await drawPattern(PATTERN);
@@ -70,9 +70,9 @@ test('the pattern still locks the empty ledger', async () => {
 
 test('Back up now asks before the empty ledger replaces the cloud backup', async () => {
   const phone = await startEmptyLedger();
-  await navigate('Backup');
+  await openRoute('Backup');
   await screen.findByText('A backup is waiting');
-  await press('Back up now');
+  await pressControl('Back up now');
   await screen.findByText('Which ledger to keep?');
   expect(listBackedUpOrderCounts(phone)).toEqual([1]);
 });
@@ -81,27 +81,27 @@ test('a failed move is reported', async () => {
   const { services } = await createDamagedPhone();
   jest.spyOn(services.databases, 'moveToFile').mockRejectedValue(new Error('No space left'));
   await renderApp(services);
-  await press(START_EMPTY);
+  await pressControl(START_EMPTY);
   expect(await screen.findByText(/could not be moved/)).toBeOnTheScreen();
 });
 
 test('a declined offer returns when the damage makes a restore fail', async () => {
   const { services } = await createDamagedPhone('orders');
   await renderApp(services);
-  await press('Not now');
-  await navigate('BackupHistory');
-  await press(/Latest/);
-  await press('Restore');
+  await pressControl('Not now');
+  await openRoute('BackupHistory');
+  await pressControl(/Latest/);
+  await pressControl('Restore');
   await screen.findByText(/The ledger on this phone is damaged/);
-  await press('Review');
+  await pressControl('Review');
   expect(await findControl(START_EMPTY)).toBeOnTheScreen();
 });
 
 test('damage that only a backup reads is reported', async () => {
   const { services } = await createDamagedPhone('box_purchases');
   await renderApp(services);
-  await navigate('Backup');
-  await press('Back up now');
+  await openRoute('Backup');
+  await pressControl('Back up now');
   expect(await findControl(START_EMPTY)).toBeOnTheScreen();
 });
 
@@ -126,8 +126,8 @@ test('a ledger from a newer version asks for an update instead', async () => {
 
 test('the damaged file can be shared', async () => {
   const { services } = await startEmptyLedger();
-  await navigate('Backup');
-  await press(/ledger-1\.db$/);
+  await openRoute('Backup');
+  await pressControl(/ledger-1\.db$/);
   await waitFor(() =>
     expect(services.sharing.sharedFiles).toMatchObject([{ name: 'ledger-1.db' }]),
   );
@@ -135,8 +135,8 @@ test('the damaged file can be shared', async () => {
 
 test('the damaged file is deleted after a confirmation', async () => {
   const { services } = await startEmptyLedger();
-  await navigate('Backup');
-  await press('Delete damaged files');
-  await press('Delete');
+  await openRoute('Backup');
+  await pressControl('Delete damaged files');
+  await pressControl('Delete');
   await waitFor(async () => expect(await listDamagedFiles(services.files)).toEqual([]));
 });

@@ -3,10 +3,10 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { addBox, addOrder } from '../../dev/testing/ledger';
 import {
   createTestDevice,
-  fill,
+  fillField,
   findControl,
-  navigate,
-  press,
+  openRoute,
+  pressControl,
   renderApp,
 } from '../../dev/testing/renderApp';
 import { useLockStore } from '../lock/lockStore';
@@ -22,8 +22,8 @@ async function openScanner({ isPermissionGranted = true, route = 'OrderEditor' }
       : { boxId: (await addBox(database)).id };
   services.scanner.isPermissionGranted = isPermissionGranted;
   await renderApp(services);
-  await navigate(route, parameters);
-  await press('Scan barcode');
+  await openRoute(route, parameters);
+  await pressControl('Scan barcode');
   if (isPermissionGranted) await waitFor(() => expect(services.scanner.camera).not.toBeNull());
   return services;
 }
@@ -60,7 +60,7 @@ test.each([
 
 test('the torch can be switched on', async () => {
   const { scanner } = await openScanner();
-  await press('Torch on');
+  await pressControl('Torch on');
   expect(scanner.camera?.isTorchOn).toBe(true);
 });
 
@@ -79,7 +79,7 @@ test('the camera stops under the lock screen', async () => {
 test('denied permission shows a message and a link to the system settings', async () => {
   const services = await openScanner({ isPermissionGranted: false });
   await screen.findByText('Camera access is off');
-  await press('Open phone settings');
+  await pressControl('Open phone settings');
   expect(services.links.settingsOpenCount).toBe(1);
   expect(services.scanner.camera).toBeNull();
 });
@@ -87,8 +87,8 @@ test('denied permission shows a message and a link to the system settings', asyn
 test('denied permission leaves manual entry', async () => {
   await openScanner({ isPermissionGranted: false });
   await screen.findByText('Camera access is off');
-  await fill('Tracking number', ' sf 1234 5678 90123');
-  await press('Use this number');
+  await fillField('Tracking number', ' sf 1234 5678 90123');
+  await pressControl('Use this number');
   await expectEditorWithNumber('SF1234567890123');
 });
 
@@ -110,7 +110,7 @@ test('a camera that does not start leaves manual entry', async () => {
 
 test('a blank manual entry gets a message at the field', async () => {
   await openScanner();
-  await press('Type it in');
-  await press('Use this number');
+  await pressControl('Type it in');
+  await pressControl('Use this number');
   expect(screen.getByText('Fill this in')).toBeOnTheScreen();
 });

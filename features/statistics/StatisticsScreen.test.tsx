@@ -3,7 +3,12 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { setClock } from '../../dev/testing/clock';
 import { addContact, addOrder, addProduct } from '../../dev/testing/ledger';
-import { createTestDevice, findControl, press, renderApp } from '../../dev/testing/renderApp';
+import {
+  createTestDevice,
+  findControl,
+  pressControl,
+  renderApp,
+} from '../../dev/testing/renderApp';
 
 let services;
 let database;
@@ -15,7 +20,7 @@ beforeEach(async () => {
 
 async function openStatistics() {
   await renderApp(services);
-  await press('Statistics');
+  await pressControl('Statistics');
 }
 
 /** Two orders today and one last month. */
@@ -65,7 +70,7 @@ function expectRanking(expectedNames) {
 test("acceptance 12: Day view shows today's total only", async () => {
   await addSampleOrders();
   await openStatistics();
-  await press('Day');
+  await pressControl('Day');
   expect(await screen.findByLabelText('Sales ¥410.00')).toBeOnTheScreen();
   expect(screen.getByLabelText('Orders 2')).toBeOnTheScreen();
 });
@@ -84,7 +89,7 @@ test('acceptance 12: an order entered on 1 February at 00:30 in Tokyo is still i
   await openStatistics();
   await screen.findByText('No orders in this period');
   expect(screen.getByText('January 2026')).toBeOnTheScreen();
-  await press('Next month');
+  await pressControl('Next month');
   expect(await findChart()).toHaveAccessibilityValue({ text: /^1 Feb 2026, 1 order,/ });
 });
 
@@ -92,10 +97,10 @@ test('acceptance 12: 8 March, when Los Angeles changes its clocks, is counted on
   setClock('2026-03-11T06:30:00Z', 'America/Los_Angeles');
   await addOrder(database, { orderDate: '2026-03-08' });
   await openStatistics();
-  await press('Day');
-  await press('Jump to a date');
-  await press('2026-03-08');
-  await press('Done');
+  await pressControl('Day');
+  await pressControl('Jump to a date');
+  await pressControl('2026-03-08');
+  await pressControl('Done');
   expect(await screen.findByLabelText('Orders 1')).toBeOnTheScreen();
   for (let step = 0; step < 4; step += 1) await adjustChart('decrement');
   for (const day of [4, 5, 6, 7, 8, 9, 10]) {
@@ -115,17 +120,17 @@ test('a running month is compared with the same days of the previous month', asy
 test('the ranking can be ordered by profit', async () => {
   await addSampleOrders();
   await openStatistics();
-  await press('Ranked by Sales');
-  await press('Profit');
+  await pressControl('Ranked by Sales');
+  await pressControl('Profit');
   await expectRanking(['Lip balm', 'Face serum']);
 });
 
 test("a row of the full ranking opens that customer's figures and orders for the period", async () => {
   await addSampleOrders();
   await openStatistics();
-  await press('Customer ranking');
-  await press('See all');
-  await press(/Lin Yue/);
+  await pressControl('Customer ranking');
+  await pressControl('See all');
+  await pressControl(/Lin Yue/);
   expect(await screen.findByText('March 2026 · 2 items')).toBeOnTheScreen();
   expect(await screen.findByText('Lip balm ×2')).toBeOnTheScreen();
   expect(screen.queryByText('Lip balm ×10')).toBeNull();
@@ -134,18 +139,18 @@ test("a row of the full ranking opens that customer's figures and orders for the
 test("bars drill down from a year to a month, a day and that day's orders", async () => {
   await addSampleOrders();
   await openStatistics();
-  await press('Year');
-  await press('Open February 2026');
-  await press('Open 5 Feb 2026');
+  await pressControl('Year');
+  await pressControl('Open February 2026');
+  await pressControl('Open 5 Feb 2026');
   await screen.findByText('Nearby days');
-  await press('Open 5 Feb 2026');
+  await pressControl('Open 5 Feb 2026');
   expect(await screen.findByText('Lip balm ×10')).toBeOnTheScreen();
 });
 
 test('a screen reader steps to the next bar and reads its figures', async () => {
   await addSampleOrders();
   await openStatistics();
-  await press('Year');
+  await pressControl('Year');
   await findControl('Open February 2026');
   await adjustChart('increment');
   expect(await findChart()).toHaveAccessibilityValue({
@@ -172,7 +177,7 @@ test('the notice about missing costs lists those orders', async () => {
   await addOrder(database);
   await openStatistics();
   await screen.findByText('1 order has items with no cost, so profit is overstated.');
-  await press('Review');
+  await pressControl('Review');
   expect(await screen.findByText('Eye mask ×1')).toBeOnTheScreen();
   expect(screen.queryByText('Lip balm ×1')).toBeNull();
 });
@@ -182,21 +187,21 @@ test('a second sale currency has its own figures', async () => {
   await addOrder(database, { saleCurrency: 'HKD', lines: [{ unitSale: 7000 }] });
   await openStatistics();
   await screen.findByLabelText('Sales ¥100.00');
-  await press('Sales in HKD');
+  await pressControl('Sales in HKD');
   expect(await screen.findByLabelText('Sales HK$70.00')).toBeOnTheScreen();
 });
 
 test('an empty period leads to the latest order', async () => {
   await addOrder(database, { orderDate: '2025-11-20' });
   await openStatistics();
-  await press('Go to the latest order');
+  await pressControl('Go to the latest order');
   expect(await screen.findByLabelText('Sales ¥100.00')).toBeOnTheScreen();
   expect(screen.getByText('November 2025')).toBeOnTheScreen();
 });
 
 test('Day view moves to the new day when the app returns after midnight', async () => {
   await openStatistics();
-  await press('Day');
+  await pressControl('Day');
   await act(async () => services.appState.setState('background'));
   setClock('2026-03-11T08:00:00Z');
   await act(async () => services.appState.setState('active'));

@@ -3,7 +3,13 @@ import { subDays } from 'date-fns/subDays';
 import { RefreshControl } from 'react-native';
 
 import { addBox, addContact, addOrder } from '../../dev/testing/ledger';
-import { createTestDevice, fill, navigate, press, renderApp } from '../../dev/testing/renderApp';
+import {
+  createTestDevice,
+  fillField,
+  openRoute,
+  pressControl,
+  renderApp,
+} from '../../dev/testing/renderApp';
 import { getOrder } from '../../lib/orders/getOrder';
 import type { TrackingReply } from '../../lib/tracking/trackingHistory';
 import { en } from '../../locales/en';
@@ -33,7 +39,7 @@ async function openOrder(
   const order = await addOrder(database, { contactId: contact.id, trackingNumber });
   if (reply) services.tracking.replies.set(trackingNumber, reply);
   await renderApp(services);
-  await navigate('OrderDetail', { orderId: order.id });
+  await openRoute('OrderDetail', { orderId: order.id });
   return { services, database, order };
 }
 
@@ -53,7 +59,7 @@ test('a long timeline is collapsed until it is opened', async () => {
   await openOrder(DELIVERED);
   await screen.findByText('Delivered');
   expect(screen.queryByText('Picked up')).toBeNull();
-  await press('Show all 4 updates');
+  await pressControl('Show all 4 updates');
   expect(screen.getByText('Picked up')).toBeOnTheScreen();
 });
 
@@ -76,7 +82,7 @@ test('an SF Express parcel without a phone number says what is missing', async (
 test('Track loads newer events', async () => {
   const { services } = await openOrderInTransit();
   services.tracking.replies.set(NUMBER, DELIVERED);
-  await press('Track');
+  await pressControl('Track');
   expect(await screen.findByText('Delivered')).toBeOnTheScreen();
 });
 
@@ -103,7 +109,7 @@ test.each([
 ])('%s keeps the stored events with "Last updated"', async (_, reply, message) => {
   const { services } = await openOrderInTransit();
   services.tracking.replies.set(NUMBER, reply);
-  await press('Track');
+  await pressControl('Track');
   await screen.findByText(message);
   expect(await screen.findByText(/^Last updated/)).toBeOnTheScreen();
   expect(screen.getByText('Left Osaka')).toBeOnTheScreen();
@@ -113,7 +119,7 @@ test('stored events are shown offline after a restart', async () => {
   const { services, order } = await openOrderInTransit();
   act(() => services.network.setOnline(false));
   await renderApp(services);
-  await navigate('OrderDetail', { orderId: order.id });
+  await openRoute('OrderDetail', { orderId: order.id });
   await screen.findByText('No connection; try later');
   expect(await screen.findByText('Left Osaka')).toBeOnTheScreen();
 });
@@ -128,11 +134,11 @@ test('the phone typed in the box editor is used for its SF Express parcel', asyn
   const { services, database } = await createTestDevice();
   const box = await addBox(database);
   await renderApp(services);
-  await navigate('BoxDetail', { boxId: box.id });
-  await press(en.boxes.detail.addTracking);
-  await fill('Tracking number', NUMBER);
-  await fill('Recipient’s phone', '139 0000 7716');
-  await press('Save box');
+  await openRoute('BoxDetail', { boxId: box.id });
+  await pressControl(en.boxes.detail.addTracking);
+  await fillField('Tracking number', NUMBER);
+  await fillField('Recipient’s phone', '139 0000 7716');
+  await pressControl('Save box');
   await screen.findByText('No information yet');
   expect(services.tracking.requests).toEqual([
     { trackingNumber: NUMBER, carrierCode: 'sf', phoneSuffix: '7716' },
@@ -144,15 +150,15 @@ test('an order looks up its box’s parcel with the phone of the box', async () 
   const order = await addOrder(database, { recipientPhone: '13800138042' });
   await addBox(database, { orderIds: [order.id], trackingNumber: NUMBER, recipientPhone: '7716' });
   await renderApp(services);
-  await navigate('OrderDetail', { orderId: order.id });
+  await openRoute('OrderDetail', { orderId: order.id });
   await screen.findByText('No information yet');
   expect(services.tracking.requests).toMatchObject([{ phoneSuffix: '7716' }]);
 });
 
 test('a changed carrier is saved and used for the next lookup', async () => {
   const { services, database, order } = await openOrderInTransit();
-  await press('Carrier: SF Express');
-  await press('ZTO Express');
+  await pressControl('Carrier: SF Express');
+  await pressControl('ZTO Express');
   await waitFor(() =>
     expect(services.tracking.requests).toEqual([
       { trackingNumber: NUMBER, carrierCode: 'sf', phoneSuffix: '8042' },
@@ -165,13 +171,13 @@ test('a changed carrier is saved and used for the next lookup', async () => {
 
 test('the number can be copied', async () => {
   const { services } = await openOrderInTransit();
-  await press('Copy tracking number');
+  await pressControl('Copy tracking number');
   expect(services.clipboard.text).toBe(NUMBER);
 });
 
 test('the latest status can be shared', async () => {
   const { services } = await openOrderInTransit();
-  await press('Share parcel status');
+  await pressControl('Share parcel status');
   expect(services.sharing.sharedTexts).toEqual([
     expect.stringMatching(/^Your parcel: SF Express SF1234567890123\nLatest: Left Osaka \(/),
   ]);
@@ -180,7 +186,7 @@ test('the latest status can be shared', async () => {
 test('the carrier page opens with the number', async () => {
   const { services } = await openOrder(undefined, { trackingNumber: '1Z999AA10123456784' });
   await screen.findByText('No information yet');
-  await press('Open UPS website');
+  await pressControl('Open UPS website');
   expect(services.links.openedUrls).toEqual([
     'https://www.ups.com/track?tracknum=1Z999AA10123456784',
   ]);
@@ -188,7 +194,7 @@ test('the carrier page opens with the number', async () => {
 
 test('the number is copied for a carrier page that has only a search form', async () => {
   const { services } = await openOrderInTransit();
-  await press('Open SF Express website');
+  await pressControl('Open SF Express website');
   expect(services.clipboard.text).toBe(NUMBER);
   expect(services.links.openedUrls).toHaveLength(1);
 });
@@ -199,7 +205,7 @@ test.each(['BoxDetail', 'OrderDetail'])('%s shows the parcel of the box', async 
   const box = await addBox(database, { orderIds: [order.id], trackingNumber: NUMBER });
   services.tracking.replies.set(NUMBER, IN_TRANSIT);
   await renderApp(services);
-  await navigate(route, route === 'BoxDetail' ? { boxId: box.id } : { orderId: order.id });
+  await openRoute(route, route === 'BoxDetail' ? { boxId: box.id } : { orderId: order.id });
   expect(await screen.findByText('Left Osaka')).toBeOnTheScreen();
 });
 
@@ -209,7 +215,7 @@ test('the Orders search finds a tracking number', async () => {
   await addOrder(database, { contactId: (await addContact(database, { name: 'Chen Jing' })).id });
   await renderApp(services);
   await screen.findByText(/Chen Jing/);
-  await fill(en.orders.searchPlaceholder, 'sf 1234567890123');
+  await fillField(en.orders.searchPlaceholder, 'sf 1234567890123');
   await waitFor(() => expect(screen.queryByText(/Chen Jing/)).toBeNull());
   expect(screen.getByText(/Lin Yue/)).toBeOnTheScreen();
 });

@@ -1,7 +1,13 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
-import { createTestDevice, fill, navigate, press, renderApp } from '../../dev/testing/renderApp';
+import {
+  createTestDevice,
+  fillField,
+  openRoute,
+  pressControl,
+  renderApp,
+} from '../../dev/testing/renderApp';
 import type { PriceListInput } from '../../lib/priceLists/priceList';
 import { ApiError } from '../../services/api/apiError';
 import { VIEWER_PHOTO_DIRECTORY } from './photoCache';
@@ -30,7 +36,7 @@ async function startAgent() {
 
 async function openList() {
   const agent = await startAgent();
-  await navigate('PriceListViewer', { code: agent.code });
+  await openRoute('PriceListViewer', { code: agent.code });
   await screen.findByText('¥82.00');
   await waitFor(() => expect(screen.UNSAFE_queryAllByType(Image)).toHaveLength(1));
   return agent;
@@ -39,22 +45,22 @@ async function openList() {
 test('a pasted message opens its list', async () => {
   const { services, code } = await startAgent();
   await services.clipboard.copy(`Spring list\nhttps://tallybox.test/l/${code}`);
-  await navigate('PriceListLookup');
-  await press('Paste');
+  await openRoute('PriceListLookup');
+  await pressControl('Paste');
   expect(await screen.findByText('¥220.00')).toBeOnTheScreen();
 });
 
 test('text without a code gets a message at the field', async () => {
   await startAgent();
-  await navigate('PriceListLookup');
-  await fill('Code or link', 'ABC');
-  await press('Open list');
+  await openRoute('PriceListLookup');
+  await fillField('Code or link', 'ABC');
+  await pressControl('Open list');
   expect(screen.getByText(/Enter the 8-character code/)).toBeOnTheScreen();
 });
 
 test('search narrows the list by initials', async () => {
   await openList();
-  await fill('Search this list', 'fs');
+  await fillField('Search this list', 'fs');
   await waitFor(() => expect(screen.queryByText('Lip balm')).toBeNull());
   expect(screen.getByText('Face serum')).toBeOnTheScreen();
 });
@@ -74,7 +80,7 @@ test('a revoke appears live, and clears the stored copy with its photos', async 
 
   act(() => services.network.setOnline(false));
   await renderApp(services);
-  await navigate('PriceListViewer', { code });
+  await openRoute('PriceListViewer', { code });
   expect(await screen.findByText('Needs network')).toBeOnTheScreen();
 });
 
@@ -82,8 +88,8 @@ test('offline, a recent list shows its stored copy with its date and photos', as
   const { services } = await openList();
   act(() => services.network.setOnline(false));
   await renderApp(services);
-  await navigate('PriceListLookup');
-  await press(/2 products/);
+  await openRoute('PriceListLookup');
+  await pressControl(/2 products/);
   expect(
     await screen.findByText(/No connection. Showing the copy from \d+ \w+ \d{4}/),
   ).toBeOnTheScreen();
@@ -99,14 +105,14 @@ test('every photo of a long list is stored without scrolling', async () => {
     photoKey: `${index}.jpg`,
   }));
   const { code } = await services.priceLists.publishList('', { ...LIST, items });
-  await navigate('PriceListViewer', { code });
+  await openRoute('PriceListViewer', { code });
   await waitFor(async () => expect(await listPhotos()).toHaveLength(400));
 });
 
 test('a server error keeps the stored copy', async () => {
   const { services } = await openList();
   services.priceLists.server.failure = new ApiError('server', { status: 500 });
-  await press('Check for updates');
+  await pressControl('Check for updates');
   expect(await screen.findByText(/Could not check for updates/)).toBeOnTheScreen();
   expect(screen.getByText('¥82.00')).toBeOnTheScreen();
 });
@@ -114,7 +120,7 @@ test('a server error keeps the stored copy', async () => {
 test('"Needs network" gives way to the list when the network returns', async () => {
   const { services, code } = await startAgent();
   act(() => services.network.setOnline(false));
-  await navigate('PriceListViewer', { code });
+  await openRoute('PriceListViewer', { code });
   await screen.findByText('Needs network');
   act(() => services.network.setOnline(true));
   expect(await screen.findByText('¥82.00')).toBeOnTheScreen();
@@ -131,8 +137,8 @@ test('the socket closes in the background, and a change made meanwhile shows on 
 
 test('removing a recent list deletes its photos', async () => {
   const { listPhotos } = await openList();
-  await navigate('PriceListLookup');
-  await press('Remove Spring list');
+  await openRoute('PriceListLookup');
+  await pressControl('Remove Spring list');
   await screen.findByText('Prices from your seller');
   expect(await listPhotos()).toEqual([]);
 });
@@ -140,7 +146,7 @@ test('removing a recent list deletes its photos', async () => {
 test('a link with a malformed code makes no request', async () => {
   const { services } = await startAgent();
   const fetchList = jest.spyOn(services.priceLists, 'fetchList');
-  await navigate('PriceListViewer', { code: '../backup' });
+  await openRoute('PriceListViewer', { code: '../backup' });
   await screen.findByText('List no longer available');
   expect(fetchList).not.toHaveBeenCalled();
 });

@@ -2,13 +2,13 @@ import { previewFile } from '../../dev/testing/import';
 import { createTestDatabase } from '../../dev/testing/ledger';
 import { writeXlsx } from '../spreadsheet/writeXlsx';
 
-async function parse(kind, file, options?) {
+async function parseInput(kind, file, options?) {
   return previewFile(await createTestDatabase(), kind, file, options);
 }
 
 describe('products', () => {
   test('Chinese headers, grouped amounts and a currency per row', async () => {
-    const { records } = await parse('products', [
+    const { records } = await parseInput('products', [
       '商品名称,进价,币种,零售价,一级代理价',
       '护手霜,"1,650",日币,96,88.5',
       '羊毛围巾,59.99,usd,"1,080.00",',
@@ -40,7 +40,7 @@ describe('products', () => {
   ])(
     '%s "%s" is in %s when yen is the default',
     async (header, text, purchaseCurrency, purchasePrice) => {
-      const { records } = await parse('products', [`Name;${header}`, `Balm;${text}`], {
+      const { records } = await parseInput('products', [`Name;${header}`, `Balm;${text}`], {
         purchaseCurrency: 'JPY',
       });
       expect(records).toMatchObject([{ purchaseCurrency, purchasePrice }]);
@@ -58,13 +58,17 @@ describe('products', () => {
     ['Name,Price', 'Cr\uFFFDme,5', 'garbledText'],
     ['Name,Price', `${'a'.repeat(201)},5`, 'tooLong'],
   ])('under %s, the row %s is rejected as %s', async (header, row, reason) => {
-    const { records, rejectedRows } = await parse('products', [header, row]);
+    const { records, rejectedRows } = await parseInput('products', [header, row]);
     expect(records).toEqual([]);
     expect(rejectedRows).toMatchObject([{ rowNumber: 2, reason }]);
   });
 
   test('"Total" is a name in a row that holds more than figures', async () => {
-    const { records } = await parse('products', ['Name,Cost,Currency', 'Total,5,USD', '合计,5,']);
+    const { records } = await parseInput('products', [
+      'Name,Cost,Currency',
+      'Total,5,USD',
+      '合计,5,',
+    ]);
     expect(records.map(({ name }) => name)).toEqual(['Total']);
   });
 });
@@ -73,7 +77,7 @@ describe('contacts', () => {
   test.each(['013800138000', '="013800138000"', "'013800138000"])(
     'the phone %s keeps its zero',
     async (phone) => {
-      const { records } = await parse('contacts', ['Name,Phone', `Lin,${phone}`]);
+      const { records } = await parseInput('contacts', ['Name,Phone', `Lin,${phone}`]);
       expect(records[0].phone).toBe('013800138000');
     },
   );
@@ -85,7 +89,7 @@ describe('contacts', () => {
       ['Wang', 9_400_111_206_206_400],
       ['Chen', '1.38E+10'],
     ];
-    const { records, rejectedRows } = await parse(
+    const { records, rejectedRows } = await parseInput(
       'contacts',
       await writeXlsx({ name: 'Data', columns, rows }),
     );
@@ -96,13 +100,16 @@ describe('contacts', () => {
   test.each(['3', 'Level 3', '三级代理', '3.0'])(
     'the level "%s" makes a level 3 agent',
     async (level) => {
-      const { records } = await parse('contacts', ['姓名,等级', `林悦,${level}`]);
+      const { records } = await parseInput('contacts', ['姓名,等级', `林悦,${level}`]);
       expect(records).toMatchObject([{ kind: 'agent', agentLevel: 3 }]);
     },
   );
 
   test.each(['', '7'])('an agent with the level "%s" is rejected', async (level) => {
-    const { rejectedRows } = await parse('contacts', ['Name,Type,Level', `Lin,Agent,${level}`]);
+    const { rejectedRows } = await parseInput('contacts', [
+      'Name,Type,Level',
+      `Lin,Agent,${level}`,
+    ]);
     expect(rejectedRows).toMatchObject([{ reason: 'invalidLevel' }]);
   });
 });

@@ -4,7 +4,7 @@ import { countOpenQuestions } from './previewImport';
 
 const HEADER = 'Order no,Date,Customer,Product,Qty,Price';
 
-async function parse(lines, options?) {
+async function parseInput(lines, options?) {
   return previewFile(await createTestDatabase(), 'orders', lines, options);
 }
 
@@ -18,8 +18,8 @@ function listReasons({ rejectedRows }) {
 
 describe('grouping', () => {
   test('a title, empty rows, semicolons and decimal commas read like a clean file', async () => {
-    const clean = await parse([HEADER, 'B1,2026-05-20,Zoë,Soap,3,12.50']);
-    const untidy = await parse([
+    const clean = await parseInput([HEADER, 'B1,2026-05-20,Zoë,Soap,3,12.50']);
+    const untidy = await parseInput([
       '\uFEFFMay orders;;;;;',
       ';;;;;',
       'ORDER NO; date ;Customer;Product;Qty;Price',
@@ -32,13 +32,13 @@ describe('grouping', () => {
 
   test('identical lines of one order are kept, also when they are apart', async () => {
     const line = '1,2026-03-14,Lin,Soap,1,5';
-    expect(listLineCounts(await parse([HEADER, line, '2,2026-03-14,Lin,Soap,1,5', line]))).toEqual([
-      2, 1,
-    ]);
+    expect(
+      listLineCounts(await parseInput([HEADER, line, '2,2026-03-14,Lin,Soap,1,5', line])),
+    ).toEqual([2, 1]);
   });
 
   test('a number that is reused on another day or by another customer starts another order', async () => {
-    const preview = await parse([
+    const preview = await parseInput([
       HEADER,
       '1,2026-03-14,Lin,Soap,1,5',
       '1,2026-03-15,Lin,Soap,1,5',
@@ -48,7 +48,7 @@ describe('grouping', () => {
   });
 
   test('rows under merged cells continue the order, with its currency and rate', async () => {
-    const preview = await parse([
+    const preview = await parseInput([
       `${HEADER},Cost,Currency,Rate`,
       '1,2026-03-14,Lin,Soap,1,90,1000,JPY,0.048',
       ',,,Oil,1,90,500,,',
@@ -60,18 +60,18 @@ describe('grouping', () => {
   test('without a number column, each dated row is an order', async () => {
     const row = '2026-03-14,Lin,Soap,1,5';
     expect(
-      listLineCounts(await parse(['日期,客户,商品,数量,单价', row, row, ',,Oil,1,5'])),
+      listLineCounts(await parseInput(['日期,客户,商品,数量,单价', row, row, ',,Oil,1,5'])),
     ).toEqual([1, 2]);
   });
 
   test('a row of units does not spoil the order below it', async () => {
-    expect(listLineCounts(await parse([HEADER, ',,,,pcs,¥', '1,2026-03-14,Lin,Soap,1,5']))).toEqual(
-      [1],
-    );
+    expect(
+      listLineCounts(await parseInput([HEADER, ',,,,pcs,¥', '1,2026-03-14,Lin,Soap,1,5'])),
+    ).toEqual([1]);
   });
 
   test('a repeated header, a total and a footnote do not spoil the order above them', async () => {
-    const preview = await parse([
+    const preview = await parseInput([
       HEADER,
       '1,2026-03-14,Lin,Soap,1,5',
       HEADER,
@@ -99,8 +99,8 @@ describe('an order with a bad row', () => {
     ['1,2026-03-14,Yue, Lin,Oil,1,5', 'extraCells'],
   ])('is left out whole, whether %s comes first or last', async (badRow, reason) => {
     const otherOrder = '2,2026-03-14,Wang,Soap,1,7';
-    const badLast = await parse([HEADER, goodRow, otherOrder, badRow]);
-    const badFirst = await parse([HEADER, badRow, otherOrder, goodRow]);
+    const badLast = await parseInput([HEADER, goodRow, otherOrder, badRow]);
+    const badFirst = await parseInput([HEADER, badRow, otherOrder, goodRow]);
     expect(listReasons(badLast)).toEqual([
       [2, 'orderRejected'],
       [4, reason],
@@ -113,7 +113,7 @@ describe('an order with a bad row', () => {
   });
 
   test('is not imported short when its first row has a bad date and its number is reused', async () => {
-    const preview = await parse([
+    const preview = await parseInput([
       HEADER,
       goodRow,
       '1,2026-03-155,Lin,Oil,1,5',
@@ -123,12 +123,12 @@ describe('an order with a bad row', () => {
   });
 
   test('is not imported short when its first row has no number', async () => {
-    expect((await parse([HEADER, ',2026-03-14,Lin,Oil,1,5', goodRow])).records).toEqual([]);
+    expect((await parseInput([HEADER, ',2026-03-14,Lin,Oil,1,5', goodRow])).records).toEqual([]);
   });
 
   test('reports every row that has no customer', async () => {
     const row = '1,2026-03-14,,Soap,1,5';
-    expect((await parse([HEADER, row, row])).rejectedRows).toMatchObject(
+    expect((await parseInput([HEADER, row, row])).rejectedRows).toMatchObject(
       Array(2).fill({ reason: 'empty', field: 'customer' }),
     );
   });
@@ -138,13 +138,13 @@ describe('an order with a bad row', () => {
     ['Paid', 'maybe', 'invalidFlag'],
     ['Cost,Rate', '100,0.048', 'rateForSameCurrency'],
   ])('%s "%s" is rejected as %s', async (header, text, reason) => {
-    expect(listReasons(await parse([`${HEADER},${header}`, `${goodRow},${text}`]))).toEqual([
+    expect(listReasons(await parseInput([`${HEADER},${header}`, `${goodRow},${text}`]))).toEqual([
       [2, reason],
     ]);
   });
 
   test('rows that disagree on payment are rejected', async () => {
-    const preview = await parse([`${HEADER},Paid`, `${goodRow},yes`, `${goodRow},no`]);
+    const preview = await parseInput([`${HEADER},Paid`, `${goodRow},yes`, `${goodRow},no`]);
     expect(listReasons(preview)).toEqual([
       [2, 'orderRejected'],
       [3, 'conflictingValue'],
@@ -154,7 +154,7 @@ describe('an order with a bad row', () => {
 
 describe('amounts', () => {
   test('a line total gives the unit price only if it divides evenly', async () => {
-    const preview = await parse([
+    const preview = await parseInput([
       'Date,Customer,Product,Qty,Amount',
       '2026-03-14,Lin,Soap,2件,9',
       '2026-03-14,Lin,Oil,3,10',
@@ -166,7 +166,7 @@ describe('amounts', () => {
   test.each(['7,125', '7.125'])(
     'the rate %s is 7.125 in a file with decimal commas',
     async (rate) => {
-      const { records } = await parse([
+      const { records } = await parseInput([
         'Date;Customer;Product;Qty;Price;Cost (USD);Rate',
         `2026-03-14;Lin;Soap;1;9,50;1;${rate}`,
       ]);
@@ -175,7 +175,7 @@ describe('amounts', () => {
   );
 
   test('sale currencies are totalled separately', async () => {
-    const { totals } = await parse([
+    const { totals } = await parseInput([
       `${HEADER},Currency`,
       '1,2026-03-14,Lin,Soap,1,5,GBP',
       '2,2026-03-14,Lin,Soap,1,5,JPY',
@@ -187,7 +187,7 @@ describe('amounts', () => {
   });
 
   test('an empty cost is missing, and a zero cost is not', async () => {
-    const preview = await parse([
+    const preview = await parseInput([
       `${HEADER},Cost`,
       '1,2026-03-14,Lin,Soap,1,5,',
       '1,2026-03-14,Lin,Gift,1,5,0',
@@ -198,7 +198,7 @@ describe('amounts', () => {
 
 describe('questions', () => {
   test('flags are asked for only where the file has no column', async () => {
-    const { questions } = await parse([
+    const { questions } = await parseInput([
       `${HEADER},Amount paid,Shipped`,
       '1,2026-03-14,Lin,Soap,1,5,2,是',
     ]);
@@ -207,8 +207,8 @@ describe('questions', () => {
 
   test('an ambiguous date stays open until the order is chosen', async () => {
     const lines = [HEADER, '1,01/02/2026,Lin,Soap,1,5'];
-    expect(countOpenQuestions(await parse(lines), ALL_SETTLED)).toBe(1);
-    expect((await parse(lines, { dateOrder: 'mdy' })).records[0].orderDate).toBe('2026-01-02');
+    expect(countOpenQuestions(await parseInput(lines), ALL_SETTLED)).toBe(1);
+    expect((await parseInput(lines, { dateOrder: 'mdy' })).records[0].orderDate).toBe('2026-01-02');
   });
 
   test('a missing rate stays open until it is given, and never replaces a stated one', async () => {
@@ -217,9 +217,9 @@ describe('questions', () => {
       '1,2026-03-14,Lin,Soap,1,200,1000,JPY,',
       '1,2026-03-14,Lin,Oil,1,200,10,USD,7.2',
     ];
-    expect(countOpenQuestions(await parse(lines), ALL_SETTLED)).toBe(1);
+    expect(countOpenQuestions(await parseInput(lines), ALL_SETTLED)).toBe(1);
     const rates = { 'JPY/CNY': '0.048', 'USD/CNY': '9' };
-    expect((await parse(lines, { rates })).totals).toMatchObject([{ cost: 12_000 }]);
+    expect((await parseInput(lines, { rates })).totals).toMatchObject([{ cost: 12_000 }]);
   });
 
   test('shipping on several rows of one order stays open until the seller says how it counts', async () => {
@@ -228,8 +228,8 @@ describe('questions', () => {
       '1,2026-03-14,Lin,Soap,1,5,8',
       '1,2026-03-14,Lin,Oil,1,5,8',
     ];
-    expect(countOpenQuestions(await parse(lines), ALL_SETTLED)).toBe(1);
-    expect((await parse(lines, { repeatedCharges: 'once' })).records[0].shippingFee).toBe(800);
-    expect((await parse(lines, { repeatedCharges: 'sum' })).records[0].shippingFee).toBe(1600);
+    expect(countOpenQuestions(await parseInput(lines), ALL_SETTLED)).toBe(1);
+    expect((await parseInput(lines, { repeatedCharges: 'once' })).records[0].shippingFee).toBe(800);
+    expect((await parseInput(lines, { repeatedCharges: 'sum' })).records[0].shippingFee).toBe(1600);
   });
 });

@@ -5,7 +5,7 @@ import { buildWorkbook } from '../../dev/testing/workbook';
 const HEADER = ['Order no', 'Date', 'Customer', 'Product', 'Qty', 'Price'];
 const DATE = '2026-03-14';
 
-async function parse(kind, rows) {
+async function parseInput(kind, rows) {
   const bytes = await buildWorkbook({ Cover: [['2026']], 'R&D "1"': rows });
   return previewFile(await createTestDatabase(), kind, bytes);
 }
@@ -15,7 +15,7 @@ function mergeDown(value, rowSpan = 2) {
 }
 
 function parseTwoOrders(header, mergedValue) {
-  return parse('orders', [
+  return parseInput('orders', [
     [...HEADER, header],
     [1, DATE, 'Lin', 'Soap', 1, 5, mergeDown(mergedValue)],
     [2, DATE, 'Lin', 'Oil', 1, 5, null],
@@ -29,7 +29,7 @@ describe('merged cells', () => {
   });
 
   test('a date and a customer apply to every order that they span', async () => {
-    const { records } = await parse('orders', [
+    const { records } = await parseInput('orders', [
       HEADER,
       [1, mergeDown(DATE), mergeDown('Lin'), 'Soap', 1, 5],
       [2, null, null, 'Oil', 1, 5],
@@ -38,7 +38,7 @@ describe('merged cells', () => {
   });
 
   test('without a number column, rows under one customer cell are one order', async () => {
-    const { records } = await parse('orders', [
+    const { records } = await parseInput('orders', [
       HEADER.slice(1),
       [mergeDown(DATE, 3), mergeDown('Lin'), 'Soap', 1, 5],
       [null, null, 'Oil', 1, 5],
@@ -58,7 +58,7 @@ describe('merged cells', () => {
   });
 
   test('an amount paid that spans one order counts once', async () => {
-    const { records } = await parse('orders', [
+    const { records } = await parseInput('orders', [
       [...HEADER, 'Amount paid'],
       [mergeDown(1), DATE, 'Lin', 'Soap', 1, 5, mergeDown(10)],
       [null, DATE, 'Lin', 'Oil', 1, 5, null],
@@ -67,7 +67,7 @@ describe('merged cells', () => {
   });
 
   test('a price that spans several lines rejects the order', async () => {
-    const { rejectedRows } = await parse('orders', [
+    const { rejectedRows } = await parseInput('orders', [
       HEADER,
       [1, DATE, 'Lin', 'Soap', 1, mergeDown(5)],
       [1, DATE, 'Lin', 'Oil', 1, null],
@@ -76,7 +76,7 @@ describe('merged cells', () => {
   });
 
   test('a subtotal under a merged date is not a line', async () => {
-    const { totals } = await parse('orders', [
+    const { totals } = await parseInput('orders', [
       HEADER,
       [mergeDown(1), mergeDown(DATE), mergeDown('Lin'), 'Soap', 1, 5],
       [null, null, null, '小计', 1, 5],
@@ -85,7 +85,7 @@ describe('merged cells', () => {
   });
 
   test('a currency applies to every product that it spans', async () => {
-    const { records } = await parse('products', [
+    const { records } = await parseInput('products', [
       ['Name', 'Cost', 'Currency'],
       ['Soap', 500, mergeDown('JPY')],
       ['Oil', 900, null],
@@ -94,7 +94,7 @@ describe('merged cells', () => {
   });
 
   test('a header of two rows is read as one', async () => {
-    const { records } = await parse('products', [
+    const { records } = await parseInput('products', [
       [mergeDown('商品名称'), { value: '价格', columnSpan: 2 }, null],
       [null, '进价', '零售价'],
       ['润唇膏', 40, 80],
@@ -110,7 +110,7 @@ describe('number formats', () => {
     ['"0"#', 912_345_678, '0912345678'],
     ['#,##0.00', 912_345_678, '912345678'],
   ])('a phone in the format %s keeps the zeros that it shows', async (format, value, phone) => {
-    const { records } = await parse('contacts', [
+    const { records } = await parseInput('contacts', [
       ['Name', 'Phone'],
       ['Lin', { value, format }],
     ]);
@@ -124,7 +124,7 @@ describe('number formats', () => {
     ['[$¥-411]#,##0', 'JPY', 1200],
     ['"¥"#,##0.00', 'CNY', 120_000],
   ])('a cost in the format %s is in %s', async (format, purchaseCurrency, purchasePrice) => {
-    const { records } = await parse('products', [
+    const { records } = await parseInput('products', [
       ['Name', 'Cost'],
       ['Soap', { value: 1200, format }],
     ]);
@@ -132,7 +132,7 @@ describe('number formats', () => {
   });
 
   test('a percentage is not read as an amount', async () => {
-    const { rejectedRows } = await parse('orders', [
+    const { rejectedRows } = await parseInput('orders', [
       [...HEADER, 'Discount'],
       [1, DATE, 'Lin', 'Soap', 1, 50, { value: 0.1, format: '0%' }],
     ]);

@@ -144,21 +144,21 @@ test('pages, ids and totals agree with filtering every order in memory', async (
   const productInitials = new Map(Array.from(productNames, (name) => [name, buildInitials(name)]));
 
   const someOrder = fc.nat(orders.length - 1).map((index) => orders[index]!);
-  const rarely = <Value>(values: fc.Arbitrary<Value>) =>
+  const makeRare = <Value>(values: fc.Arbitrary<Value>) =>
     fc.oneof({ arbitrary: fc.constant(undefined), weight: 6 }, { arbitrary: values, weight: 1 });
   const filters = fc.record({
-    paid: rarely(fc.boolean()),
-    supplierPaid: rarely(fc.boolean()),
-    shipped: rarely(fc.boolean()),
-    unboxed: rarely(fc.constant(true)),
-    missingCost: rarely(fc.boolean()),
-    saleCurrency: rarely(fc.constantFrom('CNY', 'CNY', 'HKD')),
-    statusId: rarely(fc.constant(orders.find((order) => order.statusId)?.statusId)),
-    contactId: rarely(someOrder.map((order) => order.contactId)),
-    productId: rarely(someOrder.map((order) => order.lines[0]?.productId)),
-    boxId: rarely(someOrder.map((order) => order.box?.id)),
-    startDate: rarely(someOrder.map((order) => order.orderDate)),
-    endDate: rarely(someOrder.map((order) => order.orderDate)),
+    paid: makeRare(fc.boolean()),
+    supplierPaid: makeRare(fc.boolean()),
+    shipped: makeRare(fc.boolean()),
+    unboxed: makeRare(fc.constant(true)),
+    missingCost: makeRare(fc.boolean()),
+    saleCurrency: makeRare(fc.constantFrom('CNY', 'CNY', 'HKD')),
+    statusId: makeRare(fc.constant(orders.find((order) => order.statusId)?.statusId)),
+    contactId: makeRare(someOrder.map((order) => order.contactId)),
+    productId: makeRare(someOrder.map((order) => order.lines[0]?.productId)),
+    boxId: makeRare(someOrder.map((order) => order.box?.id)),
+    startDate: makeRare(someOrder.map((order) => order.orderDate)),
+    endDate: makeRare(someOrder.map((order) => order.orderDate)),
     searchText: fc.oneof(
       fc.constant(''),
       fc.constantFrom('lin', 'serum', '面膜', 'zz', 'sf3', 'sf31', 'hs'),

@@ -22,13 +22,13 @@ export async function sendRequest<Result>(
   if (signal?.aborted) throw new ApiError('cancelled');
 
   const controller = new AbortController();
-  const abort = (): void => controller.abort();
-  let timer = setTimeout(abort, REQUEST_TIMEOUT_MS);
+  const abortRequest = (): void => controller.abort();
+  let timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
   const resetTimeout = (timeoutMs: number): void => {
     clearTimeout(timer);
-    timer = setTimeout(abort, timeoutMs);
+    timer = setTimeout(abortRequest, timeoutMs);
   };
-  signal?.addEventListener('abort', abort);
+  signal?.addEventListener('abort', abortRequest);
 
   try {
     return await send(controller.signal, resetTimeout);
@@ -39,7 +39,7 @@ export async function sendRequest<Result>(
     throw new ApiError((await network.isOnline()) ? 'unreachable' : 'offline', { cause });
   } finally {
     clearTimeout(timer);
-    signal?.removeEventListener('abort', abort);
+    signal?.removeEventListener('abort', abortRequest);
   }
 }
 

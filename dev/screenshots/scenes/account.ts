@@ -1,19 +1,19 @@
 import { routeServer, SAMPLE_EMAIL, SAMPLE_SESSION } from '../backupServer';
 import type { Scene, SceneContext } from '../scene';
 
-async function requestCode({ navigate, fill, press, t }: SceneContext): Promise<void> {
-  await navigate('SignIn');
-  await fill(t('account.email.label'), SAMPLE_EMAIL);
-  await press(t('account.email.send'));
+async function requestCode({ openRoute, fillField, pressControl, t }: SceneContext): Promise<void> {
+  await openRoute('SignIn');
+  await fillField(t('account.email.label'), SAMPLE_EMAIL);
+  await pressControl(t('account.email.send'));
 }
 
 async function enterCode(context: SceneContext, code: string): Promise<void> {
   await requestCode(context);
-  await context.fill(context.t('account.code.label'), code);
+  await context.fillField(context.t('account.code.label'), code);
 }
 
 export const scenes: Scene[] = [
-  { name: 'account-sign-in', ledger: 'empty', run: ({ navigate }) => navigate('SignIn') },
+  { name: 'account-sign-in', ledger: 'empty', run: ({ openRoute }) => openRoute('SignIn') },
   {
     name: 'account-sign-in-rate-limited',
     ledger: 'empty',
@@ -36,7 +36,7 @@ export const scenes: Scene[] = [
     name: 'account-sign-in-expired',
     ledger: 'empty',
     secureStore: { session: { status: 'expired', email: SAMPLE_EMAIL, token: null } },
-    run: ({ navigate }) => navigate('SignIn'),
+    run: ({ openRoute }) => openRoute('SignIn'),
   },
   {
     name: 'account-code',
@@ -73,8 +73,8 @@ export const scenes: Scene[] = [
     async run(context) {
       await routeServer(context.page);
 
-      await context.navigate('Backup');
-      await context.press(context.t(`account.${action}.action`));
+      await context.openRoute('Backup');
+      await context.pressControl(context.t(`account.${action}.action`));
       await context.page.getByRole('dialog').waitFor();
     },
   })),

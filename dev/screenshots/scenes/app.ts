@@ -11,18 +11,18 @@ export const scenes: Scene[] = [
     name: 'app-crashed',
     ledger: 'empty',
     expectedError: /^TypeError: Cannot read properties of undefined/,
-    run: async ({ navigate, page, t }) => {
+    run: async ({ openRoute, page, t }) => {
       // The screen throws while rendering, because its required params are missing.
-      await navigate('Ranking');
+      await openRoute('Ranking');
       await page.getByText(t('common.crashMessage')).waitFor();
     },
   },
   {
     name: 'app-currency-sheet',
     ledger: 'empty',
-    run: async ({ navigate, press, t }) => {
-      await navigate('Rates');
-      await press(t('rates.purchaseCurrency'));
+    run: async ({ openRoute, pressControl, t }) => {
+      await openRoute('Rates');
+      await pressControl(t('rates.purchaseCurrency'));
     },
   },
 ];

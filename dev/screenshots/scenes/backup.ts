@@ -13,16 +13,16 @@ function buildScene(name: string, script: ServerScript, ...steps: Step[]): Scene
     secureStore: { session: SAMPLE_SESSION },
     async run(context) {
       await routeServer(context.page, script);
-      await context.navigate('Backup');
+      await context.openRoute('Backup');
       for (const step of steps) await step(context);
     },
   };
 }
 
-const pressBackUp: Step = ({ press, t }) => press(t('backup.backUpNow'));
+const pressBackUp: Step = ({ pressControl, t }) => pressControl(t('backup.backUpNow'));
 const goOffline: Step = ({ setOnline }) => setOnline(false);
-const openHistory: Step = ({ navigate }) => navigate('BackupHistory');
-const pressLatest: Step = ({ press, t }) => press(t('backup.history.latest'));
+const openHistory: Step = ({ openRoute }) => openRoute('BackupHistory');
+const pressLatest: Step = ({ pressControl, t }) => pressControl(t('backup.history.latest'));
 const waitForAlert: Step = ({ page }) => page.getByRole('alert').first().waitFor();
 
 const backUp: Step = async (context) => {
@@ -51,7 +51,7 @@ const fillDisk: Step = ({ page }) =>
   });
 
 export const scenes: Scene[] = [
-  { name: 'backup-signed-out', ledger: 'demo', run: ({ navigate }) => navigate('Backup') },
+  { name: 'backup-signed-out', ledger: 'demo', run: ({ openRoute }) => openRoute('Backup') },
   buildScene('history-loading', { pendingPath: '/backups' }, openHistory),
   buildScene(
     'history-error',
@@ -60,7 +60,9 @@ export const scenes: Scene[] = [
   ),
   { ...buildScene('empty', {}), ledger: 'empty' },
   { ...buildScene('restorable', { backupCount: 2 }), ledger: 'empty' },
-  buildScene('up-to-date', {}, backUp, ({ press, t }) => press(t('backup.automatic.title'))),
+  buildScene('up-to-date', {}, backUp, ({ pressControl, t }) =>
+    pressControl(t('backup.automatic.title')),
+  ),
   buildScene('progress', { pendingPath: '/backup' }, pressBackUp, ({ page, t }) =>
     page.getByText(t('backup.steps.uploading')).waitFor(),
   ),
@@ -74,8 +76,8 @@ export const scenes: Scene[] = [
   buildScene('expired', { refusals: { '/backups': { status: 401, code: 'session_expired' } } }),
   buildScene('paused', { backupCount: 1 }),
   buildScene('conflict', { backupCount: 1 }, pressBackUp),
-  buildScene('conflict-confirmation', { backupCount: 1 }, pressBackUp, ({ press, t }) =>
-    press(t('backup.conflict.phone.action')),
+  buildScene('conflict-confirmation', { backupCount: 1 }, pressBackUp, ({ pressControl, t }) =>
+    pressControl(t('backup.conflict.phone.action')),
   ),
   buildScene('different-account', {}, backUp, async (context) => {
     await routeServer(context.page);
@@ -84,8 +86,8 @@ export const scenes: Scene[] = [
       (text) => tallyboxDev.services.secureStore.setItem('session', text),
       session,
     );
-    await context.restart();
-    await context.navigate('Backup');
+    await context.restartApp();
+    await context.openRoute('Backup');
     await pressBackUp(context);
   }),
   buildScene('history', { backupCount: 6 }, openHistory),
@@ -95,7 +97,7 @@ export const scenes: Scene[] = [
   {
     name: 'backup-history-signed-out',
     ledger: 'empty',
-    run: ({ navigate }) => navigate('BackupHistory'),
+    run: ({ openRoute }) => openRoute('BackupHistory'),
   },
   buildScene('restore-confirmation', { backupCount: 6 }, openHistory, pressLatest),
   buildScene('restore-progress', { backupCount: 1, pendingPath: '/backups/1' }, startRestore),
@@ -111,11 +113,11 @@ export const scenes: Scene[] = [
   {
     name: 'backup-reminder',
     ledger: 'demo',
-    async run({ queryLedger, restart }) {
+    async run({ queryLedger, restartApp }) {
       await queryLedger('UPDATE change_state SET first_unbacked_change_at = ?', [
         Date.now() - EIGHT_DAYS_MS,
       ]);
-      await restart();
+      await restartApp();
     },
   },
 ];

@@ -11,12 +11,12 @@ async function findBox(context: SceneContext, clauses = ''): Promise<BoxRow> {
   return getItem(await context.queryLedger<BoxRow>(sql), 0);
 }
 
-function openTab({ navigate }: SceneContext): Promise<void> {
-  return navigate('Tabs', { screen: 'Boxes' });
+function openTab({ openRoute }: SceneContext): Promise<void> {
+  return openRoute('Tabs', { screen: 'Boxes' });
 }
 
 async function openNewestBox(context: SceneContext, route = 'BoxDetail'): Promise<void> {
-  await context.navigate(route, { boxId: (await findBox(context)).id });
+  await context.openRoute(route, { boxId: (await findBox(context)).id });
 }
 
 async function openMemberMenu(context: SceneContext): Promise<void> {
@@ -25,7 +25,7 @@ async function openMemberMenu(context: SceneContext): Promise<void> {
     'SELECT min(number) AS number FROM orders WHERE box_id = ?',
     [(await findBox(context)).id],
   );
-  await context.press(context.t('boxes.detail.orderActions', { number: order?.number }));
+  await context.pressControl(context.t('boxes.detail.orderActions', { number: order?.number }));
 }
 
 async function openWithFault(context: SceneContext, fault: 'pending' | 'error'): Promise<void> {
@@ -46,41 +46,41 @@ export const scenes: Scene[] = [
     height: 1500,
     run: async (context) => {
       const box = await findBox(context, "WHERE carrier_code = 'sf'");
-      await context.navigate('BoxDetail', { boxId: box.id });
+      await context.openRoute('BoxDetail', { boxId: box.id });
     },
   },
   {
     name: 'boxes-detail-empty',
     ledger: 'demo',
-    run: async ({ navigate, fill, press, t }) => {
-      await navigate('BoxEditor');
-      await fill(t('boxes.editor.fee'), '4200');
-      await press(t('boxes.editor.save'));
+    run: async ({ openRoute, fillField, pressControl, t }) => {
+      await openRoute('BoxEditor');
+      await fillField(t('boxes.editor.fee'), '4200');
+      await pressControl(t('boxes.editor.save'));
     },
   },
   {
     name: 'boxes-detail-missing',
     ledger: 'empty',
-    run: ({ navigate }) => navigate('BoxDetail', { boxId: 'unknown' }),
+    run: ({ openRoute }) => openRoute('BoxDetail', { boxId: 'unknown' }),
   },
   {
     name: 'boxes-delete',
     ledger: 'demo',
     run: async (context) => {
       await openNewestBox(context);
-      await context.press(context.t('common.more'));
-      await context.press(context.t('boxes.deleteBox'));
+      await context.pressControl(context.t('common.more'));
+      await context.pressControl(context.t('boxes.deleteBox'));
     },
   },
   { name: 'boxes-editor', ledger: 'demo', run: (context) => openNewestBox(context, 'BoxEditor') },
   {
     name: 'boxes-editor-errors',
     ledger: 'empty',
-    run: async ({ navigate, fill, press, t }) => {
-      await navigate('BoxEditor');
-      await fill(t('boxes.name'), '');
-      await fill(t('boxes.editor.fee'), '12.5');
-      await press(t('boxes.editor.save'));
+    run: async ({ openRoute, fillField, pressControl, t }) => {
+      await openRoute('BoxEditor');
+      await fillField(t('boxes.name'), '');
+      await fillField(t('boxes.editor.fee'), '12.5');
+      await pressControl(t('boxes.editor.save'));
     },
   },
   {
@@ -96,7 +96,7 @@ export const scenes: Scene[] = [
     ledger: 'demo',
     run: async (context) => {
       await openMemberMenu(context);
-      await context.press(context.t('orders.moveToBox'));
+      await context.pressControl(context.t('orders.moveToBox'));
     },
   },
 ];

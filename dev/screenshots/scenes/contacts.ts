@@ -1,36 +1,36 @@
 import type { Scene, SceneContext } from '../scene';
 
 async function openNewestOrderContact(
-  { navigate, queryLedger }: SceneContext,
+  { openRoute, queryLedger }: SceneContext,
   route: string,
 ): Promise<void> {
   const [row] = await queryLedger<{ contactId: string }>(
     'SELECT contact_id AS contactId FROM orders WHERE deleted_at IS NULL ORDER BY number DESC LIMIT 1',
   );
-  await navigate(route, row);
+  await openRoute(route, row);
 }
 
 export const scenes: Scene[] = [
-  { name: 'contacts-customers', ledger: 'demo', run: ({ navigate }) => navigate('Contacts') },
+  { name: 'contacts-customers', ledger: 'demo', run: ({ openRoute }) => openRoute('Contacts') },
   {
     name: 'contacts-agents-owing',
     ledger: 'demo',
-    run: async ({ navigate, press, t }) => {
-      await navigate('Contacts');
-      await press(new RegExp(`^${t('contacts.kinds.agent')}$`));
-      await press(t('contacts.sortLabel', { sort: '' }));
-      await press(t('contacts.sorts.amountOwed'));
+    run: async ({ openRoute, pressControl, t }) => {
+      await openRoute('Contacts');
+      await pressControl(new RegExp(`^${t('contacts.kinds.agent')}$`));
+      await pressControl(t('contacts.sortLabel', { sort: '' }));
+      await pressControl(t('contacts.sorts.amountOwed'));
     },
   },
-  { name: 'contacts-empty', ledger: 'empty', run: ({ navigate }) => navigate('Contacts') },
+  { name: 'contacts-empty', ledger: 'empty', run: ({ openRoute }) => openRoute('Contacts') },
   {
     name: 'contacts-other-kind',
     ledger: 'demo',
-    run: async ({ navigate, page, queryLedger, t }) => {
+    run: async ({ openRoute, page, queryLedger, t }) => {
       const [agent] = await queryLedger<{ name: string }>(
         "SELECT name FROM contacts WHERE kind = 'agent'",
       );
-      await navigate('Contacts');
+      await openRoute('Contacts');
       await page
         .getByRole('searchbox', { name: t('contacts.search') })
         .last()
@@ -40,9 +40,9 @@ export const scenes: Scene[] = [
   ...(['pending', 'error'] as const).map((fault): Scene => ({
     name: `contacts-${fault === 'pending' ? 'loading' : 'error'}`,
     ledger: 'empty',
-    run: async ({ navigate, setReadFault }) => {
+    run: async ({ openRoute, setReadFault }) => {
       await setReadFault(fault);
-      await navigate('Contacts');
+      await openRoute('Contacts');
     },
   })),
   {
@@ -55,16 +55,16 @@ export const scenes: Scene[] = [
     ledger: 'demo',
     run: async (context) => {
       await openNewestOrderContact(context, 'ContactDetail');
-      await context.press(context.t('common.more'));
+      await context.pressControl(context.t('common.more'));
     },
   },
   {
     name: 'contacts-detail-new',
     ledger: 'empty',
-    run: async ({ navigate, fill, press, t, language }) => {
-      await navigate('ContactEditor');
-      await fill(t('contacts.editor.name'), language === 'en' ? 'Chen Jing' : '陈静');
-      await press(t('contacts.editor.save.customer'));
+    run: async ({ openRoute, fillField, pressControl, t, language }) => {
+      await openRoute('ContactEditor');
+      await fillField(t('contacts.editor.name'), language === 'en' ? 'Chen Jing' : '陈静');
+      await pressControl(t('contacts.editor.save.customer'));
     },
   },
   {
@@ -75,9 +75,9 @@ export const scenes: Scene[] = [
   {
     name: 'contacts-editor-errors',
     ledger: 'empty',
-    run: async ({ navigate, press, t }) => {
-      await navigate('ContactEditor');
-      await press(t('contacts.editor.save.customer'));
+    run: async ({ openRoute, pressControl, t }) => {
+      await openRoute('ContactEditor');
+      await pressControl(t('contacts.editor.save.customer'));
     },
   },
   {
@@ -85,25 +85,25 @@ export const scenes: Scene[] = [
     ledger: 'demo',
     run: async (context) => {
       await openNewestOrderContact(context, 'ContactDetail');
-      await context.press(context.t('common.more'));
-      await context.press(context.t('contacts.actions.archiveDescription'));
+      await context.pressControl(context.t('common.more'));
+      await context.pressControl(context.t('contacts.actions.archiveDescription'));
     },
   },
   {
     name: 'contacts-detail-error',
     ledger: 'empty',
-    run: async ({ navigate, setReadFault }) => {
+    run: async ({ openRoute, setReadFault }) => {
       await setReadFault('error');
-      await navigate('ContactDetail', { contactId: 'unreadable' });
+      await openRoute('ContactDetail', { contactId: 'unreadable' });
     },
   },
   {
     name: 'contacts-picker',
     ledger: 'demo',
-    run: async ({ navigate, press, fill, t }) => {
-      await navigate('OrderEditor');
-      await press(t('orders.editor.chooseCustomer'));
-      await fill(t('contacts.picker.search'), 'L');
+    run: async ({ openRoute, pressControl, fillField, t }) => {
+      await openRoute('OrderEditor');
+      await pressControl(t('orders.editor.chooseCustomer'));
+      await fillField(t('contacts.picker.search'), 'L');
     },
   },
 ];

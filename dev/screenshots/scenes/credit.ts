@@ -3,9 +3,9 @@ import type { Scene, SceneContext } from '../scene';
 /** Overpays one of a contact's unpaid orders by about 20 units and returns that contact. */
 async function overpayOrder({
   queryLedger,
-  navigate,
-  press,
-  fill,
+  openRoute,
+  pressControl,
+  fillField,
   t,
 }: SceneContext): Promise<{ contactId: string }> {
   const [order] = await queryLedger<{ orderId: string; contactId: string; amount: number }>(
@@ -14,10 +14,10 @@ async function overpayOrder({
      GROUP BY contact_id ORDER BY count(*) DESC LIMIT 1`,
   );
   if (!order) throw new Error('the ledger has no unpaid order');
-  await navigate('OrderPayments', { orderId: order.orderId });
-  await press(t('payments.payment.title'));
-  await fill(t('payments.amount'), String(order.amount));
-  await press(t('payments.payment.save'));
+  await openRoute('OrderPayments', { orderId: order.orderId });
+  await pressControl(t('payments.payment.title'));
+  await fillField(t('payments.amount'), String(order.amount));
+  await pressControl(t('payments.payment.save'));
   return { contactId: order.contactId };
 }
 
@@ -31,16 +31,16 @@ function buildTransferScene(
     name,
     ledger: 'demo',
     async run(context) {
-      const { navigate, press, queryLedger, t } = context;
-      await navigate('ContactDetail', await overpayOrder(context));
-      await press(t('payments.useCredit'));
+      const { openRoute, pressControl, queryLedger, t } = context;
+      await openRoute('ContactDetail', await overpayOrder(context));
+      await pressControl(t('payments.useCredit'));
       await context.page.getByText(t('payments.useCredit')).waitFor({ state: 'hidden' });
       const [order] = await queryLedger<{ orderId: string }>(
         "SELECT order_id AS orderId FROM payments WHERE kind = 'transfer' AND (amount < 0) = ?",
         [Number(direction === 'source')],
       );
-      await context.restart();
-      await navigate(route, order);
+      await context.restartApp();
+      await openRoute(route, order);
     },
   };
 }
@@ -49,12 +49,12 @@ export const scenes: Scene[] = [
   {
     name: 'credit-contact',
     ledger: 'demo',
-    run: async (context) => context.navigate('ContactDetail', await overpayOrder(context)),
+    run: async (context) => context.openRoute('ContactDetail', await overpayOrder(context)),
   },
   {
     name: 'credit-receive',
     ledger: 'demo',
-    run: async (context) => context.navigate('ReceivePayment', await overpayOrder(context)),
+    run: async (context) => context.openRoute('ReceivePayment', await overpayOrder(context)),
   },
   buildTransferScene('credit-moved-payments', 'OrderPayments', 'source'),
   { ...buildTransferScene('credit-moved-receipt', 'Receipt', 'source'), height: 1100 },

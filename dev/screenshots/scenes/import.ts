@@ -26,44 +26,46 @@ function buildOrders(rowCount: number, quantity: number): string {
 }
 
 async function pickFile(
-  { page, t, navigate, press }: SceneContext,
+  { page, t, openRoute, pressControl }: SceneContext,
   content: string | Buffer,
   kind = 'orders',
 ): Promise<void> {
-  await navigate('Import', { kind });
+  await openRoute('Import', { kind });
   const fileChooser = page.waitForEvent('filechooser');
-  await press(t('import.start.chooseFile'));
+  await pressControl(t('import.start.chooseFile'));
   const file = { name: `${kind}-2026.csv`, mimeType: 'text/csv', buffer: Buffer.from(content) };
   await (await fileChooser).setFiles(file);
 }
 
 async function openPreview(context: SceneContext, content = ORDERS, kind?: string): Promise<void> {
   await pickFile(context, content, kind);
-  await context.press(context.t('import.columns.next'));
+  await context.pressControl(context.t('import.columns.next'));
   await context.page.getByText(context.t('import.preview.rejected'), { exact: true }).waitFor();
 }
 
 async function answerQuestions(context: SceneContext): Promise<void> {
-  const { t, press, fill } = context;
+  const { t, pressControl, fillField } = context;
   await openPreview(context);
-  await press(t('import.questions.enterRate'));
-  await fill('1 JPY =', '0.048');
-  await press(t('import.questions.useRate'));
-  await press(t('import.questions.dateOrders.dmy'));
+  await pressControl(t('import.questions.enterRate'));
+  await fillField('1 JPY =', '0.048');
+  await pressControl(t('import.questions.useRate'));
+  await pressControl(t('import.questions.dateOrders.dmy'));
   for (const flag of ['paid', 'supplierPaid', 'shipped'] as const) {
-    await press(`${t(`import.questions.${flag}`)} ${t('import.questions.all')}`);
+    await pressControl(`${t(`import.questions.${flag}`)} ${t('import.questions.all')}`);
   }
 }
 
 async function importOrders(context: SceneContext): Promise<void> {
-  const { page, t, press } = context;
+  const { page, t, pressControl } = context;
   await answerQuestions(context);
-  await press(t('import.preview.confirm', { records: t('import.counts.orders', { count: 3 }) }));
+  await pressControl(
+    t('import.preview.confirm', { records: t('import.counts.orders', { count: 3 }) }),
+  );
   await page.getByText(t('import.result.importAnother')).waitFor();
 }
 
 export const scenes: Scene[] = [
-  { name: 'import-start', ledger: 'empty', run: ({ navigate }) => navigate('Import') },
+  { name: 'import-start', ledger: 'empty', run: ({ openRoute }) => openRoute('Import') },
   { name: 'import-columns', ledger: 'empty', run: (context) => pickFile(context, ORDERS) },
   {
     name: 'import-columns-missing',
@@ -92,7 +94,7 @@ export const scenes: Scene[] = [
     ledger: 'empty',
     run: async (context) => {
       await openPreview(context, buildOrders(40, -1));
-      await context.press(context.t('common.seeAll'));
+      await context.pressControl(context.t('common.seeAll'));
     },
   },
   {
@@ -101,7 +103,7 @@ export const scenes: Scene[] = [
     run: async (context) => {
       await pickFile(context, ORDERS);
       await context.setReadFault('pending');
-      await context.press(context.t('import.columns.next'));
+      await context.pressControl(context.t('import.columns.next'));
     },
   },
   { name: 'import-result', ledger: 'empty', run: importOrders },
@@ -110,7 +112,7 @@ export const scenes: Scene[] = [
     ledger: 'empty',
     run: async (context) => {
       await importOrders(context);
-      await context.press(context.t('import.result.importAnother'));
+      await context.pressControl(context.t('import.result.importAnother'));
     },
   },
   {
@@ -119,31 +121,31 @@ export const scenes: Scene[] = [
     run: async (context) => {
       await importOrders(context);
       await context.queryLedger('UPDATE orders SET updated_at = updated_at + 1 WHERE number = 1');
-      await context.press(context.t('common.undo'));
-      await context.press(context.t('import.undo.confirm'));
+      await context.pressControl(context.t('common.undo'));
+      await context.pressControl(context.t('import.undo.confirm'));
     },
   },
   {
     name: 'export-choices',
     ledger: 'demo',
-    run: ({ navigate }) => navigate('Export', { orderFilter: { paid: false } }),
+    run: ({ openRoute }) => openRoute('Export', { orderFilter: { paid: false } }),
   },
   {
     name: 'export-ready',
     ledger: 'demo',
-    run: async ({ page, t, navigate, press }) => {
-      await navigate('Export');
-      await press(new RegExp(`^${t('export.confirm', { records: '' })}\\d`));
+    run: async ({ page, t, openRoute, pressControl }) => {
+      await openRoute('Export');
+      await pressControl(new RegExp(`^${t('export.confirm', { records: '' })}\\d`));
       await page.getByText(t('export.filesTitle')).waitFor();
     },
   },
-  { name: 'export-empty', ledger: 'empty', run: ({ navigate }) => navigate('Export') },
+  { name: 'export-empty', ledger: 'empty', run: ({ openRoute }) => openRoute('Export') },
   {
     name: 'export-error',
     ledger: 'empty',
-    run: async ({ navigate, setReadFault }) => {
+    run: async ({ openRoute, setReadFault }) => {
       await setReadFault('error');
-      await navigate('Export');
+      await openRoute('Export');
     },
   },
 ];

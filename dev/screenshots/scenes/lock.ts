@@ -29,15 +29,15 @@ function createRecoveryScene(name: string, run: Scene['run']): Scene {
     secureStore: { lock, session },
     async run(context) {
       await context.page.route('**/auth/*', (route) => route.fulfill({ json: { token: 'token' } }));
-      await context.press(context.t('lock.forgot.link'));
+      await context.pressControl(context.t('lock.forgot.link'));
       await run(context);
     },
   };
 }
 
-async function enterCode({ fill, press, t }: SceneContext): Promise<void> {
-  await press(t('lock.forgot.sendCode'));
-  await fill(t('account.code.label'), '123456');
+async function enterCode({ fillField, pressControl, t }: SceneContext): Promise<void> {
+  await pressControl(t('lock.forgot.sendCode'));
+  await fillField(t('account.code.label'), '123456');
 }
 
 export const scenes: Scene[] = [
@@ -49,17 +49,21 @@ export const scenes: Scene[] = [
     }
     await drawPattern(page, WRONG_PATTERN);
   }),
-  createLockedScene('lock-tap-mode', async ({ press, t }) => {
-    await press(t('lock.useTapMode'));
-    await press(t('lock.dots.topLeft'));
-    await press(t('lock.dots.bottomRight'));
+  createLockedScene('lock-tap-mode', async ({ pressControl, t }) => {
+    await pressControl(t('lock.useTapMode'));
+    await pressControl(t('lock.dots.topLeft'));
+    await pressControl(t('lock.dots.bottomRight'));
   }),
-  createLockedScene('lock-forgot-unavailable', ({ press, t }) => press(t('lock.forgot.link'))),
-  createRecoveryScene('lock-forgot-offline', async ({ press, setOnline, t }) => {
+  createLockedScene('lock-forgot-unavailable', ({ pressControl, t }) =>
+    pressControl(t('lock.forgot.link')),
+  ),
+  createRecoveryScene('lock-forgot-offline', async ({ pressControl, setOnline, t }) => {
     await setOnline(false);
-    await press(t('lock.forgot.sendCode'));
+    await pressControl(t('lock.forgot.sendCode'));
   }),
-  createRecoveryScene('lock-forgot-code', ({ press, t }) => press(t('lock.forgot.sendCode'))),
+  createRecoveryScene('lock-forgot-code', ({ pressControl, t }) =>
+    pressControl(t('lock.forgot.sendCode')),
+  ),
   createRecoveryScene('lock-forgot-restoring', async (context) => {
     await context.page.route('**/backups', () => undefined);
     await enterCode(context);
@@ -68,32 +72,32 @@ export const scenes: Scene[] = [
     await context.page.route('**/backups', (route) => route.abort());
     await enterCode(context);
   }),
-  createLockedScene('lock-confirm', async ({ page, navigate, press, t }) => {
+  createLockedScene('lock-confirm', async ({ page, openRoute, pressControl, t }) => {
     await drawPattern(page, PATTERN);
-    await navigate('LockSettings');
-    await press(t('lock.settings.change'));
+    await openRoute('LockSettings');
+    await pressControl(t('lock.settings.change'));
   }),
-  createLockedScene('lock-error', async ({ page, restart }) => {
+  createLockedScene('lock-error', async ({ page, restartApp }) => {
     await page.evaluate(() => tallyboxDev.services.secureStore.setItem('lock', 'unreadable'));
-    await restart();
+    await restartApp();
   }),
-  { name: 'lock-setup', ledger: 'empty', run: ({ navigate }) => navigate('PatternSetup') },
-  { name: 'lock-settings-off', ledger: 'empty', run: ({ navigate }) => navigate('LockSettings') },
+  { name: 'lock-setup', ledger: 'empty', run: ({ openRoute }) => openRoute('PatternSetup') },
+  { name: 'lock-settings-off', ledger: 'empty', run: ({ openRoute }) => openRoute('LockSettings') },
   {
     name: 'lock-sign-in-first',
     ledger: 'empty',
-    async run({ navigate, press, t }) {
-      await navigate('LockSettings');
-      await press(t('lock.settings.set'));
+    async run({ openRoute, pressControl, t }) {
+      await openRoute('LockSettings');
+      await pressControl(t('lock.settings.set'));
     },
   },
   {
     name: 'lock-settings-on',
     ledger: 'empty',
     secureStore: { lock, session },
-    async run({ page, navigate }) {
+    async run({ page, openRoute }) {
       await drawPattern(page, PATTERN);
-      await navigate('LockSettings');
+      await openRoute('LockSettings');
     },
   },
 ];

@@ -19,7 +19,7 @@ const DEPOSIT = 'paid_total > 0 AND amount_due > 0';
 
 async function openOrder(context: SceneContext, route: string, condition = DEPOSIT): Promise<void> {
   const { orderId } = await findOrder(context, condition);
-  await context.navigate(route, { orderId });
+  await context.openRoute(route, { orderId });
 }
 
 async function openFirstOrderMenu({ page, t }: SceneContext): Promise<void> {
@@ -29,7 +29,7 @@ async function openFirstOrderMenu({ page, t }: SceneContext): Promise<void> {
 
 async function selectTwoOrders(context: SceneContext): Promise<void> {
   await openFirstOrderMenu(context);
-  await context.press(context.t('orders.selection.start'));
+  await context.pressControl(context.t('orders.selection.start'));
   await context.page.getByRole('checkbox').nth(2).click();
 }
 
@@ -37,7 +37,7 @@ function openWithFault(route: string, fault: 'pending' | 'error'): Scene['run'] 
   return async (context) => {
     const order = await findOrder(context);
     await context.setReadFault(fault);
-    await context.navigate(route, order);
+    await context.openRoute(route, order);
   };
 }
 
@@ -47,28 +47,32 @@ export const scenes: Scene[] = [
   {
     name: 'orders-filtered',
     ledger: 'demo',
-    run: async ({ press, t }) => {
-      await press(t('orders.filterAny', { name: t('orders.flags.shipped.name') }));
-      await press(t('orders.filterOnly', { state: t('orders.flags.shipped.on') }));
+    run: async ({ pressControl, t }) => {
+      await pressControl(t('orders.filterAny', { name: t('orders.flags.shipped.name') }));
+      await pressControl(t('orders.filterOnly', { state: t('orders.flags.shipped.on') }));
     },
   },
   {
     name: 'orders-no-match',
     ledger: 'demo',
-    run: ({ fill, t }) => fill(t('orders.searchPlaceholder'), 'zzzz'),
+    run: ({ fillField, t }) => fillField(t('orders.searchPlaceholder'), 'zzzz'),
   },
   {
     name: 'orders-error',
     ledger: 'demo',
-    run: async ({ setReadFault, fill, t }) => {
+    run: async ({ setReadFault, fillField, t }) => {
       await setReadFault('error');
-      await fill(t('orders.searchPlaceholder'), 'l');
+      await fillField(t('orders.searchPlaceholder'), 'l');
     },
   },
   { name: 'orders-menu', ledger: 'demo', run: openFirstOrderMenu },
   { name: 'orders-selection', ledger: 'demo', run: selectTwoOrders },
-  { name: 'orders-dates', ledger: 'demo', run: ({ press, t }) => press(t('orders.dates.title')) },
-  { name: 'order-editor-new', ledger: 'demo', run: ({ navigate }) => navigate('OrderEditor') },
+  {
+    name: 'orders-dates',
+    ledger: 'demo',
+    run: ({ pressControl, t }) => pressControl(t('orders.dates.title')),
+  },
+  { name: 'order-editor-new', ledger: 'demo', run: ({ openRoute }) => openRoute('OrderEditor') },
   { name: 'order-editor', ledger: 'demo', run: (context) => openOrder(context, 'OrderEditor') },
   {
     name: 'order-editor-whole',
@@ -79,18 +83,18 @@ export const scenes: Scene[] = [
   {
     name: 'order-editor-errors',
     ledger: 'empty',
-    run: async ({ navigate, press, t }) => {
-      await navigate('OrderEditor');
-      await press(t('orders.editor.save'));
+    run: async ({ openRoute, pressControl, t }) => {
+      await openRoute('OrderEditor');
+      await pressControl(t('orders.editor.save'));
     },
   },
   {
     name: 'order-editor-add-item',
     ledger: 'demo',
-    run: async ({ navigate, press, fill, t }) => {
-      await navigate('OrderEditor');
-      await press(t('orders.editor.addItem'));
-      await fill(t('products.search'), 'm');
+    run: async ({ openRoute, pressControl, fillField, t }) => {
+      await openRoute('OrderEditor');
+      await pressControl(t('orders.editor.addItem'));
+      await fillField(t('products.search'), 'm');
     },
   },
   {
@@ -98,7 +102,7 @@ export const scenes: Scene[] = [
     ledger: 'demo',
     run: async (context) => {
       await openOrder(context, 'OrderEditor');
-      await context.press(context.t('orders.editor.lineOptions', { name: '' }));
+      await context.pressControl(context.t('orders.editor.lineOptions', { name: '' }));
     },
   },
   {
@@ -106,16 +110,16 @@ export const scenes: Scene[] = [
     ledger: 'demo',
     run: async (context) => {
       await openOrder(context, 'OrderEditor');
-      await context.fill(context.t('orders.discount'), '5');
-      await context.press(context.t('common.close'));
+      await context.fillField(context.t('orders.discount'), '5');
+      await context.pressControl(context.t('common.close'));
     },
   },
   {
     name: 'order-editor-date',
     ledger: 'demo',
-    run: async ({ navigate, press, t }) => {
-      await navigate('OrderEditor');
-      await press(t('orders.editor.orderDate'));
+    run: async ({ openRoute, pressControl, t }) => {
+      await openRoute('OrderEditor');
+      await pressControl(t('orders.editor.orderDate'));
     },
   },
   { name: 'order-detail', ledger: 'demo', run: (context) => openOrder(context, 'OrderDetail') },
@@ -128,15 +132,15 @@ export const scenes: Scene[] = [
   {
     name: 'order-detail-missing',
     ledger: 'empty',
-    run: ({ navigate }) => navigate('OrderDetail', { orderId: 'unknown' }),
+    run: ({ openRoute }) => openRoute('OrderDetail', { orderId: 'unknown' }),
   },
   {
     name: 'order-delete',
     ledger: 'demo',
     run: async (context) => {
       await openOrder(context, 'OrderDetail');
-      await context.press(context.t('common.more'));
-      await context.press(context.t('common.delete'));
+      await context.pressControl(context.t('common.more'));
+      await context.pressControl(context.t('common.delete'));
     },
   },
   {
@@ -144,16 +148,16 @@ export const scenes: Scene[] = [
     ledger: 'demo',
     run: async (context) => {
       await openOrder(context, 'OrderDetail', 'paid_total = 0');
-      await context.press(context.t('common.more'));
-      await context.press(context.t('common.delete'));
+      await context.pressControl(context.t('common.more'));
+      await context.pressControl(context.t('common.delete'));
       await context.page.getByText(context.t('common.undo')).waitFor();
-      await context.navigate('RecentlyDeleted');
+      await context.openRoute('RecentlyDeleted');
     },
   },
   {
     name: 'orders-deleted-empty',
     ledger: 'empty',
-    run: ({ navigate }) => navigate('RecentlyDeleted'),
+    run: ({ openRoute }) => openRoute('RecentlyDeleted'),
   },
   {
     name: 'orders-deleted-loading',
@@ -165,11 +169,11 @@ export const scenes: Scene[] = [
   {
     name: 'orders-draft',
     ledger: 'demo',
-    run: async ({ navigate, fill, press, t }) => {
-      await navigate('OrderEditor');
-      await fill(t('orders.shippingCharged'), '12');
-      await press(t('common.close'));
-      await press(t('orders.draft.keep'));
+    run: async ({ openRoute, fillField, pressControl, t }) => {
+      await openRoute('OrderEditor');
+      await fillField(t('orders.shippingCharged'), '12');
+      await pressControl(t('common.close'));
+      await pressControl(t('orders.draft.keep'));
     },
   },
   {
@@ -192,20 +196,20 @@ export const scenes: Scene[] = [
     ledger: 'demo',
     run: async (context) => {
       await openOrder(context, 'OrderPayments');
-      await context.press(context.t('payments.refund.name'));
-      await context.fill(context.t('payments.amount'), '20');
+      await context.pressControl(context.t('payments.refund.name'));
+      await context.fillField(context.t('payments.amount'), '20');
     },
   },
   {
     name: 'payments-receive',
     ledger: 'demo',
-    run: async ({ queryLedger, navigate, fill, t }) => {
+    run: async ({ queryLedger, openRoute, fillField, t }) => {
       const [contact] = await queryLedger<{ contactId: string; currency: string }>(
         `SELECT contact_id AS contactId, sale_currency AS currency FROM orders WHERE amount_due > 0
          GROUP BY 1, 2 ORDER BY count(*) DESC LIMIT 1`,
       );
-      await navigate('ReceivePayment', contact);
-      await fill(t('payments.amount'), '800');
+      await openRoute('ReceivePayment', contact);
+      await fillField(t('payments.amount'), '800');
     },
   },
 ];

@@ -2,42 +2,42 @@ import { signInToNewAccount } from '../../../e2e/support/serverSession';
 import { openPreview, publishList, signInAndPublish, stallRequests } from '../priceListSteps';
 import type { Scene, SceneContext } from '../scene';
 
-async function revokeOpenList({ press, t }: SceneContext): Promise<void> {
-  await press(t('priceLists.detail.revokeDetail'));
-  await press(t('priceLists.detail.revokeConfirm'));
+async function revokeOpenList({ pressControl, t }: SceneContext): Promise<void> {
+  await pressControl(t('priceLists.detail.revokeDetail'));
+  await pressControl(t('priceLists.detail.revokeConfirm'));
 }
 
-async function raiseLevelTwoPrices({ queryLedger, restart }: SceneContext): Promise<void> {
+async function raiseLevelTwoPrices({ queryLedger, restartApp }: SceneContext): Promise<void> {
   await queryLedger(
     'UPDATE products SET agent_price_2 = ifnull(agent_price_2, 0) + 100 WHERE rowid <= 3',
   );
-  await restart();
+  await restartApp();
 }
 
 async function startPublishing(context: SceneContext, prepare: () => Promise<void>): Promise<void> {
   await signInToNewAccount(context.page);
   await openPreview(context);
   await prepare();
-  await context.press(new RegExp(`^${context.t('priceLists.preview.publish')}$`));
+  await context.pressControl(new RegExp(`^${context.t('priceLists.preview.publish')}$`));
 }
 
 export const scenes: Scene[] = [
-  { name: 'lists-empty', ledger: 'empty', run: ({ navigate }) => navigate('PriceLists') },
+  { name: 'lists-empty', ledger: 'empty', run: ({ openRoute }) => openRoute('PriceLists') },
   {
     name: 'lists-loading',
     ledger: 'empty',
-    async run({ navigate, setReadFault }) {
+    async run({ openRoute, setReadFault }) {
       await setReadFault('pending');
-      await navigate('PriceLists');
+      await openRoute('PriceLists');
     },
   },
   {
     name: 'lists-offline',
     ledger: 'empty',
-    async run({ page, navigate, setOnline }) {
+    async run({ page, openRoute, setOnline }) {
       await signInToNewAccount(page);
       await setOnline(false);
-      await navigate('PriceLists');
+      await openRoute('PriceLists');
     },
   },
   {
@@ -48,24 +48,24 @@ export const scenes: Scene[] = [
       await raiseLevelTwoPrices(context);
       await publishList(context, 5);
       await revokeOpenList(context);
-      await context.restart();
+      await context.restartApp();
       await publishList(context, 3);
-      await context.restart();
-      await context.navigate('PriceLists');
+      await context.restartApp();
+      await context.openRoute('PriceLists');
     },
   },
   {
     name: 'lists-editor-empty',
     ledger: 'empty',
-    run: ({ navigate }) => navigate('PriceListEditor'),
+    run: ({ openRoute }) => openRoute('PriceListEditor'),
   },
   {
     name: 'lists-editor',
     ledger: 'demo',
-    async run({ page, navigate, press, t }) {
-      await navigate('PriceListEditor');
-      await press(t('priceLists.editor.levelOption', { level: 3 }));
-      await press(t('priceLists.editor.selectAll'));
+    async run({ page, openRoute, pressControl, t }) {
+      await openRoute('PriceListEditor');
+      await pressControl(t('priceLists.editor.levelOption', { level: 3 }));
+      await pressControl(t('priceLists.editor.selectAll'));
       await page.getByRole('checkbox').nth(1).click();
     },
   },
@@ -93,7 +93,7 @@ export const scenes: Scene[] = [
     async run(context) {
       const code = await signInAndPublish(context);
       await raiseLevelTwoPrices(context);
-      await context.navigate('PriceListDetail', { code });
+      await context.openRoute('PriceListDetail', { code });
     },
   },
   {

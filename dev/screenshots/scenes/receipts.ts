@@ -1,27 +1,27 @@
 import type { Scene, SceneContext } from '../scene';
 
 async function openReceipt(
-  { navigate, queryLedger }: SceneContext,
+  { openRoute, queryLedger }: SceneContext,
   condition = 'true',
 ): Promise<void> {
   const [order] = await queryLedger<{ id: string }>(
     `SELECT id FROM orders WHERE deleted_at IS NULL AND ${condition} ORDER BY number DESC LIMIT 1`,
   );
-  await navigate('Receipt', { orderId: order?.id });
+  await openRoute('Receipt', { orderId: order?.id });
 }
 
 async function openStatement(
-  { navigate, queryLedger }: SceneContext,
+  { openRoute, queryLedger }: SceneContext,
   ordering: string,
 ): Promise<void> {
   const [contact] = await queryLedger<{ id: string }>(
     `SELECT id FROM contacts ORDER BY ${ordering} LIMIT 1`,
   );
-  await navigate('Statement', { contactId: contact?.id });
+  await openRoute('Statement', { contactId: contact?.id });
 }
 
 /** Stores a pattern that looks like a QR code and encodes nothing. */
-async function addQrPicture({ page, queryLedger, restart }: SceneContext): Promise<void> {
+async function addQrPicture({ page, queryLedger, restartApp }: SceneContext): Promise<void> {
   const photoKey = await page.evaluate(async () => {
     const canvas = new OffscreenCanvas(464, 464);
     const context = canvas.getContext('2d') as OffscreenCanvasRenderingContext2D;
@@ -47,7 +47,7 @@ async function addQrPicture({ page, queryLedger, restart }: SceneContext): Promi
     return tallyboxDev.services.photos.save(bytes, 'png');
   });
   await queryLedger('UPDATE ledger_settings SET payment_qr_photo_key = ?', [photoKey]);
-  await restart();
+  await restartApp();
 }
 
 /** Covers the app with the file that the share sheet received. */
@@ -68,9 +68,9 @@ function buildFaultScene(name: string, fault: 'pending' | 'error'): Scene {
   return {
     name,
     ledger: 'empty',
-    run: async ({ navigate, setReadFault }) => {
+    run: async ({ openRoute, setReadFault }) => {
       await setReadFault(fault);
-      await navigate('Receipt', { orderId: 'unknown' });
+      await openRoute('Receipt', { orderId: 'unknown' });
     },
   };
 }
@@ -94,14 +94,14 @@ export const scenes: Scene[] = [
     run: async (context) => {
       await addQrPicture(context);
       await openReceipt(context);
-      await context.press(context.t('receipts.shareImage'));
+      await context.pressControl(context.t('receipts.shareImage'));
       await showSharedImage(context);
     },
   },
   {
     name: 'receipt-missing',
     ledger: 'empty',
-    run: ({ navigate }) => navigate('Receipt', { orderId: 'unknown' }),
+    run: ({ openRoute }) => openRoute('Receipt', { orderId: 'unknown' }),
   },
   buildFaultScene('receipt-loading', 'pending'),
   buildFaultScene('receipt-error', 'error'),
@@ -116,13 +116,13 @@ export const scenes: Scene[] = [
     ledger: 'demo',
     run: (context) => openStatement(context, 'abs(sort_balance)'),
   },
-  { name: 'receipt-shop-empty', ledger: 'empty', run: ({ navigate }) => navigate('ShopDetails') },
+  { name: 'receipt-shop-empty', ledger: 'empty', run: ({ openRoute }) => openRoute('ShopDetails') },
   {
     name: 'receipt-shop',
     ledger: 'demo',
     run: async (context) => {
       await addQrPicture(context);
-      await context.navigate('ShopDetails');
+      await context.openRoute('ShopDetails');
     },
   },
 ];

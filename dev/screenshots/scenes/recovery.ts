@@ -10,18 +10,18 @@ export const scenes: Scene[] = [
   {
     name: 'recovery-too-new',
     ledger: 'empty',
-    async run({ queryLedger, restart }) {
+    async run({ queryLedger, restartApp }) {
       await queryLedger('PRAGMA user_version = 999');
-      await restart();
+      await restartApp();
     },
   },
   {
     name: 'recovery-partly-damaged',
     ledger: 'demo',
-    async run({ navigate, setReadFault }) {
-      await navigate('Orders');
+    async run({ openRoute, setReadFault }) {
+      await openRoute('Orders');
       await setReadFault('corrupt');
-      await navigate('Products');
+      await openRoute('Products');
     },
   },
   {
@@ -30,8 +30,8 @@ export const scenes: Scene[] = [
     height: 1000,
     async run(context) {
       await launchDamaged(context);
-      await context.press(context.t('recovery.startEmpty'));
-      await context.navigate('Backup');
+      await context.pressControl(context.t('recovery.startEmpty'));
+      await context.openRoute('Backup');
     },
   },
 ];

@@ -1,13 +1,13 @@
 import type { Scene } from '../scene';
 
 export const scenes: Scene[] = [
-  { name: 'scanner-camera', ledger: 'empty', run: ({ navigate }) => navigate('Scanner') },
+  { name: 'scanner-camera', ledger: 'empty', run: ({ openRoute }) => openRoute('Scanner') },
   {
     name: 'scanner-product-code',
     ledger: 'empty',
-    async run({ page, navigate, press, t }) {
-      await navigate('Scanner');
-      await press(t('scanner.torchOn'));
+    async run({ page, openRoute, pressControl, t }) {
+      await openRoute('Scanner');
+      await pressControl(t('scanner.torchOn'));
       await page.evaluate(() =>
         tallyboxDev.services.scanner.camera?.onBarcode({ type: 'ean13', data: '4901234567894' }),
       );
@@ -16,24 +16,24 @@ export const scenes: Scene[] = [
   {
     name: 'scanner-manual',
     ledger: 'empty',
-    async run({ navigate, press, t }) {
-      await navigate('Scanner');
-      await press(t('scanner.typeInstead'));
+    async run({ openRoute, pressControl, t }) {
+      await openRoute('Scanner');
+      await pressControl(t('scanner.typeInstead'));
     },
   },
   {
     name: 'scanner-denied',
     ledger: 'empty',
-    async run({ page, navigate }) {
+    async run({ page, openRoute }) {
       await page.evaluate(() => (tallyboxDev.services.scanner.isPermissionGranted = false));
-      await navigate('Scanner');
+      await openRoute('Scanner');
     },
   },
   {
     name: 'scanner-failed',
     ledger: 'empty',
-    async run({ page, navigate }) {
-      await navigate('Scanner');
+    async run({ page, openRoute }) {
+      await openRoute('Scanner');
       await page.evaluate(() => tallyboxDev.services.scanner.camera?.onError());
     },
   },

@@ -8,8 +8,8 @@ function buildScope(unit: PeriodUnit): object {
   return { period: getPeriod(unit, getToday()), currency: 'CNY' };
 }
 
-async function openUnit({ page, navigate, t }: SceneContext, unit: PeriodUnit): Promise<void> {
-  await navigate('Statistics');
+async function openUnit({ page, openRoute, t }: SceneContext, unit: PeriodUnit): Promise<void> {
+  await openRoute('Statistics');
   await page.getByRole('tab', { name: t(`statistics.units.${unit}`), exact: true }).click();
 }
 
@@ -22,9 +22,9 @@ function buildFaultScene(
   return {
     name,
     ledger: 'demo',
-    run: async ({ navigate, setReadFault }) => {
+    run: async ({ openRoute, setReadFault }) => {
       await setReadFault(fault);
-      await navigate(route, params);
+      await openRoute(route, params);
     },
   };
 }
@@ -35,23 +35,23 @@ const RANKING_PARAMS = {
 };
 
 export const scenes: Scene[] = [
-  { name: 'statistics-month', ledger: 'demo', run: ({ navigate }) => navigate('Statistics') },
+  { name: 'statistics-month', ledger: 'demo', run: ({ openRoute }) => openRoute('Statistics') },
   {
     name: 'statistics-previous-month',
     ledger: 'demo',
     height: FULL_HEIGHT,
-    run: async ({ navigate, press, t }) => {
-      await navigate('Statistics');
-      await press(t('statistics.previous.month'));
+    run: async ({ openRoute, pressControl, t }) => {
+      await openRoute('Statistics');
+      await pressControl(t('statistics.previous.month'));
     },
   },
   {
     name: 'statistics-earlier-month',
     ledger: 'demo',
-    run: async ({ navigate, press, t }) => {
-      await navigate('Statistics');
-      await press(t('statistics.previous.month'));
-      await press(t('statistics.previous.month'));
+    run: async ({ openRoute, pressControl, t }) => {
+      await openRoute('Statistics');
+      await pressControl(t('statistics.previous.month'));
+      await pressControl(t('statistics.previous.month'));
     },
   },
   {
@@ -66,8 +66,8 @@ export const scenes: Scene[] = [
     height: FULL_HEIGHT,
     run: async (context) => {
       await openUnit(context, 'year');
-      await context.press(context.t('statistics.previous.year'));
-      await context.press(context.t('statistics.ranking.titles.contact'));
+      await context.pressControl(context.t('statistics.previous.year'));
+      await context.pressControl(context.t('statistics.ranking.titles.contact'));
     },
   },
   {
@@ -76,14 +76,14 @@ export const scenes: Scene[] = [
     height: FULL_HEIGHT,
     run: (context) => openUnit(context, 'day'),
   },
-  { name: 'statistics-empty', ledger: 'empty', run: ({ navigate }) => navigate('Statistics') },
+  { name: 'statistics-empty', ledger: 'empty', run: ({ openRoute }) => openRoute('Statistics') },
   {
     name: 'statistics-empty-period',
     ledger: 'demo',
     run: async (context) => {
       await openUnit(context, 'year');
-      await context.press(context.t('statistics.previous.year'));
-      await context.press(context.t('statistics.previous.year'));
+      await context.pressControl(context.t('statistics.previous.year'));
+      await context.pressControl(context.t('statistics.previous.year'));
     },
   },
   {
@@ -102,46 +102,48 @@ export const scenes: Scene[] = [
   {
     name: 'statistics-ranking',
     ledger: 'demo',
-    run: ({ navigate }) => navigate('Ranking', RANKING_PARAMS),
+    run: ({ openRoute }) => openRoute('Ranking', RANKING_PARAMS),
   },
   {
     name: 'statistics-ranking-metric',
     ledger: 'demo',
-    run: async ({ navigate, press, t }) => {
-      await navigate('Ranking', {
+    run: async ({ openRoute, pressControl, t }) => {
+      await openRoute('Ranking', {
         ...RANKING_PARAMS,
         choice: { subject: 'contact', metric: 'profit' },
       });
-      await press(t('statistics.ranking.rankedBy', { metric: t('statistics.metrics.profit') }));
+      await pressControl(
+        t('statistics.ranking.rankedBy', { metric: t('statistics.metrics.profit') }),
+      );
     },
   },
   {
     name: 'statistics-ranking-empty',
     ledger: 'empty',
-    run: ({ navigate }) => navigate('Ranking', RANKING_PARAMS),
+    run: ({ openRoute }) => openRoute('Ranking', RANKING_PARAMS),
   },
   buildFaultScene('statistics-ranking-error', 'error', 'Ranking', RANKING_PARAMS),
   {
     name: 'statistics-ranking-entry',
     ledger: 'demo',
-    run: async ({ navigate, press }) => {
-      await navigate('Ranking', RANKING_PARAMS);
-      await press(/^1\s/);
+    run: async ({ openRoute, pressControl }) => {
+      await openRoute('Ranking', RANKING_PARAMS);
+      await pressControl(/^1\s/);
     },
   },
   {
     name: 'statistics-day-orders',
     ledger: 'demo',
-    run: ({ navigate }) => navigate('PeriodOrders', { scope: buildScope('day') }),
+    run: ({ openRoute }) => openRoute('PeriodOrders', { scope: buildScope('day') }),
   },
   {
     name: 'statistics-missing-costs',
     ledger: 'stress',
-    run: ({ navigate }) => navigate('MissingCostOrders', { scope: buildScope('month') }),
+    run: ({ openRoute }) => openRoute('MissingCostOrders', { scope: buildScope('month') }),
   },
   {
     name: 'statistics-missing-costs-empty',
     ledger: 'empty',
-    run: ({ navigate }) => navigate('MissingCostOrders', { scope: buildScope('month') }),
+    run: ({ openRoute }) => openRoute('MissingCostOrders', { scope: buildScope('month') }),
   },
 ];

@@ -9,7 +9,7 @@ const SLOW_NUMBER = 'SF1000000000004';
 
 /** Opens the newest order with `trackingNumber` as its only parcel. */
 async function showParcel(
-  { page, navigate, queryLedger, t }: SceneContext,
+  { page, openRoute, queryLedger, t }: SceneContext,
   trackingNumber: string,
 ): Promise<void> {
   await queryLedger('UPDATE boxes SET tracking_number = NULL');
@@ -18,7 +18,7 @@ async function showParcel(
      WHERE number = (SELECT max(number) FROM orders WHERE deleted_at IS NULL) RETURNING id`,
     [trackingNumber],
   );
-  await navigate('OrderDetail', { orderId: order?.id });
+  await openRoute('OrderDetail', { orderId: order?.id });
   if (trackingNumber !== SLOW_NUMBER)
     await page.getByText(t('tracking.checking')).waitFor({ state: 'hidden' });
   await waitUntilStable(page);
@@ -44,7 +44,7 @@ export const scenes: Scene[] = [
     ledger: 'demo',
     async run(context) {
       await showParcel(context, IN_TRANSIT_NUMBER);
-      await context.restart();
+      await context.restartApp();
       await context.setOnline(false);
       await showParcel(context, IN_TRANSIT_NUMBER);
     },
@@ -64,7 +64,7 @@ export const scenes: Scene[] = [
     ledger: 'demo',
     async run(context) {
       await showParcel(context, '773012345678901');
-      await context.press(context.t('tracking.chooseCarrier'));
+      await context.pressControl(context.t('tracking.chooseCarrier'));
     },
   },
 ];

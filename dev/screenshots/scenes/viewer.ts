@@ -5,22 +5,22 @@ const UNKNOWN_CODE = 'ABCD2345';
 
 async function openPublishedList(context: SceneContext): Promise<string> {
   const code = await signInAndPublish(context);
-  await context.restart();
-  await context.navigate('PriceListViewer', { code });
+  await context.restartApp();
+  await context.openRoute('PriceListViewer', { code });
   await context.page.locator('img[src^="blob:"]:visible').last().waitFor();
   return code;
 }
 
 export const scenes: Scene[] = [
-  { name: 'viewer-lookup', ledger: 'empty', run: ({ navigate }) => navigate('PriceListLookup') },
+  { name: 'viewer-lookup', ledger: 'empty', run: ({ openRoute }) => openRoute('PriceListLookup') },
   {
     name: 'viewer-recent',
     ledger: 'demo',
     async run(context) {
       await openPublishedList(context);
-      await context.navigate('PriceListLookup');
-      await context.fill(context.t('priceLists.lookup.label'), 'ABC');
-      await context.press(context.t('priceLists.lookup.open'));
+      await context.openRoute('PriceListLookup');
+      await context.fillField(context.t('priceLists.lookup.label'), 'ABC');
+      await context.pressControl(context.t('priceLists.lookup.open'));
     },
   },
   {
@@ -47,9 +47,9 @@ export const scenes: Scene[] = [
     ledger: 'demo',
     async run(context) {
       const code = await openPublishedList(context);
-      await context.restart();
+      await context.restartApp();
       await context.setOnline(false);
-      await context.navigate('PriceListViewer', { code });
+      await context.openRoute('PriceListViewer', { code });
     },
   },
   {
@@ -57,20 +57,20 @@ export const scenes: Scene[] = [
     ledger: 'empty',
     async run(context) {
       await stallRequests(context, '/lists/*');
-      await context.navigate('PriceListViewer', { code: UNKNOWN_CODE });
+      await context.openRoute('PriceListViewer', { code: UNKNOWN_CODE });
     },
   },
   {
     name: 'viewer-unavailable',
     ledger: 'empty',
-    run: ({ navigate }) => navigate('PriceListViewer', { code: UNKNOWN_CODE }),
+    run: ({ openRoute }) => openRoute('PriceListViewer', { code: UNKNOWN_CODE }),
   },
   {
     name: 'viewer-needs-network',
     ledger: 'empty',
-    async run({ navigate, setOnline }) {
+    async run({ openRoute, setOnline }) {
       await setOnline(false);
-      await navigate('PriceListViewer', { code: UNKNOWN_CODE });
+      await openRoute('PriceListViewer', { code: UNKNOWN_CODE });
     },
   },
 ];

@@ -5,8 +5,8 @@ import { addBox, addOrder } from '../../../dev/testing/ledger';
 import {
   createTestDevice,
   findControl,
-  navigate,
-  press,
+  openRoute,
+  pressControl,
   renderApp,
 } from '../../../dev/testing/renderApp';
 import { countBoxes } from '../../../lib/boxes/boxQueries';
@@ -16,7 +16,7 @@ async function openOrder(overrides = {}) {
   const { services, database } = await createTestDevice();
   const { id } = await addOrder(database, overrides);
   await renderApp(services);
-  await navigate('OrderDetail', { orderId: id });
+  await openRoute('OrderDetail', { orderId: id });
   return { services, database, readOrder: () => getOrder(database, id) };
 }
 
@@ -42,28 +42,28 @@ test('Undo after a double tap on Paid removes the payment', async () => {
     fireEvent.press(paidSwitch);
   });
   await screen.findByText(/^Payment · /);
-  await press('Undo');
+  await pressControl('Undo');
   await waitFor(async () => expect((await readOrder()).payments).toEqual([]));
 });
 
 test('Undo brings back a tracking number that a scan replaced', async () => {
   const { services, readOrder } = await openOrder({ trackingNumber: 'SF1000000000001' });
-  await press('More actions');
-  await press('Scan or type a tracking number');
+  await pressControl('More actions');
+  await pressControl('Scan or type a tracking number');
   await waitFor(() => expect(services.scanner.camera.onBarcode).toBeTruthy());
   await act(async () =>
     services.scanner.camera.onBarcode({ type: 'code128', data: 'YT1000000000002' }),
   );
-  await press('Undo');
+  await pressControl('Undo');
   await waitFor(async () => expect((await readOrder()).trackingNumber).toBe('SF1000000000001'));
 });
 
 test('Undo of adding an order to a new box leaves no empty box', async () => {
   const { database } = await openOrder();
-  await press(/Not in a box/);
-  await press('New box');
-  await press('Save');
-  await press('Undo');
+  await pressControl(/Not in a box/);
+  await pressControl('New box');
+  await pressControl('Save');
+  await pressControl('Undo');
   await findControl(/Not in a box/);
   expect((await countBoxes(database)).open).toBe(0);
 });
@@ -72,10 +72,10 @@ test("a box's order leads back to that box instead of stacking it again", async 
   const { services, database } = await createTestDevice();
   const box = await addBox(database, { orderIds: [(await addOrder(database)).id] });
   await renderApp(services);
-  await navigate('BoxDetail', { boxId: box.id });
-  await press(/^Order 1, /);
-  await press('Tokyo box');
-  await press('Open the box');
+  await openRoute('BoxDetail', { boxId: box.id });
+  await pressControl(/^Order 1, /);
+  await pressControl('Tokyo box');
+  await pressControl('Open the box');
   await findControl('Mark shipped');
   expect(getRouteNames()).toEqual(['Tabs', 'BoxDetail']);
 });
@@ -84,9 +84,9 @@ test("a contact's order leads back to that contact instead of stacking it again"
   const { services, database } = await createTestDevice();
   const { contactId } = await addOrder(database);
   await renderApp(services);
-  await navigate('ContactDetail', { contactId });
-  await press(/^Order 1, /);
-  await press(/^Lin Yue/);
+  await openRoute('ContactDetail', { contactId });
+  await pressControl(/^Order 1, /);
+  await pressControl(/^Lin Yue/);
   await findControl('Receive payment');
   expect(getRouteNames()).toEqual(['Tabs', 'ContactDetail']);
 });

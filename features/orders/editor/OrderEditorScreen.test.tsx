@@ -4,10 +4,10 @@ import { addContact, addOrder, addProduct } from '../../../dev/testing/ledger';
 import { LEVEL_3_PRICES, saveAndRead, startOrder } from '../../../dev/testing/orderEditor';
 import {
   createTestDevice,
-  fill,
+  fillField,
   findControl,
-  navigate,
-  press,
+  openRoute,
+  pressControl,
   renderApp,
 } from '../../../dev/testing/renderApp';
 import { getOrder } from '../../../lib/orders/getOrder';
@@ -28,20 +28,20 @@ test('an empty agent price falls back to retail and is marked', async () => {
 
 test("choosing a level in a line's options takes that level's price", async () => {
   await startOrder({ product: { agentPrices: LEVEL_3_PRICES } });
-  await press('Lip balm: price level, variant and currency');
+  await pressControl('Lip balm: price level, variant and currency');
   const option = await findControl('Level 3');
   await waitFor(() => expect(option).toHaveTextContent(/¥80\.00/));
-  await press('Level 3');
-  await press('Done');
+  await pressControl('Level 3');
+  await pressControl('Done');
   expect(await screen.findByLabelText('Price of Lip balm')).toHaveDisplayValue('80.00');
 });
 
 test('acceptance 4: purchase 10.00 at 7.2, sale 100.00 and shipping 5.00 show a profit of 33.00', async () => {
   await startOrder({ product: { purchasePrice: 1000, purchaseCurrency: 'USD' } });
-  await fill('1 USD =', '7.2');
-  await fill('Shipping charged', '5.00');
+  await fillField('1 USD =', '7.2');
+  await fillField('Shipping charged', '5.00');
   await screen.findByText('Profit ¥33.00 · 31%');
-  await press('Save order');
+  await pressControl('Save order');
   expect(await screen.findByText('+¥33.00')).toBeOnTheScreen();
 });
 
@@ -50,7 +50,7 @@ test('a repeat order takes 4 taps from Orders', async () => {
   await addOrder(database);
   await renderApp(services);
   const taps = ['New order', 'Lin Yue', 'Add Lip balm', 'Save order'];
-  for (const name of taps) await press(name);
+  for (const name of taps) await pressControl(name);
   expect(await screen.findByText('Order 2')).toBeOnTheScreen();
 });
 
@@ -58,23 +58,23 @@ test('acceptance 9: orders are created, edited and deleted in airplane mode', as
   const { services, database } = await createTestDevice();
   services.network.setOnline(false);
   await renderApp(services);
-  await press('New order');
-  await press(/Choose customer/);
-  await fill('Name, initials or a new name', 'Zoë');
-  await press(/Add “Zoë”/);
-  await press('Add by name or initials');
-  await fill(/^Name or initials/, 'Tea');
-  await press(/Create “Tea”/);
-  await fill('Price of Tea', '14,99');
+  await pressControl('New order');
+  await pressControl(/Choose customer/);
+  await fillField('Name, initials or a new name', 'Zoë');
+  await pressControl(/Add “Zoë”/);
+  await pressControl('Add by name or initials');
+  await fillField(/^Name or initials/, 'Tea');
+  await pressControl(/Create “Tea”/);
+  await fillField('Price of Tea', '14,99');
   const { id, sale } = await saveAndRead(database);
   expect(sale).toBe(1499);
 
-  await press('Edit');
-  await press('Increase Quantity of Tea');
+  await pressControl('Edit');
+  await pressControl('Increase Quantity of Tea');
   expect((await saveAndRead(database)).sale).toBe(2998);
 
-  await press('More actions');
-  await press('Delete');
+  await pressControl('More actions');
+  await pressControl('Delete');
   await screen.findByText('No orders yet');
   expect((await getOrder(database, id)).deletedAt).not.toBeNull();
 });
@@ -89,9 +89,9 @@ test('acceptance 7: Copy makes a new order with the same lines and all flags off
     lines: [{ quantity: 3, variant: 'Rose' }],
   });
   await renderApp(services);
-  await press(/^Order 1, /);
-  await press('Copy');
-  await press('Save order');
+  await pressControl(/^Order 1, /);
+  await pressControl('Copy');
+  await pressControl('Save order');
   await screen.findByText('Order 2');
   const copy = await getOrder(database, (await listOrders(database)).items[0].id);
   expect(copy).toMatchObject({
@@ -111,8 +111,8 @@ test('a copy offers the current price', async () => {
   const { id } = await addOrder(database, { lines: [{ product }] });
   await saveProduct(database, { ...product, retailPrice: 12_000 });
   await renderApp(services);
-  await navigate('OrderEditor', { copyFromId: id });
-  await press('Use current');
+  await openRoute('OrderEditor', { copyFromId: id });
+  await pressControl('Use current');
   expect((await saveAndRead(database)).sale).toBe(12_000);
 });
 
@@ -120,7 +120,7 @@ test('a missing rate is asked for and never assumed', async () => {
   const { database } = await startOrder({
     product: { purchasePrice: 1000, purchaseCurrency: 'JPY' },
   });
-  await press('Save order');
+  await pressControl('Save order');
   expect(await screen.findByRole('alert', { name: 'Enter the exchange rate' })).toBeOnTheScreen();
   expect((await listOrders(database)).items).toEqual([]);
 });
@@ -142,7 +142,7 @@ test('an order in two purchase currencies converts each at its own rate', async 
       });
     },
   });
-  await press('Add Vitamin D');
+  await pressControl('Add Vitamin D');
   expect((await saveAndRead(database)).cost).toBe(12_000);
 });
 
@@ -155,8 +155,8 @@ test.each([
   ['Note', 'x'.repeat(2001), 'Use at most 2000 characters'],
 ])('invalid input in "%s" gets a message and stays (%#)', async (label, text, message) => {
   await startOrder();
-  await fill(label, text);
-  await press('Save order');
+  await fillField(label, text);
+  await pressControl('Save order');
   expect(await screen.findByRole('alert', { name: message })).toBeOnTheScreen();
   expect(screen.getByLabelText(label).props.value).toBe(text);
 });
@@ -179,15 +179,15 @@ test('a failed write shows an error and keeps what was typed', async () => {
       "CREATE TRIGGER fail BEFORE INSERT ON order_lines BEGIN SELECT RAISE(ABORT, 'disk full'); END",
     ),
   );
-  await fill('Note', 'Gift wrap');
-  await press('Save order');
+  await fillField('Note', 'Gift wrap');
+  await pressControl('Save order');
   expect(await screen.findByText(/Could not save/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Gift wrap');
 });
 
 test('a half-typed order survives a restart', async () => {
   const { services } = await startOrder();
-  await fill('Price of Lip balm', '12,');
+  await fillField('Price of Lip balm', '12,');
   await act(async () => services.appState.setState('background'));
   const storedItems = new Map(services.preferences.items);
   await screen.unmountAsync();
@@ -197,14 +197,14 @@ test('a half-typed order survives a restart', async () => {
   services.appState.setState('active');
 
   await renderApp(services);
-  await press('Continue');
+  await pressControl('Continue');
   expect(await screen.findByLabelText('Price of Lip balm')).toHaveDisplayValue('12,');
 });
 
 test('a discarded order leaves no draft', async () => {
   await startOrder();
-  await press('Close');
-  await press('Discard');
+  await pressControl('Close');
+  await pressControl('Discard');
   await screen.findByText('No orders yet');
   expect(screen.queryByText(/Unfinished order/)).toBeNull();
 });
@@ -217,9 +217,9 @@ test.each([
     product: { agentPrices: LEVEL_3_PRICES },
     prepare: (ledger) => addContact(ledger, { name: 'Wang Fang', agentLevel: 3 }),
   });
-  await press(/Lin Yue/);
-  await press(/Wang Fang/);
-  await press(answer);
+  await pressControl(/Lin Yue/);
+  await pressControl(/Wang Fang/);
+  await pressControl(answer);
   await waitFor(() =>
     expect(screen.getByLabelText('Price of Lip balm')).toHaveDisplayValue(expectedPrice),
   );
@@ -229,9 +229,9 @@ test('removing the first line keeps the values of the second', async () => {
   const { database } = await startOrder({
     prepare: (ledger) => addProduct(ledger, { name: 'Tea' }),
   });
-  await press('Add Tea');
-  await fill('Price of Tea', '7');
-  await press('Remove Lip balm');
+  await pressControl('Add Tea');
+  await fillField('Price of Tea', '7');
+  await pressControl('Remove Lip balm');
   expect((await saveAndRead(database)).lines).toMatchObject([{ name: 'Tea', unitSale: 700 }]);
 });
 
@@ -239,18 +239,18 @@ test('raising the total of a paid order records no further payment', async () =>
   const { services, database } = await createTestDevice();
   const { id } = await addOrder(database, { paid: true });
   await renderApp(services);
-  await navigate('OrderEditor', { orderId: id });
-  await fill('Shipping charged', '12');
+  await openRoute('OrderEditor', { orderId: id });
+  await fillField('Shipping charged', '12');
   await screen.findByText('¥12.00 still due');
   expect(await saveAndRead(database)).toMatchObject({ paid: false, amountDue: 1200 });
 });
 
 test('typing in one line re-renders no other line', async () => {
   await startOrder({ prepare: (ledger) => addProduct(ledger, { name: 'Tea' }) });
-  await press('Add Tea');
+  await pressControl('Add Tea');
   // Each render of a line formats its name.
   const formatLineName = jest.spyOn(orderText, 'formatLineName');
-  await fill('Quantity of Tea', '12');
-  await fill('Price of Tea', '7');
+  await fillField('Quantity of Tea', '12');
+  await fillField('Price of Tea', '7');
   expect(new Set(formatLineName.mock.calls.map(([line]) => line.name))).toEqual(new Set(['Tea']));
 });

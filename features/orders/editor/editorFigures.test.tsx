@@ -5,10 +5,10 @@ import { addContact, addOrder, addProduct } from '../../../dev/testing/ledger';
 import { LEVEL_3_PRICES, saveAndRead, startOrder } from '../../../dev/testing/orderEditor';
 import {
   createTestDevice,
-  fill,
+  fillField,
   findControl,
-  navigate,
-  press,
+  openRoute,
+  pressControl,
   renderApp,
 } from '../../../dev/testing/renderApp';
 import { listOrders } from '../../../lib/orders/listOrders';
@@ -27,23 +27,23 @@ async function editOrder(overrides, prepare = async (database): Promise<unknown>
   const { id } = await addOrder(database, overrides);
   await prepare(database);
   await renderApp(services);
-  await navigate('OrderEditor', { orderId: id });
+  await openRoute('OrderEditor', { orderId: id });
   return database;
 }
 
 async function createProduct(name) {
-  await press('Add by name or initials');
-  await fill(/^Name or initials/, name);
-  await press(`Create “${name}”`);
+  await pressControl('Add by name or initials');
+  await fillField(/^Name or initials/, name);
+  await pressControl(`Create “${name}”`);
 }
 
 describe('order date', () => {
   test('8 March picked in Los Angeles is saved as 8 March', async () => {
     setClock('2026-03-11T05:00:00Z', 'America/Los_Angeles');
     const { database } = await startOrder();
-    await press('Order date');
-    await press('2026-03-08');
-    await press('Done');
+    await pressControl('Order date');
+    await pressControl('2026-03-08');
+    await pressControl('Done');
     expect((await saveAndRead(database)).orderDate).toBe('2026-03-08');
     expect(screen.getByText('8 Mar 2026')).toBeOnTheScreen();
   });
@@ -53,8 +53,8 @@ describe('order date', () => {
     const { database } = await startOrder();
     await saveAndRead(database);
     setClock('2026-01-31T15:40:00Z', 'Asia/Shanghai');
-    await press('Edit');
-    await fill('Note', 'Edited after landing');
+    await pressControl('Edit');
+    await fillField('Note', 'Edited after landing');
     expect((await saveAndRead(database)).orderDate).toBe('2026-02-01');
   });
 });
@@ -64,9 +64,9 @@ describe('lines', () => {
     const { database } = await startOrder({
       prepare: (ledger) => addProduct(ledger, { name: 'Tea' }),
     });
-    await press('Add Tea');
-    await press(/^Tea: price level/);
-    await press('Remove');
+    await pressControl('Add Tea');
+    await pressControl(/^Tea: price level/);
+    await pressControl('Remove');
     expect((await saveAndRead(database)).lines).toMatchObject([{ name: 'Lip balm' }]);
   });
 
@@ -74,10 +74,10 @@ describe('lines', () => {
     const { database } = await startOrder({
       prepare: (ledger) => addProduct(ledger, { name: 'Tea' }),
     });
-    await press('Add Tea');
-    await fill('Price of Lip balm', '88');
-    await press('Remove Lip balm');
-    await press('Undo');
+    await pressControl('Add Tea');
+    await fillField('Price of Lip balm', '88');
+    await pressControl('Remove Lip balm');
+    await pressControl('Undo');
     expect((await saveAndRead(database)).lines).toMatchObject([
       { name: 'Lip balm', unitSale: 8800 },
       { name: 'Tea', unitSale: 10_000 },
@@ -86,10 +86,10 @@ describe('lines', () => {
 
   test('two variants of one product are separate lines', async () => {
     const { database } = await startOrder();
-    await press(/^Lip balm: price level/);
-    await fill('Variant', 'Rose');
-    await press('Done');
-    await press('Add Lip balm');
+    await pressControl(/^Lip balm: price level/);
+    await fillField('Variant', 'Rose');
+    await pressControl('Done');
+    await pressControl('Add Lip balm');
     expect((await saveAndRead(database)).lines).toMatchObject([
       { variant: 'Rose', quantity: 1 },
       { variant: '', quantity: 1 },
@@ -99,12 +99,12 @@ describe('lines', () => {
   test('a second variant of a product created in this order starts from its typed prices', async () => {
     const { database } = await startOrder();
     await createProduct('Tea');
-    await fill('Cost of Tea', '100');
-    await fill('1 JPY =', '0.048');
-    await fill('Price of Tea', '8');
-    await press(/^Tea: price level/);
-    await fill('Variant', 'Green');
-    await press('Done');
+    await fillField('Cost of Tea', '100');
+    await fillField('1 JPY =', '0.048');
+    await fillField('Price of Tea', '8');
+    await pressControl(/^Tea: price level/);
+    await fillField('Variant', 'Green');
+    await pressControl('Done');
     await createProduct('tea');
     const [, firstLine, secondLine] = (await saveAndRead(database)).lines;
     expect(secondLine).toEqual({ ...firstLine, variant: '' });
@@ -115,17 +115,17 @@ describe('lines', () => {
       prepare: async (ledger) =>
         setProductArchived(ledger, (await addProduct(ledger, { name: 'Tea' })).id, true),
     });
-    await press('Add by name or initials');
-    await fill(/^Name or initials/, 'tea');
+    await pressControl('Add by name or initials');
+    await fillField(/^Name or initials/, 'tea');
     expect(await screen.findByText('An archived product has this name')).toBeOnTheScreen();
   });
 
   test('a cost with decimals gets a message once its currency changes to JPY', async () => {
     await startOrder({ product: { purchasePrice: 1050 } });
-    await press(/^Lip balm: price level/);
-    await press(/^Bought in/);
-    await press('Japanese Yen');
-    await press('Done');
+    await pressControl(/^Lip balm: price level/);
+    await pressControl(/^Bought in/);
+    await pressControl('Japanese Yen');
+    await pressControl('Done');
     expect(await screen.findByRole('alert', { name: /JPY/ })).toBeOnTheScreen();
   });
 
@@ -136,9 +136,9 @@ describe('lines', () => {
     ['Other fees (your cost)', '10000000000'],
   ])('a total above the limit gets a message at "%s"', async (label, text) => {
     await startOrder();
-    await fill('Quantity of Lip balm', '2');
-    await fill(label, text);
-    await press('Save order');
+    await fillField('Quantity of Lip balm', '2');
+    await fillField(label, text);
+    await pressControl('Save order');
     expect(await screen.findByRole('alert', { name: 'The total is too large.' })).toBeOnTheScreen();
   });
 
@@ -146,20 +146,20 @@ describe('lines', () => {
     const { database } = await startOrder({
       prepare: (ledger) => addProduct(ledger, { name: 'Tea' }),
     });
-    await press('Add Tea');
-    await fill('Price of Lip balm', '6000000000');
-    await fill('Price of Tea', '6000000000');
-    await press('Save order');
-    await fill('Price of Tea', '6');
+    await pressControl('Add Tea');
+    await fillField('Price of Lip balm', '6000000000');
+    await fillField('Price of Tea', '6000000000');
+    await pressControl('Save order');
+    await fillField('Price of Tea', '6');
     expect((await saveAndRead(database)).sale).toBe(600_000_000_600);
   });
 
   test('the message at the discount clears when more items cover it', async () => {
     await startOrder();
-    await fill('Discount', '150');
-    await press('Save order');
+    await fillField('Discount', '150');
+    await pressControl('Save order');
     await screen.findByRole('alert', { name: 'The discount is more than the sale.' });
-    await press('Increase Quantity of Lip balm');
+    await pressControl('Increase Quantity of Lip balm');
     await waitFor(() =>
       expect(screen.queryAllByText('The discount is more than the sale.')).toHaveLength(0),
     );
@@ -167,10 +167,10 @@ describe('lines', () => {
 
   test('lines whose sum is above the limit get a message under the items', async () => {
     await startOrder({ prepare: (ledger) => addProduct(ledger, { name: 'Tea' }) });
-    await press('Add Tea');
-    await fill('Price of Lip balm', '6000000000');
-    await fill('Price of Tea', '6000000000');
-    await press('Save order');
+    await pressControl('Add Tea');
+    await fillField('Price of Lip balm', '6000000000');
+    await fillField('Price of Tea', '6000000000');
+    await pressControl('Save order');
     expect(await screen.findByRole('alert', { name: 'The total is too large.' })).toBeOnTheScreen();
   });
 });
@@ -181,7 +181,7 @@ describe('rates', () => {
       { lines: [{ unitCost: null, purchaseCurrency: 'JPY' }] },
       (ledger) => setYenRate(ledger, '0.048'),
     );
-    await fill('Cost of Lip balm', '1000');
+    await fillField('Cost of Lip balm', '1000');
     expect((await saveAndRead(database)).cost).toBe(4800);
   });
 
@@ -206,12 +206,12 @@ describe('rates', () => {
     await addContact(database, { name: 'Wang Fang', agentLevel: 3 });
     await setYenRate(database, '0.05');
     await renderApp(services);
-    await navigate('OrderEditor', { copyFromId: id });
-    await press(/Lin Yue/);
-    await press(/Wang Fang/);
-    await press('Reprice items');
+    await openRoute('OrderEditor', { copyFromId: id });
+    await pressControl(/Lin Yue/);
+    await pressControl(/Wang Fang/);
+    await pressControl('Reprice items');
     await screen.findByDisplayValue('80.00');
-    await press('Use current');
+    await pressControl('Use current');
     expect(await saveAndRead(database)).toMatchObject({ sale: 8000, cost: 5000 });
   });
 });
@@ -219,8 +219,8 @@ describe('rates', () => {
 describe('Paid switch', () => {
   test('switching it off removes the payment even when the total is raised too', async () => {
     const database = await editOrder({ paid: true });
-    await press('Paid');
-    await fill('Shipping charged', '12');
+    await pressControl('Paid');
+    await fillField('Shipping charged', '12');
     expect(await saveAndRead(database)).toMatchObject({ payments: [], amountDue: 11_200 });
   });
 
@@ -229,16 +229,16 @@ describe('Paid switch', () => {
       const [order] = (await listOrders(ledger)).items;
       await addPayment(ledger, { orderId: order.id, amount: 10_000 });
     });
-    await press('Paid');
-    await press('Save order');
+    await pressControl('Paid');
+    await pressControl('Save order');
     await findControl('Remove Payment ¥100.00');
-    await press('Back');
+    await pressControl('Back');
     expect(await findControl('Receipt')).toBeOnTheScreen();
   });
 
   test('lowering the total of a paid order shows the credit before saving', async () => {
     await editOrder({ paid: true });
-    await fill('Discount', '20');
+    await fillField('Discount', '20');
     expect(await screen.findByText('¥20.00 overpaid')).toBeOnTheScreen();
   });
 });

@@ -3,11 +3,11 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { addBox, addContact, addOrder } from '../../../dev/testing/ledger';
 import {
   createTestDevice,
-  fill,
+  fillField,
   findControl,
-  longPress,
-  navigate,
-  press,
+  longPressControl,
+  openRoute,
+  pressControl,
   renderApp,
 } from '../../../dev/testing/renderApp';
 import { addDays, getToday } from '../../../lib/dates/localDate';
@@ -38,9 +38,9 @@ async function startWithOrders(...orders) {
 }
 
 async function selectAllOrders() {
-  await longPress(/^Order 1, /);
-  await press('Select several');
-  await press('Select all');
+  await longPressControl(/^Order 1, /);
+  await pressControl('Select several');
+  await pressControl('Select all');
   await screen.findByText('2 selected');
 }
 
@@ -52,7 +52,7 @@ test('acceptance 1: a fresh install shows "No orders yet" with "+"', async () =>
 
 test('a fresh install invites the seller to confirm the currencies', async () => {
   await startWithOrders();
-  await press('Set up');
+  await pressControl('Set up');
   expect(await screen.findByLabelText('1 JPY =')).toBeOnTheScreen();
 });
 
@@ -67,17 +67,17 @@ test('acceptance 5: paid, not shipped and customer "Lin" shows only the matching
   await renderApp(services);
   await expectListedNumbers([1, 2, 3, 4]);
 
-  await press('Filter: Paid, any');
-  await press('Filter: Shipped, any');
-  await press('Filter: Shipped only');
-  await fill(SEARCH, 'Lin');
+  await pressControl('Filter: Paid, any');
+  await pressControl('Filter: Shipped, any');
+  await pressControl('Filter: Shipped only');
+  await fillField(SEARCH, 'Lin');
 
   await expectListedNumbers([1]);
 });
 
 test('the summary gives the count and amount due of the filter', async () => {
   await startWithOrders({ shipped: true }, { shipped: true, paid: true }, {});
-  await press('Filter: Shipped, any');
+  await pressControl('Filter: Shipped, any');
   expect(await screen.findByText('2 orders in all · ¥100.00 to collect')).toBeOnTheScreen();
 });
 
@@ -87,8 +87,8 @@ test('the status filter keeps orders with that status', async () => {
   await addOrder(database);
   await renderApp(services);
   await expectListedNumbers([1, 2]);
-  await press('Status');
-  await press('Rush');
+  await pressControl('Status');
+  await pressControl('Rush');
   await expectListedNumbers([1]);
 });
 
@@ -97,24 +97,24 @@ test('the date filter leaves out older orders', async () => {
     { orderDate: addDays(getToday(), -7) },
     { orderDate: addDays(getToday(), -6) },
   );
-  await press('Dates');
-  await press('Last 7 days');
+  await pressControl('Dates');
+  await pressControl('Last 7 days');
   await expectListedNumbers([2]);
 });
 
 test('a search with no match can be cleared', async () => {
   await startWithOrders({});
-  await fill(SEARCH, 'zzz');
-  await press('Show all');
+  await fillField(SEARCH, 'zzz');
+  await pressControl('Show all');
   await expectListedNumbers([1]);
 });
 
 test('Undo brings a deleted order back', async () => {
   await startWithOrders({});
-  await longPress(/^Order 1, /);
-  await press('Delete');
+  await longPressControl(/^Order 1, /);
+  await pressControl('Delete');
   await screen.findByText('No orders yet');
-  await press('Undo');
+  await pressControl('Undo');
   await expectListedNumbers([1]);
 });
 
@@ -122,17 +122,17 @@ test('deleting an order with payments names the amount', async () => {
   const { services, database } = await createTestDevice();
   await addPayment(database, { orderId: (await addOrder(database)).id, amount: 2500 });
   await renderApp(services);
-  await longPress(/^Order 1, /);
-  await press('Delete');
+  await longPressControl(/^Order 1, /);
+  await pressControl('Delete');
   expect(await screen.findByText(/Payments of ¥25\.00/)).toBeOnTheScreen();
 });
 
 test('a deleted order is restored from Recently deleted', async () => {
   const { database, savedOrders } = await startWithOrders({});
-  await longPress(/^Order 1, /);
-  await press('Delete');
-  await navigate('RecentlyDeleted');
-  await press('Restore');
+  await longPressControl(/^Order 1, /);
+  await pressControl('Delete');
+  await openRoute('RecentlyDeleted');
+  await pressControl('Restore');
   await screen.findByText('Nothing deleted');
   expect((await getOrder(database, savedOrders[0].id)).deletedAt).toBeNull();
 });
@@ -142,10 +142,10 @@ test('Undo of a multi-selection flag restores each earlier value', async () => {
   const readFlags = () =>
     Promise.all(savedOrders.map(async ({ id }) => (await getOrder(database, id)).shipped));
   await selectAllOrders();
-  await press('Mark as');
-  await press('Shipped');
+  await pressControl('Mark as');
+  await pressControl('Shipped');
   await waitFor(async () => expect(await readFlags()).toEqual([true, true]));
-  await press('Undo');
+  await pressControl('Undo');
   await waitFor(async () => expect(await readFlags()).toEqual([true, false]));
 });
 
@@ -155,8 +155,8 @@ test('a multi-selection is added to a box', async () => {
   const box = await addBox(database);
   await renderApp(services);
   await selectAllOrders();
-  await press('Add to box');
-  await press(/Tokyo box/);
+  await pressControl('Add to box');
+  await pressControl(/Tokyo box/);
   await findControl('New order');
   for (const { id } of orders) expect((await getOrder(database, id)).box.id).toBe(box.id);
 });

@@ -1,7 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { addOrder } from '../../../dev/testing/ledger';
-import { createTestDevice, longPress, press, renderApp } from '../../../dev/testing/renderApp';
+import {
+  createTestDevice,
+  longPressControl,
+  pressControl,
+  renderApp,
+} from '../../../dev/testing/renderApp';
 import * as orderFlags from '../../../lib/orders/orderFlags';
 
 afterEach(() => jest.restoreAllMocks());
@@ -17,8 +22,8 @@ test('a slow write shows "Saving…" until its result replaces it', async () => 
     .spyOn(orderFlags, 'setOrderFlag')
     .mockImplementation((...parameters) => resumed.then(() => setOrderFlag(...parameters)));
 
-  await longPress(/^Order 1/);
-  await press('Mark shipped');
+  await longPressControl(/^Order 1/);
+  await pressControl('Mark shipped');
   await screen.findByText('Saving…');
   await act(async () => resumeWrite());
 

@@ -3,10 +3,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { addProduct } from '../../../dev/testing/ledger';
 import {
   createTestDevice,
-  fill,
+  fillField,
   findControl,
-  navigate,
-  press,
+  openRoute,
+  pressControl,
   renderApp,
 } from '../../../dev/testing/renderApp';
 import type { ProductInput } from '../../../lib/products/product';
@@ -19,10 +19,10 @@ async function openEditor(overrides?: Partial<ProductInput>, parameterName = 'pr
   const { services, database } = await createTestDevice();
   const product = overrides && (await addProduct(database, overrides));
   await renderApp(services);
-  await navigate('ProductEditor', product && { [parameterName]: product.id });
+  await openRoute('ProductEditor', product && { [parameterName]: product.id });
 
   async function saveProducts() {
-    await press('Save product');
+    await pressControl('Save product');
     await screen.findByText('Product saved');
     return (await listProducts(database)).items;
   }
@@ -32,8 +32,8 @@ async function openEditor(overrides?: Partial<ProductInput>, parameterName = 'pr
 describe('product editor', () => {
   it('saves an empty price as empty and 0 as 0', async () => {
     const { saveProducts } = await openEditor();
-    await fill('Name', 'Sample');
-    await fill('Level 2', '0');
+    await fillField('Name', 'Sample');
+    await fillField('Level 2', '0');
 
     expect(await saveProducts()).toMatchObject([
       { purchasePrice: null, retailPrice: null, agentPrices: [null, 0, null, null, null, null] },
@@ -43,16 +43,16 @@ describe('product editor', () => {
   it('generates initials as the name is typed', async () => {
     await openEditor();
 
-    await fill('Name', '长款羽绒服');
+    await fillField('Name', '长款羽绒服');
 
     expect(screen.getByLabelText('Initials')).toHaveDisplayValue('ckyrf');
   });
 
   it('keeps edited initials on a rename', async () => {
     const { saveProducts } = await openEditor({});
-    await fill('Initials', 'dhc');
+    await fillField('Initials', 'dhc');
 
-    await fill('Name', 'Lip cream');
+    await fillField('Name', 'Lip cream');
 
     expect(await saveProducts()).toMatchObject([{ name: 'Lip cream', initials: 'dhc' }]);
   });
@@ -60,17 +60,17 @@ describe('product editor', () => {
   it('returns to generated initials', async () => {
     const { saveProducts } = await openEditor({ customInitials: 'dhc' });
 
-    await press('Use automatic initials');
+    await pressControl('Use automatic initials');
 
     expect(await saveProducts()).toMatchObject([{ initials: 'lb', customInitials: null }]);
   });
 
   it('shows each error at its field and saves nothing', async () => {
     const { database } = await openEditor();
-    await fill('Retail price', '14.999');
-    await fill('Stock note', 'x'.repeat(2001));
+    await fillField('Retail price', '14.999');
+    await fillField('Stock note', 'x'.repeat(2001));
 
-    await press('Save product');
+    await pressControl('Save product');
 
     expect(await screen.findByText('Fill this in')).toBeOnTheScreen();
     expect(screen.getByText('Use at most 2 decimals')).toBeOnTheScreen();
@@ -82,8 +82,8 @@ describe('product editor', () => {
   it('checks the purchase price again when its currency changes', async () => {
     await openEditor({ purchaseCurrency: 'USD', purchasePrice: 1250 });
 
-    await press('Bought in, USD');
-    await press(/Japanese Yen/);
+    await pressControl('Bought in, USD');
+    await pressControl(/Japanese Yen/);
 
     expect(await screen.findByText('JPY amounts have no decimals')).toBeOnTheScreen();
   });
@@ -91,7 +91,7 @@ describe('product editor', () => {
   it('warns of a price below cost and still saves it', async () => {
     const { saveProducts } = await openEditor({});
 
-    await fill('Level 6', '59.99');
+    await fillField('Level 6', '59.99');
 
     expect(screen.getByText('Below cost')).toBeOnTheScreen();
     expect((await saveProducts())[0]?.agentPrices[5]).toBe(5999);
@@ -100,7 +100,7 @@ describe('product editor', () => {
   it('warns of a duplicate name and still saves it', async () => {
     const { saveProducts } = await openEditor({}, 'copyFromId');
 
-    await fill('Name', 'LIP BALM');
+    await fillField('Name', 'LIP BALM');
 
     await screen.findByText('You already have a product with this name');
     expect(await saveProducts()).toHaveLength(2);
@@ -121,9 +121,9 @@ describe('product editor', () => {
       agentPrices: [null, 7700, null, null, null, null],
     });
 
-    await press('Fill by %');
-    await fill('Level 1', '12.5');
-    await press('Fill prices');
+    await pressControl('Fill by %');
+    await fillField('Level 1', '12.5');
+    await pressControl('Fill prices');
 
     expect((await saveProducts())[0]?.agentPrices).toEqual([8750, 7700, null, null, null, null]);
     expect((await getSettings(database)).levelPercentages[0]).toBe(1250);
@@ -136,9 +136,9 @@ describe('product editor', () => {
         "CREATE TRIGGER fail_insert BEFORE INSERT ON products BEGIN SELECT RAISE(ABORT, 'disk full'); END",
       ),
     );
-    await fill('Name', 'Sunscreen');
+    await fillField('Name', 'Sunscreen');
 
-    await press('Save product');
+    await pressControl('Save product');
 
     await screen.findByText(/Could not save/);
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Sunscreen');
@@ -148,10 +148,10 @@ describe('product editor', () => {
 describe('product photo', () => {
   it('keeps the saved photo and deletes the one that it replaced before saving', async () => {
     const { services, saveProducts } = await openEditor({});
-    await press('Add photo');
-    await press('Take a photo');
-    await press('Change photo');
-    await press('Choose from library');
+    await pressControl('Add photo');
+    await pressControl('Take a photo');
+    await pressControl('Change photo');
+    await pressControl('Choose from library');
     await waitFor(async () => expect(await services.files.list(PHOTO_DIRECTORY)).toHaveLength(2));
 
     const [product] = await saveProducts();
@@ -165,10 +165,10 @@ describe('product photo', () => {
   it('offers the system settings when camera access is denied', async () => {
     const { services } = await openEditor();
     services.photos.setPickResult('permissionDenied');
-    await press('Add photo');
+    await pressControl('Add photo');
 
-    await press('Take a photo');
-    await press('Open settings');
+    await pressControl('Take a photo');
+    await pressControl('Open settings');
 
     expect(services.links.settingsOpenCount).toBe(1);
     expect(await findControl('Add photo')).toBeOnTheScreen();
