@@ -60,6 +60,7 @@ export function StartupFailure({
   const isTooNew = error instanceof LedgerError && error.code === 'schemaTooNew';
   return (
     <FailureScreen
+      titleKey={isTooNew ? 'recovery.updateTitle' : undefined}
       messageKey={isTooNew ? 'errors.ledger.schemaTooNew' : 'common.openFailedMessage'}
       onRetry={onRetry}
     />

@@ -52,7 +52,7 @@ export function ListRow({
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} size={38} />)}
       <Column grow>
-        <Text variant="label" color={titleColor} numberOfLines={isTextLarge ? 4 : 2}>
+        <Text variant="label" color={titleColor} numberOfLines={onPress && (isTextLarge ? 4 : 2)}>
           {title}
         </Text>
         {subtitle ? (

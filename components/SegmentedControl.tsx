@@ -66,7 +66,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: 4,
     borderRadius: radii.input,
   },
   selected: { backgroundColor: colors.primary },

@@ -12,7 +12,7 @@ export const useInputStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: 12,
     borderRadius: radii.input,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.inputBorder,
     backgroundColor: colors.input,
   },
   focused: { borderColor: colors.primary },

@@ -35,7 +35,7 @@ function PaymentRow({ payment, order }: { payment: Payment; order: Order }): Rea
   const isTransfer = payment.kind === 'transfer';
   const kindText = describePaymentKind(t, payment, order);
   const amountText = formatMoney(Math.abs(payment.amount), order.saleCurrency);
-  const title = [kindText, amountText].join(isTransfer ? ' · ' : ' ');
+  const title = `${isTransfer ? t('payments.transfer.name') : kindText} ${amountText}`;
   const discountNote =
     payment.discountIncrease > 0 &&
     t('payments.refund.discountAdded', {
@@ -45,7 +45,7 @@ function PaymentRow({ payment, order }: { payment: Payment; order: Order }): Rea
     <ListRow
       {...KIND_TILES[payment.kind]}
       title={title}
-      subtitle={[formatDay(payment.paymentDate), discountNote, payment.note]
+      subtitle={[isTransfer && kindText, formatDay(payment.paymentDate), discountNote, payment.note]
         .filter(Boolean)
         .join(' · ')}
       trailing={

@@ -68,7 +68,7 @@ function ReceivePayment({ contact, orders, saleCurrency }: ReceivePaymentProps):
     <ScrollScreen
       leading="close"
       title={t('payments.receiveTitle')}
-      subtitle={`${contact.name} · ${t('orders.detail.amountDue', { amount: formatMoney(amountDue, saleCurrency) })}`}
+      subtitle={`${contact.name} · ${t('payments.dueOnOrders', { amount: formatMoney(amountDue, saleCurrency) })}`}
       footer={<Button grow label={t('payments.payment.save')} onPress={savePayment} />}
     >
       <Card title={t('payments.payment.name')}>

@@ -124,7 +124,8 @@ async function openTransferOrder(route, orderKey) {
 
 test('the payment list names the order that credit moved to', async () => {
   await openTransferOrder('OrderPayments', 'sourceId');
-  expect(await screen.findByText('Credit moved to order 2 · ¥20.00')).toBeOnTheScreen();
+  expect(await screen.findByText('Transfer ¥20.00')).toBeOnTheScreen();
+  expect(screen.getByText('Credit moved to order 2 · Today')).toBeOnTheScreen();
 });
 
 test('deleting an order that holds only moved credit says that the credit went back', async () => {

@@ -47,7 +47,13 @@ export function PricePreviewCard({
                 {oldText}
               </Text>
               <Icon name="arrow-forward" size={13} color="muted" />
-              <Text variant="detail" weight="semibold" color="primary">
+              <Text
+                variant="detail"
+                weight="semibold"
+                color="primary"
+                align="right"
+                style={styles.newPrice}
+              >
                 {newText}
               </Text>
             </Row>
@@ -60,5 +66,6 @@ export function PricePreviewCard({
 
 const styles = StyleSheet.create({
   name: { flexGrow: 1, flexBasis: 100, minWidth: 0 },
+  newPrice: { minWidth: 82 },
   prices: { flexShrink: 1, marginLeft: 'auto' },
 });

@@ -60,7 +60,7 @@ export function DamagedFilesCard(): ReactElement | null {
         />
       ))}
       <Button
-        variant="secondary"
+        variant="danger"
         label={t('recovery.files.delete')}
         onPress={() => void deleteFiles()}
       />

@@ -1,9 +1,11 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Screen } from '../../components/layout/Screen';
 import { EmptyState } from '../../components/states/EmptyState';
+import { Text } from '../../components/Text';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { StatisticsScope } from '../../lib/statistics/overview';
 import { ScopeOrderList } from './ScopeOrderList';
@@ -18,13 +20,15 @@ export function MissingCostOrdersScreen({
   const formatPeriod = usePeriodFormat();
   const { scope } = route.params;
   return (
-    <Screen
-      title={t('statistics.missingCost.title')}
-      subtitle={`${formatPeriod(scope.period)} · ${t('statistics.missingCost.hint')}`}
-    >
+    <Screen title={t('statistics.missingCost.title')} subtitle={formatPeriod(scope.period)}>
       <ScopeOrderList
         scope={scope}
         filter={{ missingCost: true }}
+        summary={
+          <Text variant="caption" color="muted" align="right" style={styles.hint}>
+            {t('statistics.missingCost.hint')}
+          </Text>
+        }
         onPressOrder={(order) => navigation.navigate('OrderEditor', { orderId: order.id })}
         empty={
           <EmptyState
@@ -39,3 +43,5 @@ export function MissingCostOrdersScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ hint: { flexShrink: 1 } });

@@ -7,6 +7,7 @@ export default {
   credit: 'Credit',
   dueAfter: 'Still due after this',
   creditAfter: 'Credit after this',
+  dueOnOrders: '{{amount}} due on orders',
   useCredit: 'Use credit',
   creditUsed: '{{amount}} of credit used',
   creditHint:
@@ -40,6 +41,7 @@ export default {
     discountAdded: 'discount raised by {{amount}}',
   },
   transfer: {
+    name: 'Transfer',
     outgoing: 'Credit moved to order {{number}}',
     incoming: 'Credit from order {{number}}',
     removed: 'Entry removed from both orders',

@@ -1,4 +1,5 @@
 export default {
+  updateTitle: 'Tallybox needs an update',
   title: 'The ledger file is damaged',
   message: 'Tallybox cannot read it. Do not uninstall the app: that would delete the file.',
   heading: 'If it still will not open',

@@ -97,7 +97,7 @@ export default {
     dropsCopy: '副本只保留 3 份，最早的一份（{{time}}）将被删除。',
     notNow: '暂不恢复',
     progressTitle: '正在恢复',
-    progressMessage: '请不要关闭 Tallybox。最后一步之前账本不会有任何改动。',
+    progressMessage: '请不要关闭 Tallybox。恢复完成前，账本不会改动。',
     photosTitle: '账本已找回',
     photosMessage: '只剩图片还在下载。',
     finishLater: '稍后继续',

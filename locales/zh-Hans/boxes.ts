@@ -6,7 +6,7 @@ export default {
   boxCount_other: '共 {{count, number}} 箱',
   openCount: '{{openCount, number}} 箱待采购',
   emptyTitle: '还没有拼箱',
-  emptyMessage: '把一起采购、一起发货的订单拼成一箱，运费自动分摊。',
+  emptyMessage: '把一起采购、一起发货的订单拼成一箱，\n运费自动分摊。',
   createFirst: '开始拼箱',
   noMatchTitle: {
     open: '没有待采购的拼箱',
@@ -14,7 +14,7 @@ export default {
     shipped: '没有已发货的拼箱',
   },
   status: { open: '待采购', purchased: '已采购', shipped: '已发货' },
-  purchasedProgress: '已采购 {{done, number}}/{{total, number}} 单',
+  purchasedProgress: '已付货款 {{done, number}}/{{total, number}} 单',
   shippedProgress: '已发货 {{done, number}}/{{total, number}} 单',
   noOrders: '还没有订单',
   totalCost: '总成本',

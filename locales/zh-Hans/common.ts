@@ -63,7 +63,7 @@ export default {
   keepEditing: '继续编辑',
   crashTitle: '出了点问题',
   crashMessage: '已保存的内容都还在这部手机上。',
-  openFailedMessage: '账本无法打开。请确认手机还有存储空间后重试。',
+  openFailedMessage: '账本无法打开，请检查存储空间后重试。',
   tabs: {
     Orders: '订单',
     Boxes: '拼箱',

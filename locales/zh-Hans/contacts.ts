@@ -51,7 +51,7 @@ export default {
     inUse: '这位联系人已有订单，不能删除。',
   },
   detail: {
-    title: '联系人',
+    title: '客户',
     dueAndCredit: '部分订单待收 {{amountDue}}，部分订单多付 {{credit}}',
     added: '{{date}}添加',
     sales: '销售额',
@@ -65,7 +65,7 @@ export default {
     statement: '对账单',
     archivedNotice: '已归档，开单时不会出现。',
     history: '订单记录',
-    noOrders: '这位联系人的订单会显示在这里。',
+    noOrders: '这位客户的订单会显示在这里。',
   },
   editor: {
     newTitle: { customer: '新建客户', agent: '新建代理' },

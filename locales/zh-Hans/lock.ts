@@ -40,7 +40,7 @@ export default {
   settings: {
     onTitle: '账本已用手势密码保护',
     offTitle: '不让别人看到你的账本',
-    description: '打开 Tallybox 或离开超过 1 分钟后，需要绘制手势。',
+    description: '打开 Tallybox 或离开超过 1 分钟后，\n需要绘制手势。',
     switcherTitle: '多任务界面中隐藏内容',
     switcherMessage: '安卓手机会同时禁止截屏，收据仍可分享为图片。',
     recoveryTitle: '忘记手势时',

@@ -9,7 +9,7 @@ export default {
   liveCount_other: '{{count, number}} 份生效中',
   emptyTitle: '还没有报价单',
   emptyMessage: '发个链接给代理，他们不用注册，就能看到商品和自己级别的价格。',
-  signInToSee: '登录后可发布报价单，并查看以前发布的。',
+  signInToSee: '登录后可发布和查看报价单。',
   syncFailed: '在其他手机上发布的报价单可能没有显示。{{reason}}',
   status: { live: '生效中', outOfDate: '待更新', revoked: '已停用' },
   editor: {
@@ -80,7 +80,7 @@ export default {
     revokeConfirm: '确认停用',
     revoking: '正在停用…',
     revoked: '报价单已停用',
-    revokeFailed: '报价单仍在生效。{{reason}}',
+    revokeFailed: '停用失败，报价单仍然有效。{{reason}}',
     publishAgain: '用新查看码发布',
     remove: '从本机移除',
     removed: '报价单已移除',

@@ -82,7 +82,7 @@ export default {
     unchanged: '价格不变',
     retailRequired: '请先填写零售价',
     percentRequired: '请至少为一个级别填写比例',
-    remembered: '这些比例会记住，下个商品可以直接用。',
+    remembered: '比例会自动保存，下个商品可直接使用。',
     apply: '填入价格',
   },
   photo: {

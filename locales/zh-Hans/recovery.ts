@@ -1,4 +1,5 @@
 export default {
+  updateTitle: '请更新 Tallybox',
   title: '账本文件已损坏',
   message: 'Tallybox 无法读取账本。请不要卸载应用，否则文件会被删除。',
   heading: '如果仍然打不开',

@@ -1,6 +1,6 @@
 import { memo, useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -28,11 +28,15 @@ interface PurchaseItemProps {
   onToggle: (row: PurchaseRow) => void;
 }
 
+/** The quantity moves under the name when less than this width would be left for it. */
+const MIN_DESCRIPTION_WIDTH = 100;
+
 const PurchaseItem = memo(function PurchaseItem({
   row,
   onToggle,
 }: PurchaseItemProps): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const remainder = describeRemainder(t, row);
   return (
     <Touchable
@@ -44,7 +48,7 @@ const PurchaseItem = memo(function PurchaseItem({
       <CheckMark isChecked={row.ticked} color="success" />
       <ProductPhoto name={row.name} photoKey={row.photoKey} size={38} />
       <Row grow wrap gap={0} style={styles.details}>
-        <Column style={styles.description}>
+        <Column style={[styles.description, { flexBasis: MIN_DESCRIPTION_WIDTH * fontScale }]}>
           <Text variant="label">{formatLineName(row)}</Text>
           <Text variant="caption" color={row.hasMissingCost ? 'warning' : 'muted'}>
             {describeRowCost(t, row)}
@@ -119,8 +123,7 @@ export function PurchaseListCard({ box }: { box: BoxDetail }): ReactElement {
 const styles = StyleSheet.create({
   row: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 10 },
   details: { columnGap: 10 },
-  // The quantity moves under a name that needs the whole width.
-  description: { flexShrink: 1 },
+  description: { flexGrow: 1, flexShrink: 1, minWidth: 0 },
   quantity: { marginLeft: 'auto' },
   share: { marginVertical: -8 },
 });

@@ -48,7 +48,7 @@ function ProductSample({
       subtitle={
         purchasePrice === null
           ? null
-          : `${t('common.cost')} ${formatMoney(purchasePrice, purchaseCurrency)}`
+          : t('products.cost', { amount: formatMoney(purchasePrice, purchaseCurrency) })
       }
       value={retailPrice === null ? t('import.preview.noPrice') : undefined}
       trailing={

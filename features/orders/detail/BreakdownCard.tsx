@@ -102,12 +102,14 @@ export function BreakdownCard({ order }: { order: Order }): ReactElement {
       {rows.map(({ label, detail, cost, price, isCostMissing }, index) => (
         <Column key={index} accessible>
           <Row wrap gap={0} align="flex-start" justify="flex-end" style={styles.amounts}>
-            <Text variant="detail" style={labelStyle}>
+            <Text variant="detail" style={cost ? labelStyle : styles.label}>
               {label}
             </Text>
-            <Text variant="detail" color={isCostMissing ? 'warning' : 'muted'} {...amountProps}>
-              {cost}
-            </Text>
+            {cost ? (
+              <Text variant="detail" color={isCostMissing ? 'warning' : 'muted'} {...amountProps}>
+                {cost}
+              </Text>
+            ) : null}
             <Text variant="detail" weight="semibold" {...amountProps}>
               {price}
             </Text>

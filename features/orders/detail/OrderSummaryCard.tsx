@@ -48,7 +48,7 @@ function FlagSwitch({ order, flag }: { order: Order; flag: OrderFlag }): ReactEl
         variant="caption"
         weight="medium"
         align={isTextLarge ? 'left' : 'center'}
-        style={styles.label}
+        style={[styles.label, !isPartPaid && styles.inset]}
       >
         {isPartPaid
           ? t('orders.detail.amountDue', {
@@ -97,4 +97,6 @@ const styles = StyleSheet.create({
     gap: 12,
   },
   label: { flexShrink: 1 },
+  // An amount due may fill its whole column, so its neighbour keeps the distance.
+  inset: { paddingHorizontal: 5 },
 });

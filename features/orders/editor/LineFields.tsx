@@ -130,7 +130,7 @@ export const LineFields = memo(function LineFields({
           control={control}
           name={`lines.${index}.unitCost`}
           layout="inline"
-          label={t('common.cost')}
+          label={t('orders.editor.cost')}
           aria-label={t('orders.editor.costOf', { name: lineName })}
           currency={purchaseCurrency}
           validateAmount={(_, draft) => getTotalError(draft, 'unitCost')}

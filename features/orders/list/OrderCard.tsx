@@ -25,7 +25,7 @@ interface OrderCardProps {
 }
 
 /** The amounts move under the name when less than this width would be left for it. */
-const MIN_IDENTITY_WIDTH = 92;
+const MIN_IDENTITY_WIDTH = 104;
 
 function formatItemSummary(t: TFunction, { lines, lineCount }: OrderListItem): string {
   const summary = lines

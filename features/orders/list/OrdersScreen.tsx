@@ -1,5 +1,6 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { FloatingButton } from '../../../components/FloatingButton';
 import { SearchField } from '../../../components/form/SearchField';
@@ -96,7 +97,11 @@ export function OrdersScreen(): ReactElement {
         )
       }
     >
-      {!isLedgerEmpty && <OrderFilterBar filter={filter} onChange={setFilter} />}
+      {isLedgerEmpty ? (
+        <View style={styles.topMargin} />
+      ) : (
+        <OrderFilterBar filter={filter} onChange={setFilter} />
+      )}
       <OrderList
         hasFloatingButton
         filter={filter}
@@ -143,3 +148,5 @@ export function OrdersScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ topMargin: { height: 6 } });
