@@ -1,5 +1,6 @@
 import { createBrowserServices } from '../browser/browserServices';
 import { addCjkFontWeights } from '../browser/cjkFontWeights';
+import { keepCoveredScreenLayout } from '../browser/coveredScreenLayout';
 import { createDevHandle } from '../browser/devHandle';
 import { showShareDialog } from '../browser/shareDialog';
 import { applyPendingLedger, type DevLaunch } from './DevApp';
@@ -17,6 +18,7 @@ export async function launchInBrowser(): Promise<DevLaunch> {
   history.replaceState(null, '', location.pathname);
 
   addCjkFontWeights();
+  keepCoveredScreenLayout();
   const services = await createBrowserServices(getBrowserServerUrl(), (content) => {
     if (!isManualStart) showShareDialog(content);
   });
