@@ -1,11 +1,11 @@
 import type { SqlExecutor } from '../database/connection';
 import type { Database } from '../database/database';
 import { LedgerError } from '../database/ledgerError';
-import { updateRows } from '../database/statements';
+import { getRequiredRow, updateRows } from '../database/statements';
 import { assertAmount, assertCurrency, assertRate } from '../database/validation';
 import { tryConvertAmount } from '../money/conversion';
-import type { Product } from '../products/product';
-import { buildPriceColumns, readAllProducts } from '../products/productRows';
+import { AGENT_LEVELS, type Product } from '../products/product';
+import { buildPriceColumns, selectProducts } from '../products/productRows';
 import { writeDefaultRate } from '../rates/rates';
 import { readSettings } from './settings';
 
@@ -24,22 +24,29 @@ export interface SaleCurrencyPreview {
 
 const EXAMPLE_COUNT = 5;
 
+const PRICE_COLUMNS = ['retail_price', ...AGENT_LEVELS.map((level) => `agent_price_${level}`)];
+const WHERE_PRICED = `WHERE ${PRICE_COLUMNS.map((column) => `${column} > 0`).join(' OR ')}`;
+
 function findFirstPrice(product: Product): number {
   return [product.retailPrice, ...product.agentPrices].find((price) => price) ?? 0;
-}
-
-async function readPricedProducts(executor: SqlExecutor): Promise<Product[]> {
-  return (await readAllProducts(executor)).filter((product) => findFirstPrice(product) > 0);
 }
 
 export function previewSaleCurrencyChange(database: Database): Promise<SaleCurrencyPreview> {
   return database.read(async (executor) => {
     const { saleCurrency: previousCurrency } = await readSettings(executor);
-    const products = await readPricedProducts(executor);
+    const { productCount } = await getRequiredRow<{ productCount: number }>(
+      executor,
+      `SELECT count(*) AS productCount FROM products ${WHERE_PRICED}`,
+    );
+    const products = await selectProducts(
+      executor,
+      `${WHERE_PRICED} ORDER BY archived, sort_name, id LIMIT ?`,
+      [EXAMPLE_COUNT],
+    );
     return {
       previousCurrency,
-      productCount: products.length,
-      examples: products.slice(0, EXAMPLE_COUNT).map((product) => ({
+      productCount,
+      examples: products.map((product) => ({
         productId: product.id,
         name: product.name,
         oldPrice: findFirstPrice(product),
@@ -76,7 +83,7 @@ async function writeSaleCurrency(
     return newPrice;
   }
 
-  const rows = (await readPricedProducts(executor)).map((product) => ({
+  const rows = (await selectProducts(executor, WHERE_PRICED, [])).map((product) => ({
     id: product.id,
     ...buildPriceColumns(convertPrice(product.retailPrice), product.agentPrices.map(convertPrice)),
     updated_at: Date.now(),
