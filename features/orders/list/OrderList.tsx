@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Row } from '../../../components/layout/Stack';
 import { PagedList } from '../../../components/PagedList';
 import { Text } from '../../../components/Text';
-import { useDateFormat } from '../../../hooks/useDateFormat';
+import { useDateFormat, type DateFormat } from '../../../hooks/useDateFormat';
 import { usePagedLedgerQuery } from '../../../hooks/useLedgerQuery';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { useToday } from '../../../hooks/useToday';
@@ -28,14 +28,15 @@ interface OrderListProps {
   hasFloatingButton?: boolean;
 }
 
-/** `today` redraws "Today" and "Yesterday" after midnight. */
-const DayHeading = memo(function DayHeading({
-  date,
-}: {
+interface DayHeadingProps {
   date: LocalDate;
+  /** Redraws "Today" and "Yesterday" after midnight. */
   today: LocalDate;
-}): ReactElement {
-  const { formatDay } = useDateFormat();
+  /** A search can mount a heading per row, and mounting `useDateFormat` in each is slow. */
+  formatDay: DateFormat['formatDay'];
+}
+
+const DayHeading = memo(function DayHeading({ date, formatDay }: DayHeadingProps): ReactElement {
   return (
     <Text role="heading" variant="detail" weight="semibold">
       {formatDay(date)}
@@ -54,6 +55,7 @@ export function OrderList({
 }: OrderListProps): ReactElement {
   const navigation = useStackNavigation();
   const today = useToday();
+  const { formatDay } = useDateFormat();
   const query = usePagedLedgerQuery<OrderListItem, OrderCursor>(
     ['orders', filter],
     (database, cursor) => listOrders(database, filter, cursor),
@@ -72,7 +74,7 @@ export function OrderList({
         <>
           {order.orderDate !== query.rows?.[index - 1]?.orderDate && (
             <Row justify="space-between" style={styles.heading}>
-              <DayHeading date={order.orderDate} today={today} />
+              <DayHeading date={order.orderDate} today={today} formatDay={formatDay} />
               {index === 0 && summary}
             </Row>
           )}
