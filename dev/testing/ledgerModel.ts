@@ -73,15 +73,12 @@ export function removeModelTransfer(transfer: ModelTransfer) {
   }
 }
 
-/** Removes each of `transfers` whose amount its destination still holds. */
+/** Reduces each of `transfers`, newest first, by as much as its destination still holds. */
 export function reverseModelTransfers(transfers: ModelTransfer[]) {
-  const reversible: ModelTransfer[] = [];
-  for (const transfer of transfers) {
-    const earlier = reversible.filter(({ destination }) => destination === transfer.destination);
-    const reversedTotal = sumValues([...earlier, transfer].map(({ amount }) => amount));
-    if (reversedTotal <= getPaidTotal(transfer.destination)) reversible.push(transfer);
+  for (const transfer of [...transfers].reverse()) {
+    transfer.amount -= Math.min(transfer.amount, getPaidTotal(transfer.destination));
+    if (transfer.amount === 0) removeModelTransfer(transfer);
   }
-  reversible.forEach(removeModelTransfer);
 }
 
 export function listLiveOrders({ orders }: Ledger) {

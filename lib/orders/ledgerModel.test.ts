@@ -110,7 +110,11 @@ const restoreSteps = indexes.map((index): Step => async ({ database, orders }) =
   );
   if (!order) return null;
   await restoreOrders(database, [order.input.id]);
-  return { updateModel: () => (order.deleted = false) };
+  const updateModel = () => {
+    order.deleted = false;
+    reverseModelTransfers(order.transfers.filter(({ destination }) => destination.deleted));
+  };
+  return { updateModel };
 });
 
 const moveSteps = buildOrderSteps(

@@ -5,7 +5,7 @@ import { JSON_LIST } from '../database/statements';
 import type { PaymentChange } from '../payments/payment';
 import { applyPaymentChange } from '../payments/paymentRows';
 import { invertPaymentChange } from '../payments/payments';
-import { findTransfersToReturn, includeCounterparts } from '../payments/transfers';
+import { buildCreditReturn, reverseTransfersToDeletedOrders } from '../payments/transfers';
 
 export interface OrderDeletionUndo {
   orderIds: string[];
@@ -20,13 +20,17 @@ export function sumDeletedPayments(
   orderIds: readonly string[],
 ): Promise<{ saleCurrency: string; amount: number }[]> {
   return database.read(async (executor) => {
-    const transfers = await findTransfersToReturn(executor, orderIds);
+    const { added, removed } = await buildCreditReturn(executor, orderIds);
+    const amountChanges = [
+      ...added.map(({ orderId, amount }) => [orderId, amount]),
+      ...removed.map(({ orderId, amount }) => [orderId, -amount]),
+    ];
     return executor.getAllAsync(
-      `SELECT sale_currency AS saleCurrency, sum(amount) AS amount
-       FROM orders JOIN payments ON order_id = orders.id
-       WHERE orders.id IN ${JSON_LIST} AND +deleted_at IS NULL AND payments.id NOT IN ${JSON_LIST}
-       GROUP BY sale_currency HAVING sum(amount) > 0`,
-      [JSON.stringify(orderIds), JSON.stringify(transfers.map(({ id }) => id))],
+      `SELECT sale_currency AS saleCurrency, sum(paid_total + ifnull(paid_change, 0)) AS amount
+       FROM orders LEFT JOIN (SELECT value ->> 0 AS order_id, sum(value ->> 1) AS paid_change
+         FROM json_each(?) GROUP BY order_id) ON order_id = id
+       WHERE id IN ${JSON_LIST} AND +deleted_at IS NULL GROUP BY sale_currency HAVING amount > 0`,
+      [JSON.stringify(amountChanges), JSON.stringify(orderIds)],
     );
   });
 }
@@ -46,8 +50,7 @@ export function deleteOrders(
     );
     const deletedIds = rows.map((row) => row.id);
     const boxMove = await moveOrders(executor, deletedIds, null);
-    const transfers = await findTransfersToReturn(executor, deletedIds);
-    const payments = { added: [], removed: await includeCounterparts(executor, transfers) };
+    const payments = await buildCreditReturn(executor, deletedIds);
     await applyPaymentChange(executor, payments);
     const now = Date.now();
     await executor.runAsync(
@@ -75,7 +78,13 @@ export function revertOrderDeletion(database: Database, undo: OrderDeletionUndo)
   });
 }
 
-/** Restores orders from "Recently deleted", without a box or returned credit. */
+/**
+ * Restores orders from "Recently deleted", without a box or returned credit. Credit that they gave
+ * to an order that is still deleted returns to them.
+ */
 export function restoreOrders(database: Database, orderIds: readonly string[]): Promise<void> {
-  return database.write((executor) => clearDeletion(executor, orderIds));
+  return database.write(async (executor) => {
+    await clearDeletion(executor, orderIds);
+    await reverseTransfersToDeletedOrders(executor, orderIds);
+  });
 }

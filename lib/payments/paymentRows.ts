@@ -106,6 +106,7 @@ function sumDiscountIncreases(payments: readonly Payment[] = []): number {
 /**
  * Adds and removes payments, and updates their orders' discounts and totals. A payment that is
  * already present, or already absent, is skipped, so applying a change twice has no further effect.
+ * A payment whose id is in both lists is replaced.
  */
 export async function applyPaymentChange(
   executor: SqlExecutor,
@@ -118,7 +119,7 @@ export async function applyPaymentChange(
   const previousPayments = await readPayments(executor, orderIds);
   const previousIds = new Set(previousPayments.map((payment) => payment.id));
   const removedIds = new Set(change.removed.map((payment) => payment.id));
-  const newPayments = change.added.filter((payment) => !previousIds.has(payment.id));
+  const newPayments = change.added.filter(({ id }) => !previousIds.has(id) || removedIds.has(id));
   const payments = [...previousPayments.filter(({ id }) => !removedIds.has(id)), ...newPayments];
 
   const orders = await executor.getAllAsync<OrderAmountsRow>(

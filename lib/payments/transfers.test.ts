@@ -1,13 +1,19 @@
 import { addCreditTransfer } from '../../dev/testing/credit';
 import { importFile, readAllOrders } from '../../dev/testing/import';
-import { addContact, createTestDatabase } from '../../dev/testing/ledger';
+import { addContact, addOrder, createTestDatabase } from '../../dev/testing/ledger';
 import { buildExportLabels } from '../../features/export/exportLabels';
 import { createI18n } from '../../locales';
 import { getContact } from '../contacts/contactQueries';
 import { exportLedger } from '../export/exportLedger';
 import { getOrder } from '../orders/getOrder';
-import { deleteOrders, revertOrderDeletion, sumDeletedPayments } from '../orders/orderDeletion';
+import {
+  deleteOrders,
+  restoreOrders,
+  revertOrderDeletion,
+  sumDeletedPayments,
+} from '../orders/orderDeletion';
 import { saveOrder } from '../orders/saveOrder';
+import { applyContactCredit } from './contactCredit';
 import { addPayment, addRefund, removePayment, revertPaymentChange } from './payments';
 
 let database;
@@ -33,6 +39,24 @@ async function findPayment(orderId, kind) {
 async function changeCustomer(orderId) {
   const { id: contactId } = await addContact(database, { name: 'Chen Wei' });
   await saveOrder(database, { ...(await getOrder(database, orderId)), contactId });
+}
+
+async function editOrder(orderId, changes) {
+  await saveOrder(database, { ...(await getOrder(database, orderId)), ...changes });
+}
+
+async function applyCredit() {
+  const { contactId } = await getOrder(database, sourceId);
+  await applyContactCredit(database, { contactId, saleCurrency: 'CNY' });
+}
+
+/** Lowers the destination order to 15.00 and moves its 5.00 of credit to a third order. */
+async function addOnwardTransfer() {
+  await editOrder(destinationId, { discount: 8500 });
+  const { contactId } = await getOrder(database, sourceId);
+  const { id } = await addOrder(database, { contactId });
+  await applyCredit();
+  return id;
 }
 
 test('each row of a transfer names the other order', async () => {
@@ -83,6 +107,28 @@ test('credit that the destination order has refunded is not returned', async () 
   expect(await readPaidTotals()).toEqual([10_000, 0]);
 });
 
+test('deleting the destination order returns what a partial refund has left', async () => {
+  await addRefund(database, { orderId: destinationId, amount: 500 });
+  expect(await sumDeletedPayments(database, [destinationId])).toEqual([]);
+  await deleteOrders(database, [destinationId]);
+  expect(await readPaidTotals()).toEqual([11_500, 0]);
+});
+
+test('deleting the destination order returns what it has not transferred onward', async () => {
+  const thirdId = await addOnwardTransfer();
+  await deleteOrders(database, [destinationId]);
+  expect(await readPaidTotals()).toEqual([11_500, 0]);
+  expect((await getOrder(database, thirdId)).paidTotal).toBe(500);
+});
+
+test('undoing a partial return restores the whole transfer', async () => {
+  await addRefund(database, { orderId: destinationId, amount: 500 });
+  const transfer = await findPayment(destinationId, 'transfer');
+  await revertOrderDeletion(database, await deleteOrders(database, [destinationId]));
+  expect(await readPaidTotals()).toEqual([10_000, 1500]);
+  expect(await findPayment(destinationId, 'transfer')).toEqual(transfer);
+});
+
 test('deleting the source order leaves the credit on the destination', async () => {
   await deleteOrders(database, [sourceId]);
   expect(await readPaidTotals()).toEqual([10_000, 2000]);
@@ -108,6 +154,18 @@ test('credit is not returned to a source order that was deleted earlier', async 
   expect(await readPaidTotals()).toEqual([10_000, 2000]);
 });
 
+test('restoring only the source order returns its credit from the deleted destination', async () => {
+  await deleteOrders(database, [sourceId, destinationId]);
+  await restoreOrders(database, [sourceId]);
+  expect(await readPaidTotals()).toEqual([12_000, 0]);
+});
+
+test('restoring both orders together keeps the transfer', async () => {
+  await deleteOrders(database, [sourceId, destinationId]);
+  await restoreOrders(database, [sourceId, destinationId]);
+  expect(await readPaidTotals()).toEqual([10_000, 2000]);
+});
+
 test('the amount that a deletion removes excludes returned credit', async () => {
   await addPayment(database, { orderId: destinationId, amount: 3000 });
   expect(await sumDeletedPayments(database, [destinationId])).toEqual([
@@ -129,6 +187,27 @@ test('a change of customer keeps a transfer that has been refunded', async () =>
   await addRefund(database, { orderId: destinationId, amount: 2000 });
   await changeCustomer(destinationId);
   expect(await readPaidTotals()).toEqual([10_000, 0]);
+});
+
+test('a change of customer returns what a partial refund has left', async () => {
+  await addRefund(database, { orderId: destinationId, amount: 500 });
+  await changeCustomer(destinationId);
+  expect(await readPaidTotals()).toEqual([11_500, 0]);
+});
+
+test('a change of customer returns credit that the order had transferred onward', async () => {
+  const thirdId = await addOnwardTransfer();
+  await changeCustomer(destinationId);
+  expect(await readPaidTotals()).toEqual([12_000, 0]);
+  expect((await getOrder(database, thirdId)).paidTotal).toBe(0);
+});
+
+test('a change of customer reverses transfers in both directions', async () => {
+  await editOrder(destinationId, { discount: 8500 });
+  await editOrder(sourceId, { shippingFee: 500 });
+  await applyCredit();
+  await changeCustomer(sourceId);
+  expect(await readPaidTotals()).toEqual([12_000, 0]);
 });
 
 test('an edit for the same customer keeps the transfer', async () => {

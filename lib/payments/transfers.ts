@@ -1,7 +1,7 @@
 import type { SqlExecutor } from '../database/connection';
 import { createId } from '../database/id';
 import { JSON_LIST, type SqlFragment } from '../database/statements';
-import type { Payment } from './payment';
+import type { Payment, PaymentChange } from './payment';
 import {
   applyPaymentChange,
   buildPayment,
@@ -57,49 +57,73 @@ export async function includeCounterparts(
 }
 
 /**
- * Returns the incoming rows that meet `condition`, oldest first, except those whose amount the
- * destination order has refunded or transferred onward.
+ * Returns the change that reverses the transfers whose incoming row meets `condition`. A transfer
+ * that its destination order has partly refunded or transferred onward is reduced to that part.
  */
-async function selectReversibleTransfers(
+async function buildReversal(
   executor: SqlExecutor,
   condition: SqlFragment,
-): Promise<Payment[]> {
-  const transfers = await executor.getAllAsync<Payment & { paidTotal: number }>(
-    `SELECT ${PAYMENT_COLUMNS}, (SELECT paid_total FROM orders WHERE id = order_id) AS paidTotal
-     FROM payments WHERE kind = 'transfer' AND amount > 0 AND ${condition.sql}
-     ORDER BY created_at, id`,
+): Promise<PaymentChange> {
+  // Newest first, because reversing an onward transfer makes the one that funded it reversible.
+  const incomingRows = await executor.getAllAsync<Payment>(
+    `SELECT ${PAYMENT_COLUMNS} FROM payments
+     WHERE kind = 'transfer' AND amount > 0 AND ${condition.sql} ORDER BY created_at DESC, id DESC`,
     condition.parameters,
   );
-  const remainingByOrderId = new Map<string, number>();
-  const reversibleTransfers: Payment[] = [];
-  for (const { paidTotal, ...transfer } of transfers) {
-    const remainingTotal =
-      (remainingByOrderId.get(transfer.orderId) ?? paidTotal) - transfer.amount;
-    if (remainingTotal < 0) continue;
-    remainingByOrderId.set(transfer.orderId, remainingTotal);
-    reversibleTransfers.push(transfer);
+  const change: PaymentChange = { added: [], removed: [] };
+  if (incomingRows.length === 0) return change;
+  const rows = await includeCounterparts(executor, incomingRows);
+  const rowsByCounterpartId = new Map(rows.map((row) => [row.counterpartId, row]));
+  const orders = await executor.getAllAsync<{ id: string; paidTotal: number }>(
+    `SELECT id, paid_total AS paidTotal FROM orders WHERE id IN ${JSON_LIST}`,
+    [JSON.stringify(rows.map((row) => row.orderId))],
+  );
+  const paidTotals = new Map(orders.map(({ id, paidTotal }) => [id, paidTotal]));
+
+  for (const incoming of incomingRows) {
+    const outgoing = rowsByCounterpartId.get(incoming.id);
+    const destinationTotal = paidTotals.get(incoming.orderId) ?? 0;
+    const returnedAmount = Math.min(incoming.amount, destinationTotal);
+    if (!outgoing || returnedAmount === 0) continue;
+    paidTotals.set(incoming.orderId, destinationTotal - returnedAmount);
+    paidTotals.set(outgoing.orderId, (paidTotals.get(outgoing.orderId) ?? 0) + returnedAmount);
+    change.removed.push(incoming, outgoing);
+    const amount = incoming.amount - returnedAmount;
+    if (amount > 0) change.added.push({ ...incoming, amount }, { ...outgoing, amount: -amount });
   }
-  return reversibleTransfers;
+  return change;
 }
 
-/** Returns the transfers that a deletion of `orderIds` reverses: those from an order that remains. */
-export function findTransfersToReturn(
+/** Returns the change that a deletion of `orderIds` makes: it reverses transfers from other orders. */
+export function buildCreditReturn(
   executor: SqlExecutor,
   orderIds: readonly string[],
-): Promise<Payment[]> {
-  return selectReversibleTransfers(executor, {
+): Promise<PaymentChange> {
+  return buildReversal(executor, {
     sql: `order_id IN ${JSON_LIST} AND EXISTS (SELECT 1 FROM orders
       WHERE number = ${COUNTERPART_ORDER_NUMBER} AND deleted_at IS NULL AND id NOT IN ${JSON_LIST})`,
     parameters: [JSON.stringify(orderIds), JSON.stringify(orderIds)],
   });
 }
 
+/** Reverses the transfers from `orderIds` to deleted orders, whose credit counts in no balance. */
+export async function reverseTransfersToDeletedOrders(
+  executor: SqlExecutor,
+  orderIds: readonly string[],
+): Promise<void> {
+  const change = await buildReversal(executor, {
+    sql: `id IN (SELECT counterpart_id FROM payments WHERE order_id IN ${JSON_LIST})
+      AND (SELECT deleted_at FROM orders WHERE id = order_id) IS NOT NULL`,
+    parameters: [JSON.stringify(orderIds)],
+  });
+  await applyPaymentChange(executor, change);
+}
+
 /** Reverses the transfers to and from an order, so that no credit passes to another contact. */
 export async function reverseOrderTransfers(executor: SqlExecutor, orderId: string): Promise<void> {
-  const transfers = await selectReversibleTransfers(executor, {
+  const change = await buildReversal(executor, {
     sql: 'id IN (SELECT iif(amount > 0, id, counterpart_id) FROM payments WHERE order_id = ?)',
     parameters: [orderId],
   });
-  const removed = await includeCounterparts(executor, transfers);
-  await applyPaymentChange(executor, { added: [], removed });
+  await applyPaymentChange(executor, change);
 }

@@ -34,8 +34,10 @@ interface OrderEditorProps extends OrderEditorData {
   onSaved: (order: Order, draft: OrderDraft) => void;
 }
 
-function countTransfers(order: Order | null): number {
-  return order?.payments.filter(({ kind }) => kind === 'transfer').length ?? 0;
+/** Incoming and outgoing amounts both count as positive. */
+function sumTransfers(order: Order | null): number {
+  const transfers = order?.payments.filter(({ kind }) => kind === 'transfer') ?? [];
+  return transfers.reduce((sum, { amount }) => sum + Math.abs(amount), 0);
 }
 
 export function OrderEditor({
@@ -87,7 +89,7 @@ export function OrderEditor({
     haptics.success();
     // The Undo of a removed line must not outlive the form.
     hideToast();
-    if (countTransfers(result.value) < countTransfers(savedOrder)) {
+    if (sumTransfers(result.value) < sumTransfers(savedOrder)) {
       showToast({ message: t('payments.transfer.returned') });
     }
     discardDraft();
