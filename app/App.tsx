@@ -5,6 +5,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AutomaticBackup } from '../features/backup/AutomaticBackup';
+import { OrderNumberRecorder } from '../features/recovery/OrderNumberRecorder';
 import { ServicesContext } from '../hooks/useServices';
 import type { Services } from '../services/services';
 import { AppearanceProvider } from './AppearanceProvider';
@@ -33,6 +34,7 @@ export function App({ services }: { services: Services }): ReactElement {
                   <ErrorBoundary>
                     <Navigation />
                     <AutomaticBackup />
+                    <OrderNumberRecorder />
                   </ErrorBoundary>
                 </Startup>
               </AppearanceProvider>

@@ -10,6 +10,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { loadSession } from '../features/account/useSession';
 import { loadDrafts } from '../features/orders/editor/draftStore';
 import { reportCorruption, useRecoveryStore } from '../features/recovery/recoveryStore';
+import { applyStoredOrderNumber } from '../features/recovery/storedOrderNumber';
 import { DatabaseContext } from '../hooks/useDatabase';
 import { useLedgerQuery } from '../hooks/useLedgerQuery';
 import { loadPreferences } from '../hooks/usePreferences';
@@ -26,11 +27,13 @@ interface OpenLedger {
   initialSettings: LedgerSettings;
 }
 
-async function openLedger({ databases }: Services): Promise<OpenLedger> {
+async function openLedger({ databases, preferences }: Services): Promise<OpenLedger> {
   const connection = await databases.open(LEDGER_DATABASE_NAME);
   try {
     const database = await openDatabase(connection, reportCorruption);
-    return { database, initialSettings: await getSettings(database) };
+    const initialSettings = await getSettings(database);
+    await applyStoredOrderNumber(preferences, database).catch(console.warn);
+    return { database, initialSettings };
   } catch (error) {
     // The file can be quarantined only while it has no connection.
     await Promise.allSettled([connection.closeAsync()]);

@@ -1,3 +1,4 @@
+import { storeOrderNumber } from '../../features/recovery/storedOrderNumber';
 import { openDatabase } from '../../lib/database/database';
 import { LEDGER_DATABASE_NAME } from '../../lib/database/databaseName';
 import type { Services } from '../../services/services';
@@ -8,10 +9,11 @@ import type { LedgerRequest } from './ledgerRequest';
 
 /** Deletes the ledger and builds the requested one. The app must not have the database open. */
 export async function replaceLedger(
-  { databases, photos }: Services,
+  { databases, photos, preferences }: Services,
   request: LedgerRequest,
 ): Promise<void> {
   await databases.delete(LEDGER_DATABASE_NAME);
+  await storeOrderNumber(preferences, 0);
   const connection = await databases.open(LEDGER_DATABASE_NAME);
   // With the default 2 MB cache, a large ledger rewrites its index pages to disk many times.
   await connection.execAsync('PRAGMA cache_size = -400000; PRAGMA temp_store = MEMORY;');

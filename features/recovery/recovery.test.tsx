@@ -2,8 +2,16 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { readFileSync, writeFileSync } from 'node:fs';
 
 import { createPhone, listBackedUpOrderCounts } from '../../dev/testing/backupPhone';
+import { addOrder } from '../../dev/testing/ledger';
 import { drawPattern, PATTERN, storePattern } from '../../dev/testing/lock';
-import { findControl, openRoute, pressControl, renderApp } from '../../dev/testing/renderApp';
+import {
+  findControl,
+  longPressControl,
+  openRoute,
+  pressControl,
+  renderApp,
+} from '../../dev/testing/renderApp';
+import { openDatabase } from '../../lib/database/database';
 import { LEDGER_DATABASE_NAME } from '../../lib/database/databaseName';
 import { backUpLedger } from '../../services/backup/backUpLedger';
 import { DAMAGED_LEDGER_DIRECTORY, listDamagedFiles } from '../../services/backup/damagedLedgers';
@@ -49,6 +57,31 @@ test.each([
   await screen.findByText('Ledger restored');
   await openRoute('Tabs');
   expect(await findControl(/Lin Yue/)).toBeOnTheScreen();
+});
+
+test('an order number that was issued after the backup is not issued again', async () => {
+  const phone = await createPhone({ orderCount: 1 });
+  const { services } = phone;
+  await backUpLedger(phone);
+  await renderApp(services);
+  await longPressControl(/^Order 1/);
+  await pressControl('Copy');
+  await pressControl('Save order');
+  await screen.findByText('Order 2');
+  await phone.database.read((executor) => executor.execAsync('PRAGMA wal_checkpoint(TRUNCATE)'));
+  await phone.database.close();
+  const path = services.databases.getPath(LEDGER_DATABASE_NAME);
+  writeFileSync(path, readFileSync(path).fill(0xff, 0, PAGE_SIZE));
+
+  await renderApp(services);
+  await pressControl(START_EMPTY);
+  await screen.findByText('No orders yet');
+  await openRoute('BackupHistory');
+  await pressControl(/Latest/);
+  await pressControl('Restore');
+  await screen.findByText('Ledger restored');
+  const database = await openDatabase(await services.databases.open(LEDGER_DATABASE_NAME));
+  expect((await addOrder(database)).number).toBe(3);
 });
 
 test('the damaged file is kept byte for byte', async () => {

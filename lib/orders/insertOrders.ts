@@ -1,9 +1,10 @@
 import { refreshBoxes } from '../boxes/refreshBoxes';
 import type { SqlExecutor } from '../database/connection';
-import { getRequiredRow, insertRows, JSON_LIST, type SqlRow } from '../database/statements';
+import { insertRows, JSON_LIST, type SqlRow } from '../database/statements';
 import { calculatePaymentState, sumPayments, type Payment } from '../payments/payment';
 import { buildPayment, insertPaymentRows } from '../payments/paymentRows';
 import type { OrderInput } from './order';
+import { readLastOrderNumber } from './orderCounter';
 import { buildOrderRows, validateOrder } from './orderRows';
 
 export interface NewOrder extends OrderInput {
@@ -18,10 +19,7 @@ export interface NewOrder extends OrderInput {
 
 /** Returns the first of `count` new numbers. A counter is kept so that no number is ever reused. */
 async function reserveOrderNumbers(executor: SqlExecutor, count: number): Promise<number> {
-  const { lastNumber } = await getRequiredRow<{ lastNumber: number }>(
-    executor,
-    'SELECT last_order_number AS lastNumber FROM ledger_settings',
-  );
+  const lastNumber = await readLastOrderNumber(executor);
   await executor.runAsync('UPDATE ledger_settings SET last_order_number = ?', [lastNumber + count]);
   return lastNumber + 1;
 }
