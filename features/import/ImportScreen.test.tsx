@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { encodeLines, readAllOrders, readNames } from '../../dev/testing/import';
+import { encodeLines, importFile, readAllOrders, readNames } from '../../dev/testing/import';
 import {
   createTestDevice,
   fillField,
@@ -79,6 +79,14 @@ test('the preview points out a row that has only a name', async () => {
   await pickFile('products', encodeLines('Name,Price', 'Skin care,', 'Soap,5'));
   await pressControl('Preview');
   expect(await screen.findByText(/Row 2 has only a name/)).toBeOnTheScreen();
+});
+
+test('the preview points out an order without a number that may have been corrected', async () => {
+  const header = 'Date,Customer,Product,Qty,Price';
+  const { database } = await pickFile('orders', encodeLines(header, '2026-03-14,Lin,Soap,2,5'));
+  await importFile(database, 'orders', [header, '2026-03-14,Lin,Soap,1,5']);
+  await pressControl('Preview');
+  expect(await screen.findByText(/Row 2 may be a changed version/)).toBeOnTheScreen();
 });
 
 test('Undo removes what was just imported', async () => {

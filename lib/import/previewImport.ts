@@ -2,6 +2,7 @@ import type { Database } from '../database/database';
 import { calculateOrderTotals } from '../orders/totals';
 import { processInBatches, scaleProgress, type ProgressListener } from '../spreadsheet/progress';
 import type { Sheet } from '../spreadsheet/types';
+import { findPossiblyChangedRows } from './changedOrders';
 import type { ImportKind } from './fields';
 import type { TableLayout } from './headers';
 import { planImport, type ImportPlan, type PlannedOrder } from './importPlan';
@@ -40,6 +41,8 @@ export type ImportPreview = ParsedFile &
   OrderSummary & {
     options: ImportOptions;
     plan: ImportPlan;
+    /** New orders that may be corrections of imported ones; see `findPossiblyChangedRows`. */
+    possiblyChangedRowNumbers: number[];
   };
 
 async function parseFile(
@@ -88,8 +91,14 @@ export async function previewImport(
   const plan = await database.read((executor) =>
     planImport(executor, parsed, scaleProgress(onProgress, 0.7, 0.9)),
   );
+  const possiblyChangedRowNumbers =
+    parsed.kind === 'orders'
+      ? await database.read((executor) =>
+          findPossiblyChangedRows(executor, parsed.records, plan.orders),
+        )
+      : [];
   const summary = await summarizeOrders(plan.orders, scaleProgress(onProgress, 0.9, 1));
-  return { ...parsed, ...summary, options, plan };
+  return { ...parsed, ...summary, options, plan, possiblyChangedRowNumbers };
 }
 
 /** Returns the key of each rate that the file needs and the options lack. */

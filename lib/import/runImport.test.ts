@@ -144,6 +144,31 @@ describe('importing again', () => {
   });
 });
 
+describe('an order without a number whose lines changed in the file', () => {
+  const SOAP = '2026-03-14,Lin,Soap,1,5';
+  const CHANGED_SOAP = '2026-03-14,Lin,Soap,2,5';
+  const buildFile = (rows) => ['Date,Customer,Product,Qty,Price', ...rows];
+
+  async function previewChangedRows(rows) {
+    return (await previewFile(database, 'orders', buildFile(rows))).possiblyChangedRowNumbers;
+  }
+
+  beforeEach(() => importFile(database, 'orders', buildFile([SOAP])));
+
+  test('is reported in the preview', async () => {
+    expect(await previewChangedRows(['2026-03-14,Chen,Soap,2,5', CHANGED_SOAP])).toEqual([3]);
+  });
+
+  test('is not reported when the file still has the imported order', async () => {
+    expect(await previewChangedRows([SOAP, CHANGED_SOAP])).toEqual([]);
+  });
+
+  test('is not reported when the imported order has been deleted', async () => {
+    await deleteOrders(database, [(await readAllOrders(database))[0].id]);
+    expect(await previewChangedRows([CHANGED_SOAP])).toEqual([]);
+  });
+});
+
 describe('products and contacts', () => {
   test('an existing product keeps its price', async () => {
     const product = await addProduct(database, { name: 'Soap', retailPrice: 900 });

@@ -11,6 +11,10 @@ export function buildOrderKey(number: string, date: LocalDate, customerName: str
   return [date, buildNameKey(customerName), numberKey].join('\n');
 }
 
+export function getDateAndCustomerKey(orderKey: string): string {
+  return orderKey.split('\n', 2).join('\n');
+}
+
 /** Keeps the last digits only, so that separators, a country code and a lost zero do not matter. */
 export function buildPhoneKey(phone: string | null): string {
   const digits = phone?.normalize('NFKC').replace(/\D/g, '') ?? '';

@@ -114,6 +114,10 @@ export default {
     duplicateNotice_one: 'Row {{rows}} is already in the ledger or repeated, and is skipped.',
     duplicateNotice_other:
       '{{count, number}} records are already in the ledger or repeated, and are skipped (rows {{rows}}).',
+    changedNotice_one:
+      'Row {{rows}} may be a changed version of an order imported earlier: same date and customer, other items. It is added as a new order. If it is the same sale, delete the earlier one.',
+    changedNotice_other:
+      '{{count, number}} orders may be changed versions of orders imported earlier (rows {{rows}}): same date and customer, other items. They are added as new orders. Delete the earlier ones that are the same sale.',
     nameOnlyNotice_one: 'Row {{rows}} has only a name. Check that it is not a heading or a note.',
     nameOnlyNotice_other:
       '{{count, number}} rows have only a name (rows {{rows}}). Check that they are not headings or notes.',

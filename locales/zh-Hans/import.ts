@@ -107,6 +107,10 @@ export default {
     missingCost_other: '{{count, number}} 行商品没有进价，将标记为“缺进价”。',
     duplicateNotice_one: '{{count, number}} 条记录已在账本中或重复，将跳过（第 {{rows}} 行）。',
     duplicateNotice_other: '{{count, number}} 条记录已在账本中或重复，将跳过（第 {{rows}} 行）。',
+    changedNotice_one:
+      '{{count, number}} 个订单（第 {{rows}} 行）与之前导入的订单日期、客户相同，但商品明细不同，将作为新订单添加。如果是同一笔，请删除之前的订单。',
+    changedNotice_other:
+      '{{count, number}} 个订单（第 {{rows}} 行）与之前导入的订单日期、客户相同，但商品明细不同，将作为新订单添加。如果是同一笔，请删除之前的订单。',
     nameOnlyNotice_one: '{{count, number}} 行只有名称（第 {{rows}} 行），请确认不是标题或备注。',
     nameOnlyNotice_other: '{{count, number}} 行只有名称（第 {{rows}} 行），请确认不是标题或备注。',
     sample: '前几条记录预览',

@@ -91,6 +91,15 @@ export function SummaryCard({ preview }: { preview: ImportPreview }): ReactEleme
           })}
         />
       )}
+      {preview.possiblyChangedRowNumbers.length > 0 && (
+        <Notice
+          tone="warning"
+          message={t('import.preview.changedNotice', {
+            count: preview.possiblyChangedRowNumbers.length,
+            rows: formatRowNumbers(preview.possiblyChangedRowNumbers),
+          })}
+        />
+      )}
       {duplicateCount > 0 && (
         <Notice
           message={t('import.preview.duplicateNotice', {
