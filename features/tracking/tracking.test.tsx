@@ -155,6 +155,16 @@ test('an order looks up its box’s parcel with the phone of the box', async () 
   expect(services.tracking.requests).toMatchObject([{ phoneSuffix: '7716' }]);
 });
 
+test('an order with the tracking number of its box uses the phone of the box', async () => {
+  const { services, database } = await createTestDevice();
+  const order = await addOrder(database, { trackingNumber: NUMBER, recipientPhone: '13800138042' });
+  await addBox(database, { orderIds: [order.id], trackingNumber: NUMBER, recipientPhone: '7716' });
+  await renderApp(services);
+  await openRoute('OrderDetail', { orderId: order.id });
+  await screen.findByText('No information yet');
+  expect(services.tracking.requests).toMatchObject([{ phoneSuffix: '7716' }]);
+});
+
 test('a changed carrier is saved and used for the next lookup', async () => {
   const { services, database, order } = await openOrderInTransit();
   await pressControl('Carrier: SF Express');

@@ -25,10 +25,12 @@ export function useOrderParcels(order: Order): OrderParcels {
   const parcels: TrackingCardProps[] = [];
 
   if (trackingNumber) {
+    // A parcel that is also the box's is addressed to the box's recipient.
+    const boxPhone = box?.trackingNumber === trackingNumber ? box.recipientPhone : null;
     parcels.push({
       trackingNumber,
       carrierCode: order.carrierCode,
-      recipientPhone: getRecipient(order).phone,
+      recipientPhone: boxPhone ?? getRecipient(order).phone,
       onChangeCarrier: (carrierCode) =>
         writeLedger((database) =>
           setOrderTracking(database, order.id, { trackingNumber, carrierCode }),
