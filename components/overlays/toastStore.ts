@@ -26,7 +26,13 @@ export function showToastWhileSlow<Result>(
   message: string,
 ): Promise<Result> {
   const toast: ToastRequest = { tone: 'busy', message };
-  const timer = setTimeout(() => showToast(toast), BUSY_DELAY_MS);
+  const initialToast = useToastStore.getState().toast;
+  const timer = setTimeout(() => {
+    const currentToast = useToastStore.getState().toast;
+    // A toast that appeared meanwhile holds the error or the Undo of an earlier write.
+    const isReplaceable = currentToast === initialToast || currentToast?.tone === 'busy';
+    if (!currentToast || isReplaceable) showToast(toast);
+  }, BUSY_DELAY_MS);
   return operation.finally(() => {
     clearTimeout(timer);
     if (useToastStore.getState().toast === toast) hideToast();
