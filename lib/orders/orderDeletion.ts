@@ -21,16 +21,19 @@ export function sumDeletedPayments(
 ): Promise<{ saleCurrency: string; amount: number }[]> {
   return database.read(async (executor) => {
     const { added, removed } = await buildCreditReturn(executor, orderIds);
-    const amountChanges = [
-      ...added.map(({ orderId, amount }) => [orderId, amount]),
-      ...removed.map(({ orderId, amount }) => [orderId, -amount]),
-    ];
+    const deletedIds = new Set(orderIds);
+    const amountChanges = [...added, ...removed.map((row) => ({ ...row, amount: -row.amount }))]
+      .filter(({ orderId }) => deletedIds.has(orderId))
+      .map(({ orderId, amount }) => [orderId, amount]);
     return executor.getAllAsync(
-      `SELECT sale_currency AS saleCurrency, sum(paid_total + ifnull(paid_change, 0)) AS amount
-       FROM orders LEFT JOIN (SELECT value ->> 0 AS order_id, sum(value ->> 1) AS paid_change
-         FROM json_each(?) GROUP BY order_id) ON order_id = id
-       WHERE id IN ${JSON_LIST} AND +deleted_at IS NULL GROUP BY sale_currency HAVING amount > 0`,
-      [JSON.stringify(amountChanges), JSON.stringify(orderIds)],
+      `SELECT saleCurrency, sum(part) AS amount FROM (
+         SELECT sale_currency AS saleCurrency, paid_total AS part FROM orders
+         WHERE id IN ${JSON_LIST} AND +deleted_at IS NULL
+         UNION ALL
+         SELECT sale_currency, value ->> 1 FROM json_each(?)
+           CROSS JOIN orders ON orders.id = value ->> 0 WHERE +deleted_at IS NULL
+       ) GROUP BY saleCurrency HAVING amount > 0`,
+      [JSON.stringify(orderIds), JSON.stringify(amountChanges)],
     );
   });
 }
