@@ -64,6 +64,19 @@ async function importOrders(context: SceneContext): Promise<void> {
   await page.getByText(t('import.result.importAnother')).waitFor();
 }
 
+/** Imports an order without a number, then previews the same row with another quantity. */
+async function previewChangedOrder(context: SceneContext): Promise<void> {
+  const { page, t, pressControl } = context;
+  const records = t('import.counts.orders', { count: 1 });
+  await pickFile(context, buildOrders(1, 1).replace('Order no', 'Remark'));
+  await pressControl(t('import.columns.next'));
+  await pressControl(t('import.preview.confirm', { records }));
+  await pressControl(t('import.result.importAnother'));
+  await pickFile(context, buildOrders(1, 2).replace('Order no', 'Remark'));
+  await pressControl(t('import.columns.next'));
+  await page.getByText(t('import.preview.confirm', { records })).waitFor();
+}
+
 export const scenes: Scene[] = [
   { name: 'import-start', ledger: 'empty', run: ({ openRoute }) => openRoute('Import') },
   { name: 'import-columns', ledger: 'empty', run: (context) => pickFile(context, ORDERS) },
@@ -84,6 +97,7 @@ export const scenes: Scene[] = [
   },
   { name: 'import-preview', ledger: 'empty', height: 1400, run: (context) => openPreview(context) },
   { name: 'import-preview-answered', ledger: 'empty', height: 1400, run: answerQuestions },
+  { name: 'import-preview-changed-order', ledger: 'empty', run: previewChangedOrder },
   {
     name: 'import-preview-products',
     ledger: 'demo',
