@@ -20,8 +20,8 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-/** On a lower window, at normal text size, the illustration pushes the action out of view. */
-const MIN_ILLUSTRATED_HEIGHT = 700;
+/** On a lower window, at normal text size, the full layout reaches under the floating button. */
+const MIN_ILLUSTRATED_HEIGHT = 760;
 
 export function EmptyState({
   icon,
@@ -32,14 +32,25 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_ILLUSTRATED_HEIGHT;
   return (
-    <Column align="center" justify="center" gap={6} style={styles.state}>
-      {height / fontScale < MIN_ILLUSTRATED_HEIGHT ? (
-        <IconTile icon={icon} tone={tone} size={60} />
+    <Column
+      align="center"
+      justify="center"
+      gap={6}
+      style={[styles.state, isCompact && styles.compactState]}
+    >
+      {isCompact ? (
+        <IconTile icon={icon} tone={tone} size={48} />
       ) : (
         <Illustration icon={icon} tone={tone} />
       )}
-      <Text role="heading" variant="title" align="center" style={styles.title}>
+      <Text
+        role="heading"
+        variant="title"
+        align="center"
+        style={isCompact ? styles.compactTitle : styles.title}
+      >
         {title}
       </Text>
       {message ? (
@@ -55,7 +66,9 @@ export function EmptyState({
 
 const styles = StyleSheet.create({
   state: { flexGrow: 1, paddingHorizontal: 16, paddingVertical: 24 },
+  compactState: { paddingHorizontal: 4, paddingTop: 6, paddingBottom: 12 },
   title: { marginTop: 10 },
+  compactTitle: { marginTop: 4 },
   message: { maxWidth: 300 },
   action: { marginTop: 12, paddingHorizontal: 24 },
 });

@@ -24,6 +24,14 @@ export const scenes: Scene[] = [
   },
   { name: 'contacts-empty', ledger: 'empty', run: ({ openRoute }) => openRoute('Contacts') },
   {
+    name: 'contacts-agents-empty',
+    ledger: 'empty',
+    run: async ({ openRoute, pressControl, t }) => {
+      await openRoute('Contacts');
+      await pressControl(new RegExp(`^${t('contacts.kinds.agent')}$`));
+    },
+  },
+  {
     name: 'contacts-other-kind',
     ledger: 'demo',
     run: async ({ openRoute, page, queryLedger, t }) => {
