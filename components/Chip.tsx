@@ -16,6 +16,8 @@ interface ChipProps {
   icon?: IconName;
   /** Shows a chevron: the chip opens a picker. */
   opensPicker?: boolean;
+  /** Reduces the horizontal padding. */
+  isDense?: boolean;
   accessibilityLabel?: string;
 }
 
@@ -25,6 +27,7 @@ export function Chip({
   isSelected,
   icon,
   opensPicker,
+  isDense,
   accessibilityLabel,
 }: ChipProps): ReactElement {
   const styles = useStyles();
@@ -38,7 +41,7 @@ export function Chip({
       onPress={onPress}
       style={[styles.target, { maxWidth: Math.min(MAX_WIDTH * fontScale, cardWidth) }]}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
+      <View style={[styles.chip, isDense && styles.dense, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={14} color={contentColor} />}
         <Text
           variant="caption"
@@ -93,6 +96,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  dense: { paddingHorizontal: 8 },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
   label: { flexShrink: 1 },
   bar: { flexGrow: 0, flexShrink: 0, marginTop: 7 },

@@ -105,6 +105,18 @@ export const scenes: Scene[] = [
     run: ({ openRoute }) => openRoute('Ranking', RANKING_PARAMS),
   },
   {
+    name: 'statistics-longest-metric',
+    ledger: 'demo',
+    height: FULL_HEIGHT,
+    run: async ({ openRoute, pressControl, t }) => {
+      await openRoute('Statistics');
+      await pressControl(
+        t('statistics.ranking.rankedBy', { metric: t('statistics.metrics.sale') }),
+      );
+      await pressControl(t('statistics.metrics.quantity'));
+    },
+  },
+  {
     name: 'statistics-ranking-metric',
     ledger: 'demo',
     run: async ({ openRoute, pressControl, t }) => {
