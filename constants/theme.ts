@@ -10,7 +10,7 @@ export const themes: Record<ColorScheme, Theme> = {
   dark: { scheme: 'dark', colors: colorsByScheme.dark },
 };
 
-export const spacing = { gutter: 16, cardGap: 10, cardPadding: 14 };
+export const spacing = { gutter: 16, cardGap: 10, cardPadding: 14, bodyTop: 12 };
 
 export const radii = { input: 10, button: 12, card: 16, pill: 20, sheet: 28 };
 

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { createThemedStyles } from '../../hooks/useTheme';
 import { Text } from '../Text';
+import { HeaderExtension } from './HeaderExtension';
 
 interface DetailListHeaderProps {
   /** The heading of the rows that follow. */
@@ -12,14 +12,12 @@ interface DetailListHeaderProps {
 }
 
 const LIST_TOP_PADDING = 6;
-const OVERLAP_HEIGHT = 28;
 
-/** The cards of a detail screen that ends in a PagedList. The first one overlaps the header. */
+/** The cards of a detail screen that ends in a PagedList. */
 export function DetailListHeader({ listTitle, children }: DetailListHeaderProps): ReactElement {
-  const styles = useStyles();
   return (
     <View style={styles.cards}>
-      <View style={styles.headerExtension} />
+      <HeaderExtension />
       {children}
       <Text role="heading" variant="heading" style={styles.listTitle}>
         {listTitle}
@@ -28,15 +26,12 @@ export function DetailListHeader({ listTitle, children }: DetailListHeaderProps)
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  cards: { gap: spacing.cardGap, marginTop: -LIST_TOP_PADDING },
-  headerExtension: {
-    position: 'absolute',
-    top: 0,
-    left: -spacing.gutter,
-    right: -spacing.gutter,
-    height: OVERLAP_HEIGHT,
-    backgroundColor: colors.header,
+const styles = StyleSheet.create({
+  cards: {
+    gap: spacing.cardGap,
+    marginTop: -LIST_TOP_PADDING,
+    marginHorizontal: -spacing.gutter,
+    paddingHorizontal: spacing.gutter,
   },
-  listTitle: { marginTop: 8, marginBottom: 4 },
-}));
+  listTitle: { marginTop: 8, marginBottom: 4, marginHorizontal: 2 },
+});

@@ -78,12 +78,15 @@ export function Header({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, scheme }) => ({
   header: {
     backgroundColor: colors.header,
     paddingHorizontal: spacing.gutter,
     paddingBottom: 12,
     gap: 12,
+    // In dark mode, a card that scrolls under the header has nearly the header's colour.
+    borderBottomWidth: scheme === 'dark' ? 1 : 0,
+    borderBottomColor: colors.track,
   },
   bar: { minHeight: TOUCH_TARGET },
 }));

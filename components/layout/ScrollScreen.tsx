@@ -1,21 +1,21 @@
 import { useState, type ReactElement } from 'react';
-import { RefreshControl, View } from 'react-native';
+import { RefreshControl, StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../constants/theme';
 import { useAsyncPress } from '../../hooks/useAsyncPress';
-import { createThemedStyles, useTheme } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/useTheme';
+import { HeaderExtension } from './HeaderExtension';
 import { Screen, type ScreenProps } from './Screen';
 
 interface ScrollScreenProps extends Omit<ScreenProps, 'onFooterLayout'> {
-  /** The first card overlaps the header, as on detail screens. */
+  /** In light mode, the first card overlaps the header, as on detail screens. */
   overlapsHeader?: boolean;
   /** Enables pull to refresh. */
   onRefresh?: () => Promise<unknown>;
 }
 
-const OVERLAP_HEIGHT = 28;
 /** Room between a focused field and the footer, for the field's error message. */
 const FIELD_CLEARANCE = 32;
 
@@ -26,7 +26,6 @@ export function ScrollScreen({
   children,
   ...screenProps
 }: ScrollScreenProps): ReactElement {
-  const styles = useStyles();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -55,22 +54,19 @@ export function ScrollScreen({
           )
         }
       >
-        {overlapsHeader && <View style={styles.headerExtension} />}
+        {overlapsHeader && <HeaderExtension />}
         {children}
       </KeyboardAwareScrollView>
     </Screen>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  content: { flexGrow: 1, paddingTop: 12, paddingHorizontal: spacing.gutter, gap: spacing.cardGap },
-  overlappingContent: { paddingTop: 0 },
-  headerExtension: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    height: OVERLAP_HEIGHT,
-    backgroundColor: colors.header,
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    paddingTop: spacing.bodyTop,
+    paddingHorizontal: spacing.gutter,
+    gap: spacing.cardGap,
   },
-}));
+  overlappingContent: { paddingTop: 0 },
+});
