@@ -24,7 +24,14 @@ export function SegmentedControl<Value extends string | number>({
   const selectedColor = isInHeader ? 'onAccent' : 'onPrimary';
   const unselectedColor = isInHeader ? 'onHeader' : 'muted';
   return (
-    <View role="tablist" style={[styles.track, isInHeader && styles.headerTrack]}>
+    <View
+      role="tablist"
+      style={[
+        styles.track,
+        isInHeader && styles.headerTrack,
+        { minWidth: options.length * TOUCH_TARGET },
+      ]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -60,7 +67,14 @@ export function SegmentedControl<Value extends string | number>({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  track: { flexDirection: 'row', borderRadius: radii.button, backgroundColor: colors.neutralTint },
+  // Centred, so that a track wider than its parent extends equally into both paddings.
+  track: {
+    width: '100%',
+    alignSelf: 'center',
+    flexDirection: 'row',
+    borderRadius: radii.button,
+    backgroundColor: colors.neutralTint,
+  },
   headerTrack: { backgroundColor: colors.headerControl },
   target: { flex: 1, minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, padding: 3 },
   segment: {
