@@ -144,5 +144,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.track,
   },
   content: { gap: 10, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
-  footer: { paddingHorizontal: spacing.gutter, paddingTop: 4, paddingBottom: 12 },
+  footer: {
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: 12,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
 }));
