@@ -28,5 +28,9 @@ export function createI18n(language: Language): i18n {
     initAsync: false,
   });
   void instance.init();
+  // The built-in format constructs and retains an `Intl.NumberFormat` for each distinct value.
+  // Both languages write numbers alike, so one instance serves every text.
+  const numberFormat = new Intl.NumberFormat('en');
+  instance.services.formatter?.add('number', (value: number) => numberFormat.format(value));
   return instance;
 }

@@ -34,6 +34,18 @@ test('a name that looks like a placeholder or a nested key stays text', () => {
   expect(createI18n('en').t('common.increase', { label })).toBe(`Increase ${label}`);
 });
 
+test.each(['en', 'zh-Hans'])('%s groups the digits of a count', (language) => {
+  expect(createI18n(language).t('common.orderCount', { count: 1234567 })).toContain('1,234,567');
+});
+
+test('a new count constructs no number format', () => {
+  const { t } = createI18n('en');
+  const constructorSpy = jest.spyOn(Intl, 'NumberFormat');
+  t('common.orderCount', { count: 7 });
+  expect(constructorSpy).not.toHaveBeenCalled();
+  constructorSpy.mockRestore();
+});
+
 test.each([
   ['zh-Hans-CN', 'zh-Hans'],
   ['zh-TW', 'zh-Hans'],
