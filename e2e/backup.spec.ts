@@ -4,6 +4,7 @@ import { expect, test, type Browser, type Page } from '@playwright/test';
 
 import { DERIVED_TABLES, SOURCE_TABLES } from '../lib/database/schema';
 import { SERVER_URL } from './support/addresses';
+import { readMailedCode } from './support/serverSession';
 import { openRoute, openApp, queryLedger } from './support/preview';
 
 const pressButton = (page: Page, name: string | RegExp) =>
@@ -27,8 +28,7 @@ async function signIn(page: Page, email: string) {
   await pressButton(page, 'Send code');
   const codeField = page.getByRole('textbox', { name: 'Six-digit code' });
   await codeField.waitFor();
-  const mail = await page.request.get(`${SERVER_URL}/dev/inbox`, { params: { email } });
-  await codeField.fill((await mail.json()).code);
+  await codeField.fill(await readMailedCode(page, email));
 }
 
 async function backUp(page: Page) {

@@ -3,7 +3,7 @@ import { expect, type Page, test } from '@playwright/test';
 import { SERVER_URL } from './support/addresses';
 import { drawPattern } from './support/pattern';
 import { openRoute, openApp } from './support/preview';
-import { signInToNewAccount } from './support/serverSession';
+import { readMailedCode, signInToNewAccount } from './support/serverSession';
 
 const PATTERN = [0, 3, 4, 8];
 
@@ -47,8 +47,7 @@ test('a forgotten pattern is reset with a mailed code and the cloud backup', asy
   const codeRequest = page.waitForResponse(`${SERVER_URL}/auth/request`);
   await page.getByRole('button', { name: 'Send code' }).click();
   const { email } = (await codeRequest).request().postDataJSON();
-  const inbox = await page.request.get(`${SERVER_URL}/dev/inbox`, { params: { email } });
-  await page.getByRole('textbox').fill((await inbox.json()).code);
+  await page.getByRole('textbox').fill(await readMailedCode(page, email));
 
   await expect(page.getByText('Backup restored and pattern removed')).toBeVisible({
     timeout: 60_000,

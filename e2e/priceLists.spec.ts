@@ -96,7 +96,8 @@ test('a deep link opens a list, which catches up after its socket drops', async 
   browser,
 }) => {
   await openApp(seller);
-  const headers = { Authorization: `Bearer ${await signInToNewAccount(seller)}` };
+  const { token } = await signInToNewAccount(seller);
+  const headers = { Authorization: `Bearer ${token}` };
   const data = { level: 1, items: [{ name: 'Lip balm', price: 8000 }] };
   const { code } = await (
     await seller.request.post(`${SERVER_URL}/lists`, { headers, data })
